@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import { baseRecordSchema, calendarDateSchema, timestampSchema } from './record';
+
+export const SPECIES = ['dog', 'cat', 'rabbit', 'other'] as const;
+export type Species = (typeof SPECIES)[number];
+
+export const MAX_PET_NAME_LENGTH = 40;
+export const MAX_WEIGHT_KG: Record<Species, number> = {
+  dog: 200,
+  cat: 30,
+  rabbit: 30,
+  other: 1500,
+};
+
+export const petSchema = baseRecordSchema.extend({
+  name: z.string().min(1),
+  species: z.enum(SPECIES),
+  breed: z.string().optional(),
+  birthDate: calendarDateSchema.optional(),
+  weightKg: z.number().positive().optional(),
+  /** Relative to the documents directory, whose absolute path changes on iOS updates. */
+  photoUri: z.string().optional(),
+  vetName: z.string().optional(),
+  vetPhone: z.string().optional(),
+  vetEmail: z.string().optional(),
+  createdAt: timestampSchema,
+});
+
+export type Pet = z.infer<typeof petSchema>;
+export type VetContact = Pick<Pet, 'vetName' | 'vetPhone' | 'vetEmail'>;

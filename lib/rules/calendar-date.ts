@@ -1,0 +1,48 @@
+import { Temporal } from 'temporal-polyfill';
+
+import type { DateRange } from '@/data/record';
+
+const DAY_MS = 86_400_000;
+
+/**
+ * Days from 1970-01-01 to `date`. Day arithmetic runs in loops over history, so it uses the
+ * engine's UTC `Date` instead of the slower Temporal polyfill.
+ */
+export function getEpochDay(date: string): number {
+  return Date.parse(date) / DAY_MS;
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return getEpochDay(endDate) - getEpochDay(startDate);
+}
+
+/** The `dayCount` days that end on `endDate`. */
+export function getTrailingRange(endDate: string, dayCount: number): DateRange {
+  return { startDate: addDays(endDate, 1 - dayCount), endDate };
+}
+
+export function isDateInRange(date: string, range: DateRange): boolean {
+  return date >= range.startDate && date <= range.endDate;
+}
+
+/** The `YYYY-MM` month of an ISO date or date-time. */
+export function getMonth(date: string): string {
+  return date.slice(0, 7);
+}
+
+export function addMonths(month: string, monthCount: number): string {
+  return Temporal.PlainYearMonth.from(month).add({ months: monthCount }).toString();
+}
+
+/** The date that a calendar in `timeZone` shows at `timeMs`. */
+export function getCalendarDate(timeMs: number, timeZone: string): string {
+  return Temporal.Instant.fromEpochMilliseconds(timeMs)
+    .toZonedDateTimeISO(timeZone)
+    .toPlainDate()
+    .toString();
+}

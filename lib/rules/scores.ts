@@ -1,0 +1,24 @@
+import sumBy from 'lodash/sumBy';
+
+import { MEASURES, type ScoreBand, type Scores } from '@/data/check-in';
+
+export const MIN_GOOD_TOTAL = 50;
+export const MAX_POOR_TOTAL = 35;
+
+const MIN_GOOD_SCORE = 7;
+const MAX_POOR_SCORE = 3;
+
+export function calculateTotal(scores: Scores): number {
+  return sumBy(MEASURES, (measure) => scores[measure]);
+}
+
+export function getScoreBand(total: number): ScoreBand {
+  if (total >= MIN_GOOD_TOTAL) return 'good';
+  return total > MAX_POOR_TOTAL ? 'fair' : 'poor';
+}
+
+/** The band that colours a single 0–10 score. No alert rule depends on it. */
+export function getMeasureBand(score: number): ScoreBand {
+  if (score >= MIN_GOOD_SCORE) return 'good';
+  return score > MAX_POOR_SCORE ? 'fair' : 'poor';
+}

@@ -1,0 +1,104 @@
+import type { ComponentType } from 'react';
+
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  /** Milliseconds since the epoch. */
+  getCurrentTime(): number;
+  /** The IANA name of the phone's time zone. */
+  getTimeZone(): string;
+  /** Calls `listener` at the start of each minute and when the app enters the foreground. */
+  subscribe(listener: () => void): Unsubscribe;
+}
+
+export type LifecycleEvent = 'foreground' | 'background';
+
+export interface AppLifecycle {
+  subscribe(listener: (event: LifecycleEvent) => void): Unsubscribe;
+}
+
+/** The subset of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export type DeviceLocale = {
+  /** ISO 639 codes, most preferred first. */
+  languageCodes: string[];
+  regionCode: string | null;
+  currencyCode: string | null;
+  /** 0 is Sunday, 6 is Saturday. */
+  firstWeekday: number;
+  uses24HourClock: boolean;
+};
+
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface Notifier {
+  permission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+}
+
+export type PhotoSource = 'camera' | 'library';
+
+export type PhotoPickResult =
+  { status: 'picked'; temporaryUri: string } | { status: 'cancelled' } | { status: 'denied' };
+
+export interface PhotoService {
+  pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;
+  /** Stores a downscaled copy in the documents directory and returns its relative URI. */
+  savePhoto(temporaryUri: string): Promise<string>;
+  resolvePhotoUri(relativeUri: string): string;
+  /** The relative URIs of all stored photos. */
+  listPhotos(): string[];
+  deletePhoto(relativeUri: string): void;
+}
+
+export interface LinkOpener {
+  /** Rejects when no installed app handles `url`. */
+  openUrl(url: string): Promise<void>;
+  openAppSettings(): Promise<void>;
+}
+
+export type TextFile = { fileName: string; mimeType: string; content: string };
+
+export interface FileSharer {
+  /** Writes `file` to the cache directory and opens the share sheet. */
+  shareTextFile(file: TextFile): Promise<void>;
+}
+
+export type PickerRequest = {
+  mode: 'date' | 'time';
+  /** `YYYY-MM-DD` in date mode, `HH:mm` in time mode. */
+  value: string;
+  minimumDate?: string;
+  maximumDate?: string;
+};
+
+export type InlinePickerProps = PickerRequest & {
+  label: string;
+  localeTag: string;
+  onChange: (value: string) => void;
+};
+
+/** Android shows a system dialog. iOS supplies a view, which the app puts in a bottom sheet. */
+export type DateTimePicker =
+  | { presentation: 'dialog'; openDialog(request: PickerRequest): Promise<string | null> }
+  | { presentation: 'inline'; InlinePicker: ComponentType<InlinePickerProps> };
+
+/** What the app needs from the phone. An entry point passes it to `App`. */
+export type Services = {
+  clock: Clock;
+  lifecycle: AppLifecycle;
+  storage: KeyValueStorage;
+  notifier: Notifier;
+  photos: PhotoService;
+  links: LinkOpener;
+  fileSharer: FileSharer;
+  dateTimePicker: DateTimePicker;
+  getDeviceLocale(): DeviceLocale;
+  createUuid(): string;
+};
