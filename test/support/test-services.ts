@@ -1,0 +1,59 @@
+import { createFakeClock, type FakeClock } from '@/dev/fakes/clock';
+import { createEmitter, type Emitter } from '@/dev/fakes/emitter';
+import { createMemoryStorage } from '@/dev/fakes/memory-storage';
+import { createFakeNotifier, type FakeNotifier } from '@/dev/fakes/notifier';
+import type { DeviceLocale, LifecycleEvent, Services } from '@/lib/services';
+
+import { createFakeDialogPicker, type FakeDialogPicker } from './fakes/dialog-picker';
+import { createFakeFileSharer, type FakeFileSharer } from './fakes/file-sharer';
+import { createFakeLinkOpener, type FakeLinkOpener } from './fakes/link-opener';
+import { createFakePhotoService, type FakePhotoService } from './fakes/photo-service';
+
+export type TestServices = Pick<Services, 'getDeviceLocale' | 'createUuid'> & {
+  clock: FakeClock;
+  lifecycle: Emitter<LifecycleEvent>;
+  storage: ReturnType<typeof createMemoryStorage>;
+  notifier: FakeNotifier;
+  photos: FakePhotoService;
+  links: FakeLinkOpener;
+  fileSharer: FakeFileSharer;
+  dateTimePicker: FakeDialogPicker;
+};
+
+/** A Friday. */
+export const TEST_TIME = '2027-03-19T10:00:00+01:00';
+export const TEST_TIME_ZONE = 'Europe/Berlin';
+export const TEST_LOCALE: DeviceLocale = {
+  languageCodes: ['en'],
+  regionCode: 'US',
+  currencyCode: 'USD',
+  firstWeekday: 0,
+  uses24HourClock: false,
+};
+
+/** Shared by all services of a test file, so that a restart on the same storage repeats no id. */
+let uuidCount = 0;
+
+function createSequentialUuid(): string {
+  uuidCount += 1;
+  return `00000000-0000-4000-8000-${String(uuidCount).padStart(12, '0')}`;
+}
+
+/** Controllable fakes of all services. They import no React Native, so they run in plain Node. */
+export function createTestServices<Overrides extends Partial<Services> = object>(
+  overrides: Overrides = {} as Overrides,
+): Omit<TestServices, keyof Overrides> & Overrides {
+  const services: TestServices = {
+    clock: createFakeClock(TEST_TIME, TEST_TIME_ZONE),
+    lifecycle: createEmitter<LifecycleEvent>(),
+    storage: createMemoryStorage(),
+    notifier: createFakeNotifier(),
+    photos: createFakePhotoService(),
+    links: createFakeLinkOpener(),
+    fileSharer: createFakeFileSharer(),
+    dateTimePicker: createFakeDialogPicker(),
+    getDeviceLocale: () => TEST_LOCALE,
+    createUuid: createSequentialUuid,
+  };
+  return { ...services, ...overrides };
+}
