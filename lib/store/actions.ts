@@ -1,0 +1,24 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import type { Alert } from '@/data/alert';
+import type { CheckIn } from '@/data/check-in';
+import type { Pet } from '@/data/pet';
+import type { BaseRecord, Tombstone } from '@/data/record';
+
+export type PartitionWrite<T extends BaseRecord> = {
+  ownerId: string;
+  month: string;
+  record: T | Tombstone;
+};
+
+/** Records and tombstones to insert or replace, by table. */
+export type RecordWrites = {
+  pets?: (Pet | Tombstone)[];
+  checkIns?: PartitionWrite<CheckIn>[];
+  alerts?: PartitionWrite<Alert>[];
+};
+
+/** The only action that changes a record. Thunks compute the writes; reducers only store them. */
+export const recordsWritten = createAction<RecordWrites>('records/written');
+
+export const allDataDeleted = createAction('records/allDeleted');

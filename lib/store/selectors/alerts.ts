@@ -1,0 +1,41 @@
+import { createSelector } from '@reduxjs/toolkit';
+import orderBy from 'lodash/orderBy';
+
+import { type Alert, ALERT_SEVERITIES } from '@/data/alert';
+import type { MonthlyPartitions } from '@/data/record';
+
+import type { RootState } from '../root-reducer';
+import { createPartitionReader } from './partitions';
+
+const listOpenAlerts = createPartitionReader<Alert>((alerts) =>
+  alerts.filter((alert) => alert.state !== 'resolved'),
+);
+
+const listResolvedAlerts = createPartitionReader<Alert>((alerts) =>
+  alerts.filter((alert) => alert.state === 'resolved'),
+);
+
+function selectPartitions(state: RootState, petId: string): MonthlyPartitions<Alert> | undefined {
+  return state.alerts[petId];
+}
+
+/** New and acknowledged alerts, most severe first, then newest first. */
+export const selectOpenAlerts = createSelector([selectPartitions], (partitions) =>
+  orderBy(
+    listOpenAlerts(partitions),
+    [(alert) => ALERT_SEVERITIES.indexOf(alert.severity), (alert) => alert.findingDate],
+    ['desc', 'desc'],
+  ),
+);
+
+export const selectResolvedAlerts = createSelector([selectPartitions], (partitions) =>
+  orderBy(listResolvedAlerts(partitions), ['resolvedDate', 'findingDate'], ['desc', 'desc']),
+);
+
+export function selectUnreadAlertCount(state: RootState, petId: string): number {
+  return selectOpenAlerts(state, petId).filter((alert) => alert.state === 'new').length;
+}
+
+export function selectHasConsultVetAlert(state: RootState, petId: string): boolean {
+  return selectOpenAlerts(state, petId).some((alert) => alert.severity === 'consult_vet');
+}

@@ -1,0 +1,15 @@
+import { createSelector } from '@reduxjs/toolkit';
+import sortBy from 'lodash/sortBy';
+
+import type { Pet } from '@/data/pet';
+import { findLiveRecord, listLiveRecords } from '@/lib/rules/records';
+
+import type { RootState } from '../root-reducer';
+
+export const selectPets = createSelector([(state: RootState) => state.pets], (pets) =>
+  sortBy(listLiveRecords(pets), 'createdAt', 'id'),
+);
+
+export function selectPet(state: RootState, petId: string): Pet | undefined {
+  return findLiveRecord(state.pets, petId);
+}

@@ -1,0 +1,68 @@
+import maxBy from 'lodash/maxBy';
+
+import type { Alert } from '@/data/alert';
+import { getToday } from '@/lib/clock';
+import {
+  getAlertMonth,
+  markAlertAcknowledged,
+  markAlertResolved,
+  reconcileAlerts,
+} from '@/lib/rules/alert-lifecycle';
+import { getCreatableRange } from '@/lib/rules/check-in-history';
+
+import { recordsWritten } from '../actions';
+import { selectCheckIns, selectCheckInsInRange } from '../selectors/check-ins';
+import { selectPet, selectPets } from '../selectors/pets';
+import type { AppThunk } from '../types';
+
+function writeAlert(alert: Alert): ReturnType<typeof recordsWritten> {
+  return recordsWritten({
+    alerts: [{ ownerId: alert.petId, month: getAlertMonth(alert), record: alert }],
+  });
+}
+
+export function reconcilePetAlerts(petId: string, fromDate: string): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const state = getState();
+    const pet = selectPet(state, petId);
+    if (!pet) return;
+    const changes = reconcileAlerts({
+      pet,
+      checkIns: selectCheckIns(state, petId),
+      alerts: state.alerts[petId] ?? {},
+      fromDate,
+      nowMs: clock.getCurrentTime(),
+    });
+    if (changes.length === 0) return;
+    dispatch(recordsWritten({ alerts: changes.map((change) => ({ ownerId: petId, ...change })) }));
+  };
+}
+
+/** Recomputes alerts that were lost if the app was killed between a check-in's row and theirs. */
+export function reconcileRecentAlerts(): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const range = getCreatableRange(getToday(clock));
+    for (const pet of selectPets(getState())) {
+      const lastSaved = maxBy(selectCheckInsInRange(getState(), pet.id, range), 'updatedAt');
+      if (lastSaved) dispatch(reconcilePetAlerts(pet.id, lastSaved.date));
+    }
+  };
+}
+
+export function acknowledgeAlert(alert: Alert): AppThunk {
+  return (dispatch, _getState, { clock }) => {
+    dispatch(writeAlert(markAlertAcknowledged(alert, clock.getCurrentTime())));
+  };
+}
+
+export function resolveAlert(alert: Alert): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const resolvedAlert = markAlertResolved({
+      alert,
+      checkIns: selectCheckIns(getState(), alert.petId),
+      today: getToday(clock),
+      nowMs: clock.getCurrentTime(),
+    });
+    dispatch(writeAlert(resolvedAlert));
+  };
+}

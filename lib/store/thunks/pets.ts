@@ -1,0 +1,43 @@
+import { type Pet, petSchema } from '@/data/pet';
+import { createTombstone, getNextUpdatedAt } from '@/lib/rules/records';
+
+import { recordsWritten } from '../actions';
+import { selectCheckIns } from '../selectors/check-ins';
+import { selectPet } from '../selectors/pets';
+import type { AppThunk } from '../types';
+import { reconcilePetAlerts } from './alerts';
+
+export type PetInput = Omit<Pet, 'id' | 'createdAt' | 'updatedAt'>;
+
+/** Returns the new pet's id. */
+export function addPet(input: PetInput): AppThunk<string> {
+  return (dispatch, _getState, { clock, createUuid }) => {
+    const createdAt = getNextUpdatedAt(undefined, clock.getCurrentTime());
+    const pet = petSchema.parse({ ...input, id: createUuid(), createdAt, updatedAt: createdAt });
+    dispatch(recordsWritten({ pets: [pet] }));
+    return pet.id;
+  };
+}
+
+export function updatePet(petId: string, changes: Partial<PetInput>): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const previous = selectPet(getState(), petId);
+    if (!previous) return;
+    const updatedAt = getNextUpdatedAt(previous, clock.getCurrentTime());
+    const pet = petSchema.parse({ ...previous, ...changes, updatedAt });
+    dispatch(recordsWritten({ pets: [pet] }));
+
+    // The appetite rule depends on the species.
+    const [firstCheckIn] = selectCheckIns(getState(), petId);
+    if (firstCheckIn && pet.species !== previous.species) {
+      dispatch(reconcilePetAlerts(petId, firstCheckIn.date));
+    }
+  };
+}
+
+export function deletePet(petId: string): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const pet = selectPet(getState(), petId);
+    if (pet) dispatch(recordsWritten({ pets: [createTombstone(pet, clock.getCurrentTime())] }));
+  };
+}
