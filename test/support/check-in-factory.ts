@@ -1,0 +1,54 @@
+import { type CheckIn, MEASURES, type Scores } from '@/data/check-in';
+import { addDays } from '@/lib/rules/calendar-date';
+import { getCheckInId } from '@/lib/rules/records';
+import { calculateTotal } from '@/lib/rules/scores';
+
+export const DEFAULT_PET_ID = 'pet-1';
+export const DEFAULT_START_DATE = '2027-03-01';
+
+/** Spreads `total` evenly. The remainder goes to the last measures, `comfort` first. */
+export function createScores(total: number): Scores {
+  const entries = MEASURES.map((measure, index) => [
+    measure,
+    Math.floor((total + index) / MEASURES.length),
+  ]);
+  return Object.fromEntries(entries);
+}
+
+/** Starts from `createScores(total)`. A measure in `fields` replaces its score and alters the total. */
+export function createCheckIn({
+  petId = DEFAULT_PET_ID,
+  date = DEFAULT_START_DATE,
+  total = 56,
+  ...fields
+}: Partial<CheckIn> = {}): CheckIn {
+  const checkIn = {
+    id: getCheckInId(petId, date),
+    updatedAt: `${date}T09:00:00.000Z`,
+    petId,
+    date,
+    ...createScores(total),
+    ...fields,
+  };
+  return { ...checkIn, total: calculateTotal(checkIn) };
+}
+
+type CheckInSeries = {
+  /** One entry a day. `null` is a day without a check-in. */
+  totals: (number | null)[];
+  petId?: string;
+  startDate?: string;
+  /** The date of the last entry, as an alternative to `startDate`. */
+  endDate?: string;
+};
+
+export function createCheckIns({
+  totals,
+  petId,
+  endDate,
+  startDate = endDate ? addDays(endDate, 1 - totals.length) : DEFAULT_START_DATE,
+}: CheckInSeries): CheckIn[] {
+  return totals.flatMap((total, index) =>
+    total === null ? [] : [createCheckIn({ petId, date: addDays(startDate, index), total })],
+  );
+}
