@@ -75,10 +75,14 @@ export const alertSchema = baseRecordSchema
     state: z.enum(['new', 'acknowledged', 'resolved']),
     /** Date of the first check-in that met the condition. */
     raisedDate: calendarDateSchema,
-    /** Date of the check-in that `figures` describes. */
+    /** Date of the check-in that `figures` describes: the latest one at `severity`. */
     findingDate: calendarDateSchema,
+    /** Date of the latest check-in that met the condition, at any severity. */
+    lastMetDate: calendarDateSchema,
     resolvedDate: calendarDateSchema.optional(),
     resolvedBy: z.enum(['owner', 'recovery']).optional(),
+    /** With `resolvedBy: 'owner'`: `lastMetDate` and its score at the time of resolution. */
+    resolvedCheckIn: z.object({ date: calendarDateSchema, score: z.int() }).optional(),
     createdAt: timestampSchema,
   })
   .and(alertFindingSchema);
