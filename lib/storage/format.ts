@@ -1,0 +1,48 @@
+import type { z } from 'zod';
+
+import { alertSchema } from '@/data/alert';
+import { checkInSchema } from '@/data/check-in';
+import { petSchema } from '@/data/pet';
+import { DEFAULT_SETTINGS, settingsSchema } from '@/data/settings';
+import type { StoredState } from '@/data/stored-state';
+
+/** A table name, then the keys that lead to the row's value: `['checkIns', petId, month]`. */
+export type RowPath = readonly string[];
+export type Row = { path: RowPath; value: unknown };
+
+/** The stored state, or a branch of it, without its record types. */
+export type StateTree = Record<string, unknown>;
+
+export type TableDefinition =
+  /** One row holds the whole value. */
+  | { layout: 'single'; schema: z.ZodType; initialValue: object }
+  /** One row per record. The record's `owner.idField` holds the id of its owner. */
+  | { layout: 'flat'; schema: z.ZodType; owner?: { table: keyof StoredState; idField: string } }
+  /** One row per owner and month. */
+  | { layout: 'partitioned'; schema: z.ZodType; owner: { table: keyof StoredState } };
+
+export const ROW_PATH_LENGTHS = { single: 1, flat: 2, partitioned: 3 } as const;
+
+/** Returns the rows that replace `row` in the next version, or `[row]` to leave it as it is. */
+export type Migration = (row: Row) => Row[];
+
+export type StorageFormat = {
+  /** In write order: an owner precedes its records, and a record precedes what derives from it. */
+  tables: Record<string, TableDefinition>;
+  /** The migration at index 0 converts version 1 to version 2, and so on. */
+  migrations: Migration[];
+};
+
+export const STORAGE_FORMAT: StorageFormat = {
+  tables: {
+    settings: { layout: 'single', schema: settingsSchema, initialValue: DEFAULT_SETTINGS },
+    pets: { layout: 'flat', schema: petSchema },
+    checkIns: { layout: 'partitioned', schema: checkInSchema, owner: { table: 'pets' } },
+    alerts: { layout: 'partitioned', schema: alertSchema, owner: { table: 'pets' } },
+  } satisfies Record<keyof StoredState, TableDefinition>,
+  migrations: [],
+};
+
+export function getFormatVersion(format: StorageFormat): number {
+  return format.migrations.length + 1;
+}

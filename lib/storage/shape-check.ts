@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+export type ShapeCheck = (value: unknown) => boolean;
+
+function isJsonObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function createObjectCheck(shape: z.core.$ZodShape): ShapeCheck {
+  const fieldNames = Object.keys(shape);
+  const fieldChecks = Object.values(shape).map(createShapeCheck);
+  return (value) => {
+    if (!isJsonObject(value)) return false;
+    for (let index = 0; index < fieldNames.length; index++) {
+      if (!fieldChecks[index](value[fieldNames[index]])) return false;
+    }
+    return true;
+  };
+}
+
+/**
+ * Returns a check of the fields, types and enum members that `schema` declares, without its ranges
+ * and string formats. Without a JIT, parsing every record with Zod makes launch ten times slower.
+ */
+export function createShapeCheck(schema: z.core.$ZodType): ShapeCheck {
+  // `_zod.def` is Zod's documented interface for traversing a schema.
+  const definition = (schema as z.core.$ZodTypes)._zod.def;
+  switch (definition.type) {
+    case 'string':
+      return (value) => typeof value === 'string';
+    case 'number':
+      return (value) => typeof value === 'number';
+    case 'enum':
+    case 'literal': {
+      const members = new Set<unknown>(schema._zod.values);
+      return (value) => members.has(value);
+    }
+    case 'optional': {
+      const check = createShapeCheck(definition.innerType);
+      return (value) => value === undefined || check(value);
+    }
+    case 'array': {
+      const check = createShapeCheck(definition.element);
+      return (value) => Array.isArray(value) && value.every(check);
+    }
+    case 'record': {
+      const check = createShapeCheck(definition.valueType);
+      return (value) => isJsonObject(value) && Object.values(value).every(check);
+    }
+    case 'object':
+      return createObjectCheck(definition.shape);
+    case 'union':
+      return definition.options
+        .map(createShapeCheck)
+        .reduce((left, right) => (value) => left(value) || right(value));
+    case 'intersection': {
+      const left = createShapeCheck(definition.left);
+      const right = createShapeCheck(definition.right);
+      return (value) => left(value) && right(value);
+    }
+    default:
+      return (value) => z.safeParse(schema, value).success;
+  }
+}
