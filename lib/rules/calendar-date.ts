@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import { Temporal } from 'temporal-polyfill';
 
 import type { DateRange } from '@/data/record';
@@ -26,6 +27,10 @@ export function getTrailingRange(endDate: string, dayCount: number): DateRange {
   return { startDate: addDays(endDate, 1 - dayCount), endDate };
 }
 
+export function listDates({ startDate, endDate }: DateRange): string[] {
+  return times(countDaysBetween(startDate, endDate) + 1, (index) => addDays(startDate, index));
+}
+
 export function isDateInRange(date: string, range: DateRange): boolean {
   return date >= range.startDate && date <= range.endDate;
 }
@@ -37,6 +42,10 @@ export function getMonth(date: string): string {
 
 export function addMonths(month: string, monthCount: number): string {
   return Temporal.PlainYearMonth.from(month).add({ months: monthCount }).toString();
+}
+
+export function getMonthRange(month: string): DateRange {
+  return { startDate: `${month}-01`, endDate: addDays(`${addMonths(month, 1)}-01`, -1) };
 }
 
 /** The date that a calendar in `timeZone` shows at `timeMs`. */

@@ -1,12 +1,17 @@
 import sumBy from 'lodash/sumBy';
 
-import { MEASURES, type ScoreBand, type Scores } from '@/data/check-in';
+import { type Measure, MEASURES, type ScoreBand, type Scores } from '@/data/check-in';
 
 export const MIN_GOOD_TOTAL = 50;
 export const MAX_POOR_TOTAL = 35;
 
 const MIN_GOOD_SCORE = 7;
 const MAX_POOR_SCORE = 3;
+
+export function mapMeasures<Value>(getValue: (measure: Measure) => Value): Record<Measure, Value> {
+  const entries = MEASURES.map((measure) => [measure, getValue(measure)]);
+  return Object.fromEntries(entries);
+}
 
 export function calculateTotal(scores: Scores): number {
   return sumBy(MEASURES, (measure) => scores[measure]);

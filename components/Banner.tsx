@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import type { Tone } from '@/constants/palette';
+import { MIN_TOUCH_SIZE, RADII } from '@/constants/spacing';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
+import { useTheme } from '@/hooks/useTheme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+import { Touchable } from './Touchable';
+
+type Props = {
+  icon: IconName;
+  message: string;
+  title?: string;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+};
+
+export function Banner({ icon, message, title, tone = 'poor', action }: Props): ReactNode {
+  const { tints } = useTheme();
+  const isCompact = useCompactLayout();
+
+  const actionButton = action && (
+    <Touchable onPress={() => action.onPress()} style={styles.action}>
+      <AppText variant="secondary" weight="semibold" color={tone}>
+        {action.label}
+      </AppText>
+    </Touchable>
+  );
+
+  return (
+    <Row gap={12} aria-live="polite" style={[styles.banner, { backgroundColor: tints[tone] }]}>
+      <Icon name={icon} color={tone} />
+      <Column grow align="flex-start">
+        {title !== undefined && (
+          <AppText variant="secondary" weight="semibold">
+            {title}
+          </AppText>
+        )}
+        <AppText variant="secondary">{message}</AppText>
+        {isCompact && actionButton}
+      </Column>
+      {!isCompact && actionButton}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: 16, paddingVertical: 14, borderRadius: RADII.button },
+  action: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -6,
+    justifyContent: 'center',
+  },
+});

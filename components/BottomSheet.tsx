@@ -1,0 +1,132 @@
+import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { Theme } from '@/constants/palette';
+import { MIN_TOUCH_SIZE, RADII, SCREEN_PADDING, SECTION_GAP } from '@/constants/spacing';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useSheet } from '@/contexts/SheetContext';
+import { BackgroundColorContext } from '@/contexts/ThemeContext';
+import { useThemedStyles } from '@/hooks/useThemedStyles';
+
+import { AppText } from './AppText';
+
+type Props = PropsWithChildren<{
+  title: string;
+  message?: string;
+  /** Actions that stay visible below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
+  /** Called on drag, scrim tap and Android back. Defaults to closing the sheet. */
+  onDismiss?: () => void;
+}>;
+
+const DISMISS_DISTANCE = 90;
+const DISMISS_VELOCITY = 900;
+
+/** Open it with `useSheet().openSheet`. */
+export function BottomSheet({ title, message, footer, onDismiss, children }: Props): ReactNode {
+  const { t } = useLocalization();
+  const { closeSheet } = useSheet();
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const dismissSheet = onDismiss ?? closeSheet;
+
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const dragGesture = Gesture.Pan()
+    .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      if (event.translationY > DISMISS_DISTANCE || event.velocityY > DISMISS_VELOCITY) {
+        scheduleOnRN(dismissSheet);
+      }
+      dragOffset.set(withSpring(0));
+    });
+
+  // Subscribing only once keeps the topmost sheet's handler first in BackHandler's order.
+  const handleBackPress = useEffectEvent(() => {
+    dismissSheet();
+    return true;
+  });
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.container}
+    >
+      <Pressable
+        role="button"
+        aria-label={t('common.close')}
+        onPress={() => dismissSheet()}
+        style={[styles.backdrop, { minHeight: insets.top + MIN_TOUCH_SIZE }]}
+      />
+      <Animated.View
+        entering={SlideInDown.duration(260)}
+        exiting={SlideOutDown.duration(200)}
+        style={styles.shrink}
+      >
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={dismissSheet}
+          style={[styles.panel, { paddingBottom: insets.bottom + SECTION_GAP }, dragStyle]}
+        >
+          <GestureDetector gesture={dragGesture}>
+            <View style={styles.header} collapsable={false}>
+              <View style={styles.handle} />
+              <AppText variant="subtitle" role="heading">
+                {title}
+              </AppText>
+            </View>
+          </GestureDetector>
+          <BackgroundColorContext value="surface">
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
+              {children !== undefined && <View style={styles.children}>{children}</View>}
+            </ScrollView>
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </BackgroundColorContext>
+        </Animated.View>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    container: { flex: 1 },
+    backdrop: { flexGrow: 1 },
+    shrink: { flexShrink: 1 },
+    panel: {
+      flexShrink: 1,
+      borderTopLeftRadius: RADII.card,
+      borderTopRightRadius: RADII.card,
+      backgroundColor: colors.surface,
+    },
+    header: { gap: 16, paddingTop: 10, paddingBottom: 2, paddingHorizontal: SCREEN_PADDING },
+    handle: {
+      alignSelf: 'center',
+      width: 36,
+      height: 5,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.divider,
+    },
+    content: { paddingHorizontal: SCREEN_PADDING },
+    children: { gap: SECTION_GAP, paddingTop: SECTION_GAP },
+    footer: { gap: 8, paddingTop: SECTION_GAP, paddingHorizontal: SCREEN_PADDING },
+  });

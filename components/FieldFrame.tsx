@@ -1,0 +1,93 @@
+import { type PropsWithChildren, type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import type { ColorToken, Theme } from '@/constants/palette';
+import { CONTROL_HEIGHT, RADII } from '@/constants/spacing';
+import { BackgroundColorContext } from '@/contexts/ThemeContext';
+import { useTheme } from '@/hooks/useTheme';
+import { useThemedStyles } from '@/hooks/useThemedStyles';
+
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+
+type Props = PropsWithChildren<{
+  label: string;
+  /** While false, the child shows the label as its placeholder. */
+  isLabelFloating: boolean;
+  isFocused?: boolean;
+  error?: string;
+}>;
+
+/** The outline, floating label and error text that every input shares. */
+export function FieldFrame({
+  label,
+  isLabelFloating,
+  isFocused = false,
+  error,
+  children,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  const styles = useThemedStyles(createStyles);
+  const backgroundColor = colors[use(BackgroundColorContext)];
+
+  let highlightColor: ColorToken | undefined;
+  if (error) highlightColor = 'poor';
+  else if (isFocused) highlightColor = 'accent';
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.content}>
+        <View
+          style={[
+            styles.outline,
+            highlightColor && { borderWidth: 2, borderColor: colors[highlightColor] },
+          ]}
+        />
+        {children}
+        <Animated.View
+          aria-hidden
+          style={[styles.label, { opacity: isLabelFloating ? 1 : 0 }, LABEL_TRANSITION]}
+        >
+          <AppText
+            variant="caption"
+            color={highlightColor ?? 'textSecondary'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+            style={[styles.labelText, { backgroundColor }]}
+          >
+            {label}
+          </AppText>
+        </Animated.View>
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const LABEL_TRANSITION = { transitionProperty: 'opacity', transitionDuration: 150 } as const;
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    field: { gap: 4 },
+    content: { flexDirection: 'row', alignItems: 'center', minHeight: CONTROL_HEIGHT },
+    outline: {
+      position: 'absolute',
+      inset: 0,
+      borderWidth: 1,
+      borderColor: colors.inputBorder,
+      borderRadius: RADII.input,
+      pointerEvents: 'none',
+    },
+    label: {
+      position: 'absolute',
+      top: -14,
+      left: 11,
+      right: 11,
+      height: 28,
+      flexDirection: 'row',
+      alignItems: 'center',
+      pointerEvents: 'none',
+    },
+    labelText: { paddingHorizontal: 5 },
+  });

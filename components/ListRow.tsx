@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { CONTROL_HEIGHT } from '@/constants/spacing';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Touchable } from './Touchable';
+
+type Props = { icon: IconName; label: string; value?: string; onPress: () => void };
+
+export function ListRow({ icon, label, value, onPress }: Props): ReactNode {
+  return (
+    <Touchable
+      aria-label={value ? `${label}, ${value}` : label}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <Icon name={icon} color="accent" />
+      <Row grow wrap justify="space-between" style={styles.labels}>
+        <AppText>{label}</AppText>
+        {value !== undefined && (
+          <AppText variant="secondary" color="textSecondary">
+            {value}
+          </AppText>
+        )}
+      </Row>
+      <Icon name="chevron-right" size={20} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: CONTROL_HEIGHT,
+    paddingVertical: 8,
+  },
+  labels: { rowGap: 0, marginLeft: 12, marginRight: 4 },
+});

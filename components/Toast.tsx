@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeOutUp, SlideInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { TonedIcon } from '@/constants/icons';
+import type { Theme } from '@/constants/palette';
+import { RADII, SCREEN_PADDING } from '@/constants/spacing';
+import { useThemedStyles } from '@/hooks/useThemedStyles';
+
+import { Banner } from './Banner';
+import { Touchable } from './Touchable';
+
+export type ToastContent = { kind: 'success' | 'error'; message: string };
+
+type Props = ToastContent & { onDismiss: () => void };
+
+const TOAST_ICONS: Record<ToastContent['kind'], TonedIcon> = {
+  success: { icon: 'check-circle', tone: 'good' },
+  error: { icon: 'alert-circle-outline', tone: 'poor' },
+};
+
+export function Toast({ kind, message, onDismiss }: Props): ReactNode {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  return (
+    <Animated.View
+      entering={SlideInUp.springify()}
+      exiting={FadeOutUp}
+      style={[styles.toast, { top: insets.top + 8 }]}
+    >
+      <Touchable role="alert" onPress={onDismiss}>
+        <Banner {...TOAST_ICONS[kind]} message={message} />
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+const createStyles = ({ shadows }: Theme) =>
+  StyleSheet.create({
+    toast: {
+      position: 'absolute',
+      left: SCREEN_PADDING,
+      right: SCREEN_PADDING,
+      borderRadius: RADII.button,
+      boxShadow: shadows.floating,
+    },
+  });

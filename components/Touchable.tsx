@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+
+/** A button-role `Pressable` that dims while pressed. */
+export function Touchable({ style, ...pressableProps }: Props): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });

@@ -1,0 +1,70 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { FIXED_LAYOUT_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useToday } from '@/contexts/TodayContext';
+import { addDays, countDaysBetween } from '@/lib/rules/calendar-date';
+
+import { AppText } from '../AppText';
+import { type ChartGeometry, PLOT_HEIGHT } from './chart-geometry';
+
+export const Y_AXIS_WIDTH = 26;
+export const X_AXIS_HEIGHT = 22;
+
+const LABEL_WIDTH = 100;
+const DAYS_PER_YEAR = 365;
+
+function AxisLabel({ style, ...textProps }: ComponentProps<typeof AppText>): ReactNode {
+  return (
+    <AppText
+      variant="axis"
+      color="textSecondary"
+      numberOfLines={1}
+      maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+      style={[styles.label, style]}
+      {...textProps}
+    />
+  );
+}
+
+/** Native text around the plot, which shares the app's fonts and text scaling. */
+export function ChartAxisLabels({ geometry }: { geometry: ChartGeometry }): ReactNode {
+  const { t, formatDate, formatNumber } = useLocalization();
+  const today = useToday();
+  const { axis, range, getX, getY } = geometry;
+  const dayCount = countDaysBetween(range.startDate, range.endDate);
+  const middleDate = addDays(range.startDate, Math.round(dayCount / 2));
+  const needsYear = dayCount >= DAYS_PER_YEAR;
+
+  function formatAxisDate(date: string): string {
+    return date === today ? t('dates.today') : formatDate(date, needsYear ? 'withYear' : 'short');
+  }
+
+  return (
+    <>
+      {axis.ticks.map((tick) => (
+        <AxisLabel
+          key={tick}
+          align="right"
+          style={{ left: -LABEL_WIDTH - 8, top: getY(tick) - TEXT_VARIANTS.axis.lineHeight / 2 }}
+        >
+          {formatNumber(tick)}
+        </AxisLabel>
+      ))}
+      <AxisLabel style={{ left: 0 }}>{formatAxisDate(range.startDate)}</AxisLabel>
+      {dayCount > 3 && !needsYear && (
+        <AxisLabel align="center" style={{ left: getX(middleDate) - LABEL_WIDTH / 2 }}>
+          {formatAxisDate(middleDate)}
+        </AxisLabel>
+      )}
+      <AxisLabel align="right" style={{ right: 0 }}>
+        {formatAxisDate(range.endDate)}
+      </AxisLabel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { position: 'absolute', top: PLOT_HEIGHT + 6, width: LABEL_WIDTH, pointerEvents: 'none' },
+});

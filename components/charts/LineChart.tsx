@@ -1,0 +1,116 @@
+import minBy from 'lodash/minBy';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useToday } from '@/contexts/TodayContext';
+import type { DateRange } from '@/data/record';
+import { formatRelativeDate } from '@/lib/i18n/date-text';
+import { joinDetails } from '@/lib/i18n/join-details';
+import type { Localization } from '@/lib/i18n/localization';
+import type { ChartPoint, ValueAxis } from '@/lib/rules/chart-axis';
+
+import { createChartGeometry, PLOT_HEIGHT } from './chart-geometry';
+import { ChartAxisLabels, X_AXIS_HEIGHT, Y_AXIS_WIDTH } from './ChartAxisLabels';
+import { ChartTooltip } from './ChartTooltip';
+import { LinePlot } from './LinePlot';
+
+export type LineChartProps = {
+  /** Ascending by date. A day without a point is bridged, never drawn as zero. */
+  points: ChartPoint[];
+  range: DateRange;
+  axis: ValueAxis;
+  formatValue: (value: number) => string;
+};
+
+const PAN_ACTIVATION_DISTANCE = 8;
+
+function formatSummary(
+  { points, formatValue }: LineChartProps,
+  { t, formatDate }: Localization,
+): string {
+  const firstPoint = points.at(0);
+  const lastPoint = points.at(-1);
+  if (!firstPoint || !lastPoint) return t('chart.empty');
+  return t('chart.summary', {
+    count: points.length,
+    first: formatValue(firstPoint.value),
+    firstDate: formatDate(firstPoint.date, 'long'),
+    last: formatValue(lastPoint.value),
+    lastDate: formatDate(lastPoint.date, 'long'),
+  });
+}
+
+/** A line over a date axis. A tap or a horizontal drag shows the nearest day's value. */
+export function LineChart(props: LineChartProps): ReactNode {
+  const { points, range, axis, formatValue } = props;
+  const localization = useLocalization();
+  const today = useToday();
+  const [width, setWidth] = useState(0);
+  const [selectedDate, setSelectedDate] = useState<string>();
+  const geometry = createChartGeometry(width, range, axis);
+  const selectedPoint = points.find((point) => point.date === selectedDate);
+
+  function findNearestDate(x: number): string | undefined {
+    return minBy(points, (point) => Math.abs(geometry.getX(point.date) - x))?.date;
+  }
+
+  const gesture = Gesture.Race(
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
+      .onUpdate(({ x }) => setSelectedDate(findNearestDate(x))),
+    Gesture.Tap()
+      .withTestId('chart-tap')
+      .runOnJS(true)
+      .onStart(({ x }) => {
+        const date = findNearestDate(x);
+        setSelectedDate((previousDate) => (previousDate === date ? undefined : date));
+      }),
+  );
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={formatSummary(props, localization)}
+      style={styles.chart}
+    >
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          testID="chart-plot"
+          collapsable={false}
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+          style={styles.plot}
+        >
+          {width > 0 && (
+            <>
+              <LinePlot
+                geometry={geometry}
+                points={points}
+                highlightedPoint={selectedPoint ?? points.at(-1)}
+              />
+              <ChartAxisLabels geometry={geometry} />
+            </>
+          )}
+          {width > 0 && selectedPoint && (
+            <ChartTooltip
+              geometry={geometry}
+              point={selectedPoint}
+              text={joinDetails([
+                formatRelativeDate(selectedPoint.date, today, localization),
+                formatValue(selectedPoint.value),
+              ])}
+            />
+          )}
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { paddingLeft: Y_AXIS_WIDTH, paddingBottom: X_AXIS_HEIGHT },
+  plot: { height: PLOT_HEIGHT },
+});

@@ -1,0 +1,83 @@
+import { Circle, Group, RoundedRect } from '@shopify/react-native-skia';
+import type { ReactNode } from 'react';
+import { CartesianChart, Line, Scatter } from 'victory-native';
+
+import { useTheme } from '@/hooks/useTheme';
+import { getEpochDay } from '@/lib/rules/calendar-date';
+import type { ChartPoint } from '@/lib/rules/chart-axis';
+
+import { type ChartGeometry, PLOT_HEIGHT, PLOT_INSET } from './chart-geometry';
+
+type Props = { geometry: ChartGeometry; points: ChartPoint[]; highlightedPoint?: ChartPoint };
+
+/** With more points than this, only the line is drawn. */
+const MAX_DOT_COUNT = 14;
+const ZONE_GAP = 2;
+
+/** The canvas of a `LineChart`: band zones, the line and the highlighted point. */
+export function LinePlot({ geometry, points, highlightedPoint }: Props): ReactNode {
+  const { colors, tints } = useTheme();
+  const { width, range, axis, getX, getY } = geometry;
+
+  const zones = axis.zones.map(({ band, min, max }) => {
+    const top = max === axis.max ? 0 : getY(max) + ZONE_GAP / 2;
+    const bottom = min === axis.min ? PLOT_HEIGHT : getY(min) - ZONE_GAP / 2;
+    return (
+      <RoundedRect
+        key={band}
+        x={0}
+        y={top}
+        width={width}
+        height={bottom - top}
+        r={8}
+        color={tints[band]}
+        opacity={0.65}
+      />
+    );
+  });
+
+  return (
+    <CartesianChart
+      explicitSize={{ width, height: PLOT_HEIGHT }}
+      data={points.map(({ date, value }) => ({ epochDay: getEpochDay(date), value }))}
+      xKey="epochDay"
+      yKeys={['value']}
+      domain={{
+        x: [getEpochDay(range.startDate), getEpochDay(range.endDate)],
+        y: [axis.min, axis.max],
+      }}
+      padding={PLOT_INSET}
+      xAxis={{ lineWidth: 0, tickCount: 0, labelOffset: 0 }}
+      yAxis={[{ lineWidth: 0, tickCount: 0, labelOffset: 0 }]}
+      // Unlike `children`, `renderOutside` is not clipped to the area inside the padding.
+      renderOutside={(chart) => (
+        <>
+          {zones}
+          <Line
+            points={chart.points.value}
+            color={colors.accent}
+            strokeWidth={2.5}
+            strokeJoin="round"
+            strokeCap="round"
+          />
+          {points.length <= MAX_DOT_COUNT && (
+            <Scatter points={chart.points.value} radius={3.5} color={colors.accent} />
+          )}
+          {highlightedPoint && (
+            <Group
+              transform={[
+                { translateX: getX(highlightedPoint.date) },
+                { translateY: getY(highlightedPoint.value) },
+              ]}
+            >
+              <Circle cx={0} cy={0} r={7} color={colors.surface} />
+              <Circle cx={0} cy={0} r={5} color={colors.accent} />
+            </Group>
+          )}
+        </>
+      )}
+    >
+      {() => null}
+    </CartesianChart>
+  );
+}

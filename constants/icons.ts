@@ -1,0 +1,41 @@
+import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
+import type { AlertSeverity } from '@/data/alert';
+import type { Measure } from '@/data/check-in';
+import type { Species } from '@/data/pet';
+import type { TrendDirection } from '@/lib/rules/trend';
+
+import type { Tone } from './palette';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+
+export type TonedIcon = { icon: IconName; tone: Tone };
+
+export const MEASURE_ICONS: Record<Measure, IconName> = {
+  appetite: 'food-drumstick',
+  hydration: 'water',
+  hygiene: 'shimmer',
+  happiness: 'emoticon-happy',
+  mobility: 'paw',
+  goodDays: 'white-balance-sunny',
+  comfort: 'heart',
+};
+
+export const TREND_ICONS: Record<TrendDirection, IconName> = {
+  improving: 'arrow-top-right',
+  steady: 'arrow-right',
+  declining: 'arrow-bottom-right',
+};
+
+export const SPECIES_ICONS: Record<Species, TonedIcon> = {
+  dog: { icon: 'dog', tone: 'fair' },
+  cat: { icon: 'cat', tone: 'medication' },
+  rabbit: { icon: 'rabbit', tone: 'info' },
+  other: { icon: 'paw', tone: 'good' },
+};
+
+export const ALERT_SEVERITY_ICONS: Record<AlertSeverity, TonedIcon> = {
+  info: { icon: 'information-outline', tone: 'info' },
+  warning: { icon: 'alert-outline', tone: 'fair' },
+  consult_vet: { icon: 'stethoscope', tone: 'poor' },
+};

@@ -1,0 +1,46 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { I18nextProvider } from 'react-i18next';
+
+import type { Language } from '@/data/settings';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { getLocalization, type Localization } from '@/lib/i18n/localization';
+import { getI18nInstance } from '@/lib/i18n/translations';
+
+import { useServices } from './ServicesContext';
+
+type Props = PropsWithChildren<{ language: Language | undefined }>;
+
+const LocalizationContext = createContext<Localization | null>(null);
+
+export function LocalizationProvider({ language, children }: Props): ReactNode {
+  const { getDeviceLocale, lifecycle } = useServices();
+  const [deviceLocale, setDeviceLocale] = useState(getDeviceLocale);
+  const localization = useMemo(
+    () => getLocalization(language, deviceLocale),
+    [language, deviceLocale],
+  );
+
+  // Android changes its locale settings without restarting the app.
+  useEffect(
+    () => lifecycle.subscribe(() => setDeviceLocale(getDeviceLocale())),
+    [lifecycle, getDeviceLocale],
+  );
+
+  return (
+    <I18nextProvider i18n={getI18nInstance(localization.language)}>
+      <LocalizationContext value={localization}>{children}</LocalizationContext>
+    </I18nextProvider>
+  );
+}
+
+/** The translation function together with the date and number formatters. */
+export function useLocalization(): Localization {
+  return useRequiredContext(LocalizationContext, 'LocalizationContext');
+}

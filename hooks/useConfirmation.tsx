@@ -1,0 +1,34 @@
+import { type Confirmation, ConfirmationSheet } from '@/components/ConfirmationSheet';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useSheet } from '@/contexts/SheetContext';
+
+type ConfirmationPrompts = {
+  requestConfirmation: (confirmation: Confirmation) => void;
+  /** Calls `onDiscard` at once if `isDirty` is false, and otherwise only after the owner agrees. */
+  confirmDiscard: (isDirty: boolean, onDiscard: () => void) => void;
+};
+
+export function useConfirmation(): ConfirmationPrompts {
+  const { t } = useLocalization();
+  const { openSheet } = useSheet();
+
+  function requestConfirmation(confirmation: Confirmation): void {
+    openSheet(<ConfirmationSheet {...confirmation} />);
+  }
+
+  function confirmDiscard(isDirty: boolean, onDiscard: () => void): void {
+    if (!isDirty) {
+      onDiscard();
+      return;
+    }
+    requestConfirmation({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      onConfirm: onDiscard,
+    });
+  }
+
+  return { requestConfirmation, confirmDiscard };
+}

@@ -1,0 +1,19 @@
+import type { Pet } from '@/data/pet';
+import { calculateAge } from '@/lib/rules/age';
+
+import { joinDetails } from './join-details';
+import type { Localization } from './localization';
+
+export function formatPetAge(pet: Pet, today: string, { t }: Localization): string | undefined {
+  if (!pet.birthDate) return undefined;
+  const { unit, count } = calculateAge(pet.birthDate, today);
+  return t(`age.${unit}`, { count });
+}
+
+/** "Beagle · 13 years". The species stands in for a missing breed. */
+export function formatPetSummary(pet: Pet, today: string, localization: Localization): string {
+  return joinDetails([
+    pet.breed ?? localization.t(`species.${pet.species}`),
+    formatPetAge(pet, today, localization),
+  ]);
+}
