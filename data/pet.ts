@@ -28,4 +28,5 @@ export const petSchema = baseRecordSchema.extend({
 });
 
 export type Pet = z.infer<typeof petSchema>;
+export type PetInput = Omit<Pet, 'id' | 'createdAt' | 'updatedAt'>;
 export type VetContact = Pick<Pet, 'vetName' | 'vetPhone' | 'vetEmail'>;

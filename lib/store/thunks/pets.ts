@@ -1,4 +1,4 @@
-import { type Pet, petSchema } from '@/data/pet';
+import { type PetInput, petSchema } from '@/data/pet';
 import { createTombstone, getNextUpdatedAt } from '@/lib/rules/records';
 
 import { recordsWritten } from '../actions';
@@ -6,8 +6,6 @@ import { selectCheckIns } from '../selectors/check-ins';
 import { selectPet } from '../selectors/pets';
 import type { AppThunk } from '../types';
 import { reconcilePetAlerts } from './alerts';
-
-export type PetInput = Omit<Pet, 'id' | 'createdAt' | 'updatedAt'>;
 
 /** Returns the new pet's id. */
 export function addPet(input: PetInput): AppThunk<string> {

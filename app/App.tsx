@@ -1,0 +1,36 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { ServicesContext } from '@/contexts/ServicesContext';
+import { ThemeProvider } from '@/contexts/ThemeContext';
+import { TodayProvider } from '@/contexts/TodayContext';
+import type { Services } from '@/lib/services';
+import { createAppStore } from '@/lib/store/create-app-store';
+
+import { AppContent } from './AppContent';
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [store] = useState(() => createAppStore(services));
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <StoreProvider store={store}>
+              <ThemeProvider>
+                <TodayProvider>
+                  <StatusBar style="auto" />
+                  <AppContent />
+                </TodayProvider>
+              </ThemeProvider>
+            </StoreProvider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,48 @@
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { BandBadge } from '@/components/BandBadge';
+import { ScoreRing } from '@/components/charts/ScoreRing';
+import { Column, Row } from '@/components/Stack';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useToday } from '@/contexts/TodayContext';
+import type { CheckIn } from '@/data/check-in';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useStackedLayout } from '@/hooks/useCompactLayout';
+import { formatRelativeDate } from '@/lib/i18n/date-text';
+import { getScoreBand } from '@/lib/rules/scores';
+import { selectWeeklyChange } from '@/lib/store/selectors/check-ins';
+
+function formatWeeklyChange(change: number, t: TFunction): string {
+  if (change > 0) return t('dashboard.weeklyUp', { count: change });
+  return change < 0 ? t('dashboard.weeklyDown', { count: -change }) : t('dashboard.weeklySame');
+}
+
+export function CheckInSummary({ checkIn }: { checkIn: CheckIn }): ReactNode {
+  const localization = useLocalization();
+  const { t } = localization;
+  const today = useToday();
+  const isStacked = useStackedLayout();
+  const weeklyChange = useAppSelector((state) => selectWeeklyChange(state, checkIn));
+  const Layout = isStacked ? Column : Row;
+
+  return (
+    <Layout gap={18}>
+      <ScoreRing total={checkIn.total} />
+      <Column grow={!isStacked} gap={3} align="flex-start">
+        <BandBadge total={checkIn.total} />
+        <AppText variant="subtitle">
+          {checkIn.date === today
+            ? t(`dashboard.dayTitles.${getScoreBand(checkIn.total)}`)
+            : formatRelativeDate(checkIn.date, today, localization)}
+        </AppText>
+        {weeklyChange !== null && (
+          <AppText variant="secondary" color="textSecondary">
+            {formatWeeklyChange(weeklyChange, t)}
+          </AppText>
+        )}
+      </Column>
+    </Layout>
+  );
+}

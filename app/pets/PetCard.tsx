@@ -1,0 +1,91 @@
+import compact from 'lodash/compact';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { BandBadge } from '@/components/BandBadge';
+import { Card } from '@/components/Card';
+import { CountBadge } from '@/components/CountBadge';
+import { Icon } from '@/components/Icon';
+import { PetAvatar } from '@/components/PetAvatar';
+import { Column, Row } from '@/components/Stack';
+import { Touchable } from '@/components/Touchable';
+import { TREND_ICONS } from '@/constants/icons';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useToday } from '@/contexts/TodayContext';
+import type { Pet } from '@/data/pet';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
+import { formatPetSummary } from '@/lib/i18n/pet-text';
+import { formatTotal } from '@/lib/i18n/score-text';
+import { getScoreBand } from '@/lib/rules/scores';
+import { selectUnreadAlertCount } from '@/lib/store/selectors/alerts';
+import { selectLatestCheckIn, selectRecentTrendDirection } from '@/lib/store/selectors/check-ins';
+
+import { PetCardStatus } from './PetCardStatus';
+import { useAppNavigation } from '../navigation/routes';
+
+export function PetCard({ pet }: { pet: Pet }): ReactNode {
+  const localization = useLocalization();
+  const { t } = localization;
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const isCompact = useCompactLayout();
+  const total = useAppSelector((state) => selectLatestCheckIn(state, pet.id)?.total);
+  const trend = useAppSelector((state) => selectRecentTrendDirection(state, pet.id, today));
+  const unreadCount = useAppSelector((state) => selectUnreadAlertCount(state, pet.id));
+  const summary = formatPetSummary(pet, today, localization);
+
+  const accessibilityLabel = compact([
+    pet.name,
+    summary,
+    total !== undefined && formatTotal(total, t),
+    trend && t(`trend.${trend}`),
+    unreadCount > 0 && t('alerts.unread', { count: unreadCount }),
+  ]).join(', ');
+
+  const latestScore = total !== undefined && (
+    <View style={isCompact ? styles.scoreRow : styles.scoreColumn}>
+      <Row gap={2}>
+        <AppText variant="score" color={getScoreBand(total)}>
+          {total}
+        </AppText>
+        {trend && <Icon name={TREND_ICONS[trend]} color={getScoreBand(total)} />}
+      </Row>
+      <BandBadge total={total} />
+    </View>
+  );
+
+  function openDashboard(): void {
+    navigation.navigate('Pet', { petId: pet.id, screen: 'Dashboard' });
+  }
+
+  // The outer Pressable extends the touch target to the whole card. Screen readers use the inner one.
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={openDashboard}>
+      <Card>
+        <Touchable aria-label={accessibilityLabel} onPress={openDashboard} style={styles.identity}>
+          <View>
+            <PetAvatar pet={pet} size={68} />
+            <CountBadge count={unreadCount} />
+          </View>
+          <Column grow>
+            <AppText variant="subtitle">{pet.name}</AppText>
+            <AppText variant="secondary" color="textSecondary">
+              {summary}
+            </AppText>
+            {isCompact && latestScore}
+          </Column>
+          {!isCompact && latestScore}
+        </Touchable>
+        <PetCardStatus pet={pet} />
+      </Card>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  scoreColumn: { alignItems: 'flex-end' },
+  scoreRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+});

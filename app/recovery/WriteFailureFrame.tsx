@@ -1,0 +1,45 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner } from '@/components/Banner';
+import type { Theme } from '@/constants/palette';
+import { SCREEN_PADDING } from '@/constants/spacing';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useThemedStyles } from '@/hooks/useThemedStyles';
+import { selectHasWriteFailure } from '@/lib/store/storage-slice';
+import { retryStorageWrite } from '@/lib/store/storage-thunks';
+
+/** Shows a banner above every screen for as long as a change is not written to storage. */
+export function WriteFailureFrame({ children }: PropsWithChildren): ReactNode {
+  const { t } = useLocalization();
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const dispatch = useAppDispatch();
+  const hasWriteFailure = useAppSelector(selectHasWriteFailure);
+
+  return (
+    <View style={styles.frame}>
+      {hasWriteFailure && (
+        <View role="alert" style={[styles.banner, { marginTop: insets.top }]}>
+          <Banner
+            icon="content-save-alert-outline"
+            title={t('writeFailure.title')}
+            message={t('writeFailure.message')}
+            action={{ label: t('common.retry'), onPress: () => dispatch(retryStorageWrite()) }}
+          />
+        </View>
+      )}
+      <SafeAreaInsetsContext value={hasWriteFailure ? { ...insets, top: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    frame: { flex: 1, backgroundColor: colors.background },
+    banner: { paddingTop: 8, paddingHorizontal: SCREEN_PADDING },
+  });

@@ -1,0 +1,10 @@
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
+import { exportRawRows } from '@/lib/store/storage-thunks';
+
+export function useRawExport(): AsyncAction {
+  const { t } = useLocalization();
+  const dispatch = useAppDispatch();
+  return useAsyncAction(() => dispatch(exportRawRows()), t('recovery.exportFailed'));
+}

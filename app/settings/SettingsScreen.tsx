@@ -1,0 +1,37 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { ListGroup } from '@/components/ListGroup';
+import { Screen } from '@/components/Screen';
+import { ScreenBody } from '@/components/ScreenBody';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { SectionCaption } from '@/components/SectionCaption';
+import { useLocalization } from '@/contexts/LocalizationContext';
+
+import { DataSection } from './DataSection';
+import { LanguageRow } from './LanguageRow';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useLocalization();
+  return (
+    <Screen>
+      <ScreenHeader title={t('settings.title')} />
+      <ScreenBody>
+        <SectionCaption icon="tune" title={t('settings.preferences')} />
+        <ListGroup>
+          <LanguageRow />
+        </ListGroup>
+        <DataSection />
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          style={{ marginTop: 'auto' }}
+        >
+          {t('settings.version', { version: Constants.expoConfig?.version })}
+        </AppText>
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
+import { StripedRow } from '@/components/StripedRow';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useToast } from '@/contexts/ToastContext';
+import type { VetChannel } from '@/lib/forms/vet-contact-form';
+
+type Props = { channel: VetChannel; address: string };
+
+/** Shows the number or e-mail address when no app on the phone can open it. */
+export function ContactFailureSheet({ channel, address }: Props): ReactNode {
+  const { t } = useLocalization();
+  const showToast = useToast();
+
+  async function copyAddress(): Promise<void> {
+    await setStringAsync(address);
+    showToast({ kind: 'success', message: t('common.copied') });
+  }
+
+  return (
+    <BottomSheet
+      title={t(`vet.channels.${channel}.failedTitle`)}
+      message={t(`vet.channels.${channel}.failedMessage`)}
+      footer={<Button label={t('common.copy')} icon="content-copy" onPress={copyAddress} />}
+    >
+      <StripedRow tone="good">
+        <AppText variant="subtitle" selectable>
+          {address}
+        </AppText>
+      </StripedRow>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { SectionCaption } from '@/components/SectionCaption';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useSheet } from '@/contexts/SheetContext';
+
+import { useVetContact } from './useVetContact';
+import { VetContactSheet } from './VetContactSheet';
+import { useCurrentPet } from '../navigation/CurrentPetContext';
+
+export function VetCard(): ReactNode {
+  const { t } = useLocalization();
+  const { openSheet } = useSheet();
+  const pet = useCurrentPet();
+  const { callVet, emailVet } = useVetContact(pet);
+  const { vetName, vetPhone, vetEmail } = pet;
+  const isReachable = Boolean(vetPhone ?? vetEmail);
+
+  function openEditor(): void {
+    openSheet(<VetContactSheet pet={pet} />);
+  }
+
+  const editAction = {
+    label: t('common.edit'),
+    accessibilityLabel: t('vet.editLabel'),
+    onPress: openEditor,
+  };
+
+  return (
+    <Card>
+      <SectionCaption
+        icon="stethoscope"
+        title={t('vet.caption')}
+        action={isReachable ? editAction : undefined}
+      />
+      {vetName !== undefined && <AppText variant="heading">{vetName}</AppText>}
+      {isReachable ? (
+        <ListGroup>
+          {vetPhone !== undefined && (
+            <ListRow icon="phone" label={t('vet.phone')} value={vetPhone} onPress={callVet} />
+          )}
+          {vetEmail !== undefined && (
+            <ListRow
+              icon="email-outline"
+              label={t('vet.email')}
+              value={vetEmail}
+              onPress={emailVet}
+            />
+          )}
+        </ListGroup>
+      ) : (
+        <>
+          <AppText color="textSecondary">{t('vet.emptyMessage')}</AppText>
+          <Button
+            label={t('vet.add')}
+            icon="plus"
+            variant="tonal"
+            size="small"
+            onPress={openEditor}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

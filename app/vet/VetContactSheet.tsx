@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { FormSheet } from '@/components/FormSheet';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useSheet } from '@/contexts/SheetContext';
+import type { Pet, VetContact } from '@/data/pet';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import {
+  createVetContactFormSchema,
+  getVetContactFormValues,
+  type VetChannel,
+} from '@/lib/forms/vet-contact-form';
+import { updatePet } from '@/lib/store/thunks/pets';
+
+import { VetContactFields } from './VetContactFields';
+
+type Props = {
+  pet: Pet;
+  /** The channel that the owner tried to use. Its field is required. */
+  channel?: VetChannel;
+  onSaved?: (contact: VetContact) => void;
+};
+
+export function VetContactSheet({ pet, channel, onSaved }: Props): ReactNode {
+  const localization = useLocalization();
+  const { t } = localization;
+  const dispatch = useAppDispatch();
+  const { closeSheet } = useSheet();
+  const form = useForm({
+    defaultValues: getVetContactFormValues(pet),
+    resolver: zodResolver(createVetContactFormSchema(localization, channel)),
+  });
+
+  function saveContact(contact: VetContact): void {
+    dispatch(updatePet(pet.id, contact));
+    closeSheet();
+    onSaved?.(contact);
+  }
+
+  return (
+    <FormSheet
+      title={channel ? t('vet.promptTitle') : t('vet.caption')}
+      message={channel && t(`vet.channels.${channel}.promptMessage`)}
+      isDirty={form.formState.isDirty}
+      footer={
+        <Button
+          label={channel ? t(`vet.channels.${channel}.submit`) : t('common.save')}
+          onPress={form.handleSubmit(saveContact)}
+        />
+      }
+    >
+      <FormProvider {...form}>
+        <VetContactFields />
+      </FormProvider>
+    </FormSheet>
+  );
+}
