@@ -1,0 +1,22 @@
+import type { TFunction } from 'i18next';
+import type { Page } from 'playwright-core';
+
+import type { PageActions } from '../browser/page-actions';
+import type { PageOptions } from '../browser/preview-browser';
+
+export type FlowContext = PageActions & {
+  page: Page;
+  /** Translates into the language of the variant being captured. */
+  t: TFunction;
+  /** Captures the viewport. */
+  captureViewport: (name: string) => Promise<void>;
+  /** Captures the screen at the full height of its scrolling content. */
+  captureScreen: (name: string) => Promise<void>;
+};
+
+/** One walk through the app that captures screens on its way. */
+export type Flow = {
+  name: string;
+  pageOptions?: PageOptions;
+  run(context: FlowContext): Promise<void>;
+};

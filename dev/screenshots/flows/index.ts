@@ -1,0 +1,7 @@
+import { alertsFlow } from './alerts';
+import { checkInFlow } from './check-in';
+import { firstRunFlow } from './first-run';
+import { recoveryFlow } from './recovery';
+import { settingsFlow } from './settings';
+
+export const FLOWS = [firstRunFlow, checkInFlow, alertsFlow, settingsFlow, recoveryFlow];

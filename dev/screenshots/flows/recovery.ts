@@ -1,0 +1,35 @@
+import type { Flow } from '../flow';
+
+/** Runs in the page, where AsyncStorage is `localStorage`. */
+function truncatePetRows(): void {
+  for (const key of Object.keys(localStorage)) {
+    if (key.includes('pets')) localStorage.setItem(key, '{"trunc');
+  }
+}
+
+const FAIL_WRITES_SCRIPT = `void (Storage.prototype.setItem = () => { throw new Error('Storage is full.'); })`;
+
+export const recoveryFlow: Flow = {
+  name: 'recovery',
+  async run({ page, t, pressControl, fillField, captureScreen, captureViewport }) {
+    await pressControl(t('onboarding.skip'));
+    await pressControl(t('petList.addFirstPet'));
+    await fillField(t('petEditor.name'), 'Sir Biscuit of Buttercup Hills the Third');
+    await pressControl(t('common.save'));
+    await captureViewport('01-long-name');
+
+    await page.evaluate(FAIL_WRITES_SCRIPT);
+    await pressControl(t('petList.addPet'));
+    await fillField(t('petEditor.name'), 'Miso');
+    await pressControl(t('common.save'));
+    await captureViewport('02-write-failure');
+
+    await page.reload();
+    await page.evaluate(truncatePetRows);
+    await page.reload();
+    await page.getByText(t('recovery.continue')).waitFor();
+    await captureScreen('03-damaged');
+    await pressControl(t('recovery.continue'));
+    await captureViewport('04-continue');
+  },
+};
