@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import { z } from 'zod';
 
 export type ShapeCheck = (value: unknown) => boolean;
@@ -6,13 +7,29 @@ function isJsonObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
+/** `_zod.def` is the interface that Zod offers for traversing a schema. */
+function getDefinition(schema: z.core.$ZodType): z.core.$ZodTypes['_zod']['def'] {
+  return (schema as z.core.$ZodTypes)._zod.def;
+}
+
+/** Runs for every record at launch, so it checks strings and numbers without a call per field. */
 function createObjectCheck(shape: z.core.$ZodShape): ShapeCheck {
-  const fieldNames = Object.keys(shape);
-  const fieldChecks = Object.values(shape).map(createShapeCheck);
+  const fields = Object.keys(shape);
+  const stringFields = fields.filter((field) => getDefinition(shape[field]).type === 'string');
+  const numberFields = fields.filter((field) => getDefinition(shape[field]).type === 'number');
+  const otherFields = difference(fields, stringFields, numberFields);
+  const otherChecks = otherFields.map((field) => createShapeCheck(shape[field]));
+
   return (value) => {
     if (!isJsonObject(value)) return false;
-    for (let index = 0; index < fieldNames.length; index++) {
-      if (!fieldChecks[index](value[fieldNames[index]])) return false;
+    for (let index = 0; index < stringFields.length; index++) {
+      if (typeof value[stringFields[index]] !== 'string') return false;
+    }
+    for (let index = 0; index < numberFields.length; index++) {
+      if (typeof value[numberFields[index]] !== 'number') return false;
+    }
+    for (let index = 0; index < otherFields.length; index++) {
+      if (!otherChecks[index](value[otherFields[index]])) return false;
     }
     return true;
   };
@@ -23,8 +40,7 @@ function createObjectCheck(shape: z.core.$ZodShape): ShapeCheck {
  * and string formats. Without a JIT, parsing every record with Zod makes launch ten times slower.
  */
 export function createShapeCheck(schema: z.core.$ZodType): ShapeCheck {
-  // `_zod.def` is Zod's documented interface for traversing a schema.
-  const definition = (schema as z.core.$ZodTypes)._zod.def;
+  const definition = getDefinition(schema);
   switch (definition.type) {
     case 'string':
       return (value) => typeof value === 'string';
