@@ -31,7 +31,10 @@ export type LoadResult = {
   repairs: RawRow[];
 };
 
-type DecodedRows = { rows: Row[]; migratedRows: Row[]; damagedKeys: string[] };
+/** Its value is an empty object: neither a tombstone nor a record that names an owner. */
+type DamagedRow = Row & { key: string };
+
+type DecodedRows = { rows: Row[]; migratedRows: Row[]; damagedRows: DamagedRow[] };
 
 function includesPath(rows: Row[], path: RowPath): boolean {
   return rows.some((row) => isEqual(row.path, path));
@@ -39,14 +42,14 @@ function includesPath(rows: Row[], path: RowPath): boolean {
 
 function decodeRows(format: StorageFormat, rawRows: RawRow[]): DecodedRows {
   const decodeRow = createRowDecoder(format);
-  const decoded: DecodedRows = { rows: [], migratedRows: [], damagedKeys: [] };
+  const decoded: DecodedRows = { rows: [], migratedRows: [], damagedRows: [] };
 
   for (const [key, text] of rawRows) {
     const path = parseRowKey(key);
     const result = decodeRow(path, text);
     if (result.status === 'newer_version') throw new StorageReadError('newer_version');
     if (result.status === 'damaged') {
-      decoded.damagedKeys.push(key);
+      decoded.damagedRows.push({ key, path, value: {} });
       continue;
     }
     decoded.rows.push(...result.rows);
@@ -61,13 +64,12 @@ function decodeRows(format: StorageFormat, rawRows: RawRow[]): DecodedRows {
 }
 
 /** A minimal pet for each damaged pet row, which keeps that pet's history reachable. */
-function createRecoveredPetRows({ rows, damagedKeys }: DecodedRows, name: string): Row[] {
+function createRecoveredPetRows({ rows, damagedRows }: DecodedRows, name: string): Row[] {
   // Any other copy of the pet, from a backup or another phone, is newer than this.
   const epoch = formatTimestamp(0);
-  return damagedKeys
-    .map(parseRowKey)
-    .filter((path) => path[0] === 'pets' && !includesPath(rows, path))
-    .map((path) => {
+  return damagedRows
+    .filter(({ path }) => path[0] === 'pets' && !includesPath(rows, path))
+    .map(({ path }) => {
       const pet: Pet = { id: path[1], name, species: 'other', createdAt: epoch, updatedAt: epoch };
       return { path, value: pet };
     });
@@ -86,14 +88,18 @@ export async function loadState(
   const quarantinedKeys = new Set(listQuarantinedKeys(keys));
   const activeKeys = keys.filter((key) => isActiveRowKey(key, quarantinedKeys));
   const decoded = decodeRows(format, await readRawRows(storage, activeKeys));
-  const { rows, migratedRows, damagedKeys } = decoded;
+  const { rows, migratedRows, damagedRows } = decoded;
+  // A kill during a removal can leave an unreadable row on iOS. Under a tombstone, it is no loss.
+  const leftoverRows = listLeftoverRows(format, [...rows, ...damagedRows]);
+  const damagedKeys = damagedRows
+    .filter((row) => !leftoverRows.includes(row))
+    .map(({ key }) => key);
   if (damagedKeys.length > 0 && !recovery) {
     throw new StorageReadError('damaged_rows', damagedKeys.length);
   }
 
   damagedKeys.forEach((key) => quarantinedKeys.add(key));
   const recoveredRows = recovery ? createRecoveredPetRows(decoded, recovery.recoveredPetName) : [];
-  const leftoverRows = listLeftoverRows(format, rows);
   const encode = (row: Row): RawRow => encodeRow(format, row, quarantinedKeys);
 
   return {
