@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+
+import type { Services } from '@/lib/services';
+
+import { createDeviceClock } from './clock';
+import { createDialogPicker, createInlinePicker } from './date-time-picker';
+import { deviceFileSharer } from './file-sharer';
+import { deviceLifecycle } from './lifecycle';
+import { deviceLinkOpener } from './link-opener';
+import { getDeviceLocale } from './locale';
+import { deviceNotifier } from './notifier';
+import { devicePhotoService } from './photo-service';
+
+export function createDeviceServices(): Services {
+  const clock = createDeviceClock(deviceLifecycle);
+
+  return {
+    clock,
+    lifecycle: deviceLifecycle,
+    storage: AsyncStorage,
+    notifier: deviceNotifier,
+    photos: devicePhotoService,
+    links: deviceLinkOpener,
+    fileSharer: deviceFileSharer,
+    dateTimePicker:
+      Platform.OS === 'android' ? createDialogPicker(clock) : createInlinePicker(clock),
+    getDeviceLocale,
+    createUuid: randomUUID,
+  };
+}

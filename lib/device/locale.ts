@@ -1,0 +1,16 @@
+import { getCalendars, getLocales, Weekday } from 'expo-localization';
+
+import type { DeviceLocale } from '@/lib/services';
+
+export function getDeviceLocale(): DeviceLocale {
+  const locales = getLocales();
+  const [calendar] = getCalendars();
+
+  return {
+    languageCodes: locales.flatMap((locale) => locale.languageCode ?? []),
+    regionCode: locales[0].regionCode,
+    currencyCode: locales[0].currencyCode,
+    firstWeekday: (calendar.firstWeekday ?? Weekday.MONDAY) - Weekday.SUNDAY,
+    uses24HourClock: calendar.uses24hourClock ?? true,
+  };
+}
