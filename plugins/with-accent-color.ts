@@ -1,0 +1,41 @@
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withAndroidColors,
+  withAndroidColorsNight,
+  withAndroidStyles,
+  withPlugins,
+  type Mod,
+} from 'expo/config-plugins';
+
+type ResourceMod = Mod<AndroidConfig.Resources.ResourceXML>;
+
+const { Colors, Styles } = AndroidConfig;
+const COLOR_NAME = 'colorAccent';
+
+function createColorMod(value: string): ResourceMod {
+  return (modConfig) => ({
+    ...modConfig,
+    modResults: Colors.assignColorValue(modConfig.modResults, { name: COLOR_NAME, value }),
+  });
+}
+
+const addColorToTheme: ResourceMod = (modConfig) => ({
+  ...modConfig,
+  modResults: Styles.assignStylesValue(modConfig.modResults, {
+    add: true,
+    parent: Styles.getAppThemeGroup(),
+    name: COLOR_NAME,
+    value: `@color/${COLOR_NAME}`,
+  }),
+});
+
+/** Colours Android's date and time dialogs and text selection handles, which default to teal. */
+const withAccentColor: ConfigPlugin<{ light: string; dark: string }> = (config, { light, dark }) =>
+  withPlugins(config, [
+    [withAndroidColors, createColorMod(light)],
+    [withAndroidColorsNight, createColorMod(dark)],
+    [withAndroidStyles, addColorToTheme],
+  ]);
+
+export default withAccentColor;
