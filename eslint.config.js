@@ -1,54 +1,64 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 /** Source directories, highest layer first. A layer imports only itself and lower layers. */
 const LAYERS = [
   ['./test', './benchmarks'],
   ['./dev'],
-  ['./index.ts'],
+  ['./index.ts', './plugins', './server'],
   ['./app'],
   ['./components', './hooks', './contexts', './constants'],
-  ['./lib/store'],
-  ['./lib/rules', './lib/reports', './lib/storage', './lib/i18n', './lib/device'],
+  ['./lib'],
   ['./data'],
 ];
 
-const layerZones = LAYERS.slice(1).map((target, index) => ({
-  target,
-  from: LAYERS.slice(0, index + 1).flat(),
-  message: 'A layer must not import a higher layer. See docs/architecture.md.',
-}));
-
-const deviceZone = {
-  target: LAYERS.slice(3)
-    .flat()
-    .filter((directory) => directory !== './lib/device'),
-  from: './lib/device',
-  message: 'Only entry points import lib/device. Use the interfaces in lib/services.ts.',
-};
-
-const componentZone = {
-  target: './components',
-  from: ['./lib/store', './hooks/useAppStore.ts'],
-  message: 'Shared components take props and the theme, never the store.',
-};
+const IMPORT_ZONES = [
+  ...LAYERS.slice(1).map((target, index) => ({
+    target,
+    from: LAYERS.slice(0, index + 1).flat(),
+    message: 'A layer must not import a higher layer. See docs/architecture.md.',
+  })),
+  {
+    target: './lib/!(store){,/**}',
+    from: './lib/store',
+    message: 'lib/store imports the rest of lib, never the reverse.',
+  },
+  {
+    target: ['./{app,components,hooks,contexts,constants}/**', './lib/!(device){,/**}'],
+    from: './lib/device',
+    message: 'Only entry points import lib/device. Use the interfaces in lib/services.ts.',
+  },
+  {
+    target: './components',
+    from: ['./lib/store', './hooks/useAppStore.ts', './node_modules/react-redux'],
+    message: 'Shared components take props and the theme, never the store.',
+  },
+  {
+    target: './lib/rules',
+    from: './lib',
+    except: ['./rules'],
+    message: 'Rules are pure, so they import only lib/rules and data.',
+  },
+  {
+    target: './server',
+    from: '.',
+    except: ['./server', './lib/sync/protocol.ts', './node_modules'],
+    message: 'The server shares only the sync protocol with the app.',
+  },
+];
 
 module.exports = defineConfig([
   globalIgnores(['dist', 'dev/dist', 'dev/public', '**/.expo', 'android', 'ios']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
-      'import/no-restricted-paths': [
-        'error',
-        { zones: [...layerZones, deviceZone, componentZone] },
-      ],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: IMPORT_ZONES }],
       'import/order': [
         'error',
         {
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },
@@ -66,11 +76,54 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['index.ts', '{app,components,constants,contexts,hooks,data,lib}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': ['error', { name: '__DEV__', message: 'Move this code to dev/.' }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "BinaryExpression > Literal[value='web'], Property[key.name='web']",
+          message: 'Only dev/ has code for the browser.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.web.{js,ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Program', message: 'Pass a fake from dev/ instead of adding a .web file.' },
+      ],
+    },
+  },
+  {
     files: ['lib/{rules,reports}/**'],
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['react*', 'redux*', '@reduxjs/*', 'expo', 'expo-*', '@expo/*'] },
+        { patterns: [{ regex: '^@?(react|redux|expo)', message: 'This directory is pure.' }] },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: [
+            "MemberExpression[object.name='Date'][property.name='now']",
+            "MemberExpression[object.name='Temporal'][property.name='Now']",
+            "NewExpression[callee.name='Date'][arguments.length=0]",
+          ].join(', '),
+          message: 'Take the current time as a parameter.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['test/**'],
+    ignores: ['test/lib/device/**', 'test/support/native-setup.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'jest', property: 'mock', message: 'Pass a fake service instead.' },
       ],
     },
   },
