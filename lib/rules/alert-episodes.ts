@@ -33,7 +33,7 @@ type EpisodeInput = {
   range: IndexRange;
   /** The occurrences of one key inside `range`. */
   occurrences: Occurrence[];
-  /** The stored alerts of the same key, which supply its occurrences outside `range`. */
+  /** Stored alerts that supply the key's occurrences outside `range` without overlap. */
   alerts: Alert[];
 };
 
@@ -49,9 +49,9 @@ export function listEpisodes({ timeline, range, occurrences, alerts }: EpisodeIn
   ]);
 
   const episodes: Episode[] = [];
-  let pending: Occurrence[] = [];
+  let pendingOccurrences: Occurrence[] = [];
   segments.forEach((segment, segmentIndex) => {
-    pending.push(...segment);
+    pendingOccurrences.push(...segment);
     const last = segment[segment.length - 1];
     const nextDate = segments.at(segmentIndex + 1)?.[0].checkIn.date;
     const recoveryDate = timeline.checkIns.at(last.index + RECOVERY_CHECK_IN_COUNT)?.date;
@@ -61,8 +61,8 @@ export function listEpisodes({ timeline, range, occurrences, alerts }: EpisodeIn
     );
     if (recursBeforeRecovery && !ownerResolvedAlert) return;
 
-    episodes.push({ occurrences: pending, ownerResolvedAlert, recoveryDate });
-    pending = [];
+    episodes.push({ occurrences: pendingOccurrences, ownerResolvedAlert, recoveryDate });
+    pendingOccurrences = [];
   });
   return episodes;
 }
@@ -77,10 +77,10 @@ export function getPeakOccurrence(episode: Episode): Occurrence {
 /** Whether, later than `date`, the condition was met again after a check-in without it. */
 export function hasRecurredAfter({ occurrences }: Episode, date: string): boolean {
   return occurrences.some(
-    (occurrence, position) =>
-      position > 0 &&
+    (occurrence, arrayIndex) =>
+      arrayIndex > 0 &&
       occurrence.checkIn.date > date &&
-      occurrence.index > occurrences[position - 1].index + 1,
+      occurrence.index > occurrences[arrayIndex - 1].index + 1,
   );
 }
 

@@ -1,5 +1,6 @@
+import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
-import uniqBy from 'lodash/uniqBy';
+import sortBy from 'lodash/sortBy';
 
 import type { Alert } from '@/data/alert';
 import type { CheckIn } from '@/data/check-in';
@@ -10,7 +11,7 @@ import { RECOVERY_CHECK_IN_COUNT } from './alert-episodes';
 import { getAlertKey, isCheckInAlert, isMoreSevere, isOpenAlert } from './alert-records';
 import { listOccurrences, type Occurrence, type Timeline } from './alert-timeline';
 import { countCheckInsBefore, countCheckInsThrough, type IndexRange } from './alert-windows';
-import { addDays } from './calendar-date';
+import { addDays, isDateInRange } from './calendar-date';
 import { listLiveRecords } from './records';
 
 /** The check-ins to evaluate again, and the stored alerts that the result can change. */
@@ -96,25 +97,34 @@ function getPartitionSummary(partition: RecordTable<Alert>): PartitionSummary {
 
 /** Whether the stored alerts agree with each other and with the check-ins just before `range`. */
 function isScopeConsistent(timeline: Timeline, { range, alerts }: Scope): boolean {
-  const openAlerts = alerts.filter(isOpenAlert);
   const marginStartDate = getMarginStartDate(timeline.checkIns, range);
   const marginOccurrences = listOccurrences(timeline, {
     startIndex: Math.max(0, range.startIndex - RECOVERY_CHECK_IN_COUNT),
     endIndex: range.startIndex,
   });
   return (
-    uniqBy(openAlerts, getAlertKey).length === openAlerts.length &&
-    openAlerts.every((alert) => alert.lastMetDate >= marginStartDate) &&
-    marginOccurrences.every((occurrence) => isRecordedOnce(occurrence, alerts))
+    Object.values(groupBy(alerts, getAlertKey)).every(areAlertsDisjoint) &&
+    alerts.filter(isOpenAlert).every((alert) => alert.lastMetDate >= marginStartDate) &&
+    marginOccurrences.every((occurrence) =>
+      alerts.some((alert) => includesOccurrence(alert, occurrence)),
+    )
   );
 }
 
-function isRecordedOnce({ key, checkIn, condition }: Occurrence, alerts: Alert[]): boolean {
-  const matchingAlerts = alerts.filter(
-    (alert) =>
-      getAlertKey(alert) === key &&
-      alert.raisedDate <= checkIn.date &&
-      alert.lastMetDate >= checkIn.date,
+/** Whether each of `alerts` ended before the next one was raised. */
+function areAlertsDisjoint(alerts: Alert[]): boolean {
+  const orderedAlerts = sortBy(alerts, (alert) => alert.raisedDate);
+  return orderedAlerts.slice(1).every((alert, index) => {
+    const previous = orderedAlerts[index];
+    const previousEndDate = previous.resolvedCheckIn?.date ?? previous.lastMetDate;
+    return !isOpenAlert(previous) && previousEndDate < alert.raisedDate;
+  });
+}
+
+function includesOccurrence(alert: Alert, { key, checkIn, condition }: Occurrence): boolean {
+  return (
+    getAlertKey(alert) === key &&
+    isDateInRange(checkIn.date, { startDate: alert.raisedDate, endDate: alert.lastMetDate }) &&
+    !isMoreSevere(condition, alert)
   );
-  return matchingAlerts.length === 1 && !isMoreSevere(condition, matchingAlerts[0]);
 }
