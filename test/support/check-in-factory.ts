@@ -15,7 +15,7 @@ export function createScores(total: number): Scores {
   return Object.fromEntries(entries);
 }
 
-/** Starts from `createScores(total)`. A measure in `fields` replaces its score and alters the total. */
+/** Starts from `createScores(total)`. A score in `fields` overrides it and alters the total. */
 export function createCheckIn({
   petId = DEFAULT_PET_ID,
   date = DEFAULT_START_DATE,
