@@ -5,6 +5,7 @@ import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
 import type { Theme } from '@/constants/palette';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/spacing';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { MAX_SCORE } from '@/data/check-in';
 import { useTheme } from '@/hooks/useTheme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
@@ -21,7 +22,6 @@ type Props = {
 const THUMB_SIZE = 28;
 const TRACK_HEIGHT = 6;
 const MIDDLE_SCORE = MAX_SCORE / 2;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The first step on an unanswered slider selects the middle score, where its thumb rests. */
 export function getSteppedScore(score: number | null, step: 1 | -1): number {
@@ -29,6 +29,7 @@ export function getSteppedScore(score: number | null, step: 1 | -1): number {
 }
 
 export function ScoreSlider({ label, score, valueText, onChange }: Props): ReactNode {
+  const { t } = useLocalization();
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
 
@@ -41,13 +42,17 @@ export function ScoreSlider({ label, score, valueText, onChange }: Props): React
   return (
     <View
       accessible
-      role="slider"
+      // `role="slider"` sets no trait on iOS, so VoiceOver's swipes would not change the score.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={MAX_SCORE}
       aria-valuenow={score ?? MIDDLE_SCORE}
       aria-valuetext={valueText}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      accessibilityActions={[
+        { name: 'increment', label: t('checkIn.increase') },
+        { name: 'decrement', label: t('checkIn.decrease') },
+      ]}
       onAccessibilityAction={handleAccessibilityAction}
       style={styles.container}
     >
