@@ -3,6 +3,9 @@ import { z } from 'zod';
 /** A `YYYY-MM-DD` date. It is fixed when entered, and a time zone change never moves it. */
 export const calendarDateSchema = z.iso.date();
 
+/** A local `HH:mm` time. */
+export const timeOfDaySchema = z.iso.time({ precision: -1 });
+
 /** A UTC instant in the form of `Date.toISOString`, so that string order is time order. */
 export const timestampSchema = z.iso.datetime({ precision: 3 });
 

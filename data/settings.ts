@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { timeOfDaySchema } from './record';
+
 export const LANGUAGES = ['en', 'de', 'es', 'it', 'fr'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
@@ -7,6 +9,14 @@ export const settingsSchema = z.object({
   isOnboardingComplete: z.boolean(),
   /** Absent while the app follows the phone's language. */
   language: z.enum(LANGUAGES).optional(),
+  /** The currency of new costs. Absent while the app follows the phone's. */
+  currency: z.string().optional(),
+  /** The time of the daily check-in reminder. Absent while that is off. */
+  checkInReminder: timeOfDaySchema.optional(),
+  hasOpenedExactAlarmSettings: z.boolean().optional(),
+  /** The time zone in which the owner chose not to move dose times. */
+  declinedTimeZone: z.string().optional(),
+  lastNotificationResponseKey: z.string().optional(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,8 +1,11 @@
 import type { Alert } from './alert';
 import type { CheckIn } from './check-in';
+import type { DoseLog } from './dose-log';
 import type { Pet } from './pet';
 import type { PartitionedTable, RecordTable } from './record';
 import type { Settings } from './settings';
+import type { Therapy } from './therapy';
+import type { EffectRating, SideEffect } from './therapy-effects';
 
 /** The part of the Redux state that is written to the phone's storage. */
 export type StoredState = {
@@ -12,4 +15,11 @@ export type StoredState = {
   checkIns: PartitionedTable<CheckIn>;
   /** By pet id. */
   alerts: PartitionedTable<Alert>;
+  therapies: RecordTable<Therapy>;
+  /** By therapy id. */
+  doseLogs: PartitionedTable<DoseLog>;
+  /** By therapy id. */
+  effectRatings: PartitionedTable<EffectRating>;
+  /** By therapy id. */
+  sideEffects: PartitionedTable<SideEffect>;
 };

@@ -1,6 +1,11 @@
 import { getCalendarDate } from './rules/calendar-date';
+import type { ZonedTime } from './rules/wall-clock';
 import type { Clock } from './services';
 
 export function getToday(clock: Clock): string {
   return getCalendarDate(clock.getCurrentTime(), clock.getTimeZone());
+}
+
+export function getZonedTime(clock: Clock): ZonedTime {
+  return { nowMs: clock.getCurrentTime(), timeZone: clock.getTimeZone() };
 }

@@ -3,7 +3,8 @@ import { Temporal } from 'temporal-polyfill';
 
 import type { DateRange } from '@/data/record';
 
-const DAY_MS = 86_400_000;
+import { DAY_MS } from './durations';
+import { getLocalDateTime } from './wall-clock';
 
 /**
  * Days from 1970-01-01 to `date`. Day arithmetic runs in loops over history, so it uses the
@@ -13,8 +14,20 @@ export function getEpochDay(date: string): number {
   return Date.parse(date) / DAY_MS;
 }
 
+const datesByEpochDay = new Map<number, string>();
+
+/** The inverse of `getEpochDay`. Cached, because a dose schedule formats each date many times. */
+export function formatEpochDay(epochDay: number): string {
+  let date = datesByEpochDay.get(epochDay);
+  if (date === undefined) {
+    date = new Date(epochDay * DAY_MS).toISOString().slice(0, 10);
+    datesByEpochDay.set(epochDay, date);
+  }
+  return date;
+}
+
 export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return formatEpochDay(getEpochDay(date) + dayCount);
 }
 
 /** Negative when `endDate` is before `startDate`. */
@@ -50,8 +63,5 @@ export function getMonthRange(month: string): DateRange {
 
 /** The date that a calendar in `timeZone` shows at `timeMs`. */
 export function getCalendarDate(timeMs: number, timeZone: string): string {
-  return Temporal.Instant.fromEpochMilliseconds(timeMs)
-    .toZonedDateTimeISO(timeZone)
-    .toPlainDate()
-    .toString();
+  return getLocalDateTime(timeMs, timeZone).slice(0, 10);
 }

@@ -2,9 +2,12 @@ import type { z } from 'zod';
 
 import { alertSchema } from '@/data/alert';
 import { checkInSchema } from '@/data/check-in';
+import { doseLogSchema } from '@/data/dose-log';
 import { petSchema } from '@/data/pet';
 import { DEFAULT_SETTINGS, settingsSchema } from '@/data/settings';
 import type { StoredState } from '@/data/stored-state';
+import { therapySchema } from '@/data/therapy';
+import { effectRatingSchema, sideEffectSchema } from '@/data/therapy-effects';
 
 /** A table name, then the keys that lead to the row's value: `['checkIns', petId, month]`. */
 export type RowPath = readonly string[];
@@ -39,6 +42,18 @@ export const STORAGE_FORMAT: StorageFormat = {
     pets: { layout: 'flat', schema: petSchema },
     checkIns: { layout: 'partitioned', schema: checkInSchema, owner: { table: 'pets' } },
     alerts: { layout: 'partitioned', schema: alertSchema, owner: { table: 'pets' } },
+    therapies: {
+      layout: 'flat',
+      schema: therapySchema,
+      owner: { table: 'pets', idField: 'petId' },
+    },
+    doseLogs: { layout: 'partitioned', schema: doseLogSchema, owner: { table: 'therapies' } },
+    effectRatings: {
+      layout: 'partitioned',
+      schema: effectRatingSchema,
+      owner: { table: 'therapies' },
+    },
+    sideEffects: { layout: 'partitioned', schema: sideEffectSchema, owner: { table: 'therapies' } },
   } satisfies Record<keyof StoredState, TableDefinition>,
   migrations: [],
 };

@@ -1,0 +1,151 @@
+import sortBy from 'lodash/sortBy';
+
+import { DOSE_LOG_STATUSES, type DoseLog, type DoseLogStatus } from '@/data/dose-log';
+import type { DateRange } from '@/data/record';
+import type { DoseQuantity } from '@/data/therapy';
+
+import { addDays, getCalendarDate } from './calendar-date';
+import { sliceByDateRange } from './dated-records';
+import { getLogTimestamp, type TherapyHistory } from './dose-logs';
+import {
+  getCoveringRange,
+  listDosesInSpan,
+  listScheduledDoses,
+  type ScheduledDose,
+  type TimeSpan,
+} from './dose-schedule';
+import { DAY_MS, HOUR_MS } from './durations';
+import { getDayStartMs } from './wall-clock';
+
+export const MISSED_DOSE_THRESHOLD_MS = 3 * HOUR_MS;
+
+/** A dose this close is offered for logging, even if it falls after midnight. */
+const EARLY_LOGGING_WINDOW_MS = HOUR_MS;
+
+const MAX_BACKFILL_MS = 30 * DAY_MS;
+
+export type DoseStatus = DoseLogStatus | 'upcoming' | 'due' | 'missed';
+
+/** A dose as the owner sees it: a log, or a scheduled dose that has none. */
+export type DoseEntry = {
+  therapyId: string;
+  date: string;
+  /** The scheduled time, or for an as-needed dose the time given. */
+  timeMs: number;
+  status: DoseStatus;
+  quantity: DoseQuantity;
+  log?: DoseLog;
+  /** True when two phones each logged this dose as given. */
+  isLoggedTwice?: boolean;
+};
+
+/** Unique among all entries, and unchanged when a scheduled dose is logged or undone. */
+export function getDoseEntryKey({ therapyId, timeMs, log }: DoseEntry): string {
+  return log && !log.scheduledAt ? log.id : `${therapyId}:${timeMs}`;
+}
+
+/** A dose that is further ahead can be logged too, but not with a single tap. */
+export function isReadyToLog({ log, timeMs }: DoseEntry, nowMs: number): boolean {
+  return !log && timeMs - nowMs <= EARLY_LOGGING_WINDOW_MS;
+}
+
+function createLoggedEntry(log: DoseLog): DoseEntry {
+  const { therapyId, date, status } = log;
+  return { therapyId, date, timeMs: Date.parse(getLogTimestamp(log)), status, quantity: log, log };
+}
+
+/** Given outranks skipped. The remaining criteria make every phone choose the same log. */
+function mergeDuplicateEntries(left: DoseEntry, right: DoseEntry): DoseEntry {
+  const [winner, loser] = sortBy(
+    [left, right],
+    [
+      (entry) => DOSE_LOG_STATUSES.findIndex((status) => status === entry.status),
+      (entry) => entry.log?.id,
+    ],
+  );
+  return { ...winner, isLoggedTwice: left.isLoggedTwice || loser.status !== 'skipped' };
+}
+
+function getUnloggedStatus(timeMs: number, nowMs: number): DoseStatus {
+  if (nowMs < timeMs) return 'upcoming';
+  return nowMs < timeMs + MISSED_DOSE_THRESHOLD_MS ? 'due' : 'missed';
+}
+
+/** The doses of `range`, ascending. A log is listed even if its dose is no longer scheduled. */
+export function listDoseEntries(
+  { therapy, logs }: TherapyHistory,
+  range: DateRange,
+  nowMs: number,
+): DoseEntry[] {
+  const scheduledEntries = new Map<number, DoseEntry>();
+  const asNeededEntries: DoseEntry[] = [];
+  for (const log of sliceByDateRange(logs, range)) {
+    const entry = createLoggedEntry(log);
+    if (log.scheduledAt === undefined) {
+      asNeededEntries.push(entry);
+      continue;
+    }
+    const duplicate = scheduledEntries.get(entry.timeMs);
+    scheduledEntries.set(entry.timeMs, duplicate ? mergeDuplicateEntries(duplicate, entry) : entry);
+  }
+
+  // A dose more than a day before the therapy was entered counts only if it is logged.
+  const trackingStartMs = Date.parse(therapy.createdAt) - DAY_MS;
+  for (const { therapyId, date, timeMs, regimen } of listScheduledDoses(therapy, range)) {
+    if (timeMs < trackingStartMs || scheduledEntries.has(timeMs)) continue;
+    const status = getUnloggedStatus(timeMs, nowMs);
+    scheduledEntries.set(timeMs, { therapyId, date, timeMs, status, quantity: regimen });
+  }
+
+  return Array.from(scheduledEntries.values())
+    .concat(asNeededEntries)
+    .sort((left, right) => left.timeMs - right.timeMs);
+}
+
+/** The entry of the dose that is, or was, scheduled at `scheduledAt`. */
+export function findDoseEntry(
+  history: TherapyHistory,
+  scheduledAt: string,
+  nowMs: number,
+): DoseEntry | undefined {
+  const timeMs = Date.parse(scheduledAt);
+  return listDoseEntries(history, getCoveringRange({ startMs: timeMs, endMs: timeMs }), nowMs).find(
+    (entry) => (entry.log ? entry.log.scheduledAt === scheduledAt : entry.timeMs === timeMs),
+  );
+}
+
+/** The doses of the current day in `timeZone`, and those just before or after its midnights. */
+export function listTodayEntries(
+  history: TherapyHistory,
+  nowMs: number,
+  timeZone: string,
+): DoseEntry[] {
+  const today = getCalendarDate(nowMs, timeZone);
+  const startMs = Math.min(getDayStartMs(today, timeZone), nowMs - MISSED_DOSE_THRESHOLD_MS + 1);
+  const endMs = Math.max(
+    getDayStartMs(addDays(today, 1), timeZone),
+    nowMs + EARLY_LOGGING_WINDOW_MS,
+  );
+  return listDoseEntries(history, getCoveringRange({ startMs, endMs }), nowMs).filter(
+    ({ timeMs }) => timeMs >= startMs && timeMs < endMs,
+  );
+}
+
+export function listUnloggedDoses(
+  { therapy, logs }: TherapyHistory,
+  span: TimeSpan,
+): ScheduledDose[] {
+  const loggedTimes = new Set(
+    sliceByDateRange(logs, getCoveringRange(span)).map(
+      ({ scheduledAt }) => scheduledAt && Date.parse(scheduledAt),
+    ),
+  );
+  return listDosesInSpan(therapy, span).filter(({ timeMs }) => !loggedTimes.has(timeMs));
+}
+
+/** The doses from before the therapy was entered that the owner can still log with one tap. */
+export function listBackfillDoses(history: TherapyHistory): ScheduledDose[] {
+  if (history.therapy.isBackfillAnswered) return [];
+  const endMs = Date.parse(history.therapy.createdAt);
+  return listUnloggedDoses(history, { startMs: endMs - MAX_BACKFILL_MS, endMs });
+}

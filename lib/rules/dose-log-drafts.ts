@@ -1,0 +1,90 @@
+import type { DoseLog, DoseLogStatus } from '@/data/dose-log';
+import type { BaseRecord } from '@/data/record';
+import type { Dosage, Therapy } from '@/data/therapy';
+
+import { getCalendarDate } from './calendar-date';
+import { getDoseTimestamp, listDosesInSpan, type ScheduledDose } from './dose-schedule';
+import { DAY_MS } from './durations';
+import { formatTimestamp } from './records';
+import { getRegimenAt } from './regimens';
+import type { ZonedTime } from './wall-clock';
+
+export type DoseLogDraft = Omit<DoseLog, keyof BaseRecord>;
+
+/** What the owner states about a dose. An omitted amount or time keeps its value. */
+export type DoseDetails = { status: DoseLogStatus } & Partial<
+  Pick<DoseLog, 'givenAt' | 'doseAmount' | 'note'>
+>;
+
+function getDosageFields({
+  doseAmount,
+  doseUnit,
+  costPerDoseMinor,
+}: Dosage): Pick<DoseLog, 'doseAmount' | 'doseUnit' | 'costMinor'> {
+  return { doseAmount, doseUnit, costMinor: costPerDoseMinor };
+}
+
+/**
+ * The time to record for a dose logged with one tap. That is now, unless the dose is so old that
+ * the tap must be a correction: a day has passed, or the next dose has come due.
+ */
+export function getDefaultGivenMs(therapy: Therapy, scheduledMs: number, nowMs: number): number {
+  const isCorrection =
+    nowMs - scheduledMs >= DAY_MS ||
+    listDosesInSpan(therapy, { startMs: scheduledMs + 1, endMs: nowMs + 1 }).length > 0;
+  return isCorrection ? scheduledMs : nowMs;
+}
+
+export function createScheduledDraft(
+  dose: ScheduledDose,
+  givenMs: number,
+  nowMs: number,
+): DoseLogDraft {
+  return {
+    ...getDosageFields(dose.regimen),
+    therapyId: dose.therapyId,
+    date: dose.date,
+    scheduledAt: getDoseTimestamp(dose),
+    status: 'given',
+    loggedAt: formatTimestamp(nowMs),
+    givenAt: formatTimestamp(givenMs),
+  };
+}
+
+export function createAsNeededDraft(
+  therapy: Therapy,
+  { nowMs, timeZone }: ZonedTime,
+): DoseLogDraft {
+  return {
+    ...getDosageFields(getRegimenAt(therapy, nowMs)),
+    therapyId: therapy.id,
+    date: getCalendarDate(nowMs, timeZone),
+    status: 'given',
+    loggedAt: formatTimestamp(nowMs),
+    givenAt: formatTimestamp(nowMs),
+  };
+}
+
+/** The cost follows the amount, and an as-needed dose's date follows the time given. */
+export function applyDoseDetails(
+  draft: DoseLogDraft,
+  details: DoseDetails,
+  timeZone: string,
+): DoseLogDraft {
+  const {
+    status,
+    note,
+    doseAmount = draft.doseAmount,
+    givenAt = draft.givenAt ?? draft.loggedAt,
+  } = details;
+  const isDateFixed = draft.scheduledAt !== undefined || givenAt === draft.givenAt;
+  return {
+    ...draft,
+    status,
+    note,
+    doseAmount,
+    date: isDateFixed ? draft.date : getCalendarDate(Date.parse(givenAt), timeZone),
+    givenAt: status === 'skipped' ? undefined : givenAt,
+    costMinor: draft.costMinor && Math.round((draft.costMinor * doseAmount) / draft.doseAmount),
+  };
+}

@@ -1,0 +1,27 @@
+import findLast from 'lodash/findLast';
+import maxBy from 'lodash/maxBy';
+import takeRightWhile from 'lodash/takeRightWhile';
+
+import type { DoseLog } from '@/data/dose-log';
+import type { Therapy } from '@/data/therapy';
+
+import { addDays } from './calendar-date';
+
+/** A therapy with all of its live dose logs, ascending by date. */
+export type TherapyHistory = { therapy: Therapy; logs: DoseLog[] };
+
+/** The scheduled time, or for an as-needed dose the time given. */
+export function getLogTimestamp(log: DoseLog): string {
+  return log.scheduledAt ?? log.givenAt ?? log.loggedAt;
+}
+
+export function findLastGivenAt(logs: DoseLog[]): string | undefined {
+  const lastLog = findLast(logs, (log) => log.givenAt !== undefined);
+  if (!lastLog) return undefined;
+  // An earlier dose may have been given late, after the one that follows it.
+  const startDate = addDays(lastLog.date, -7);
+  return maxBy(
+    takeRightWhile(logs, (log) => log.date >= startDate),
+    'givenAt',
+  )?.givenAt;
+}

@@ -1,0 +1,131 @@
+import findLastIndex from 'lodash/findLastIndex';
+import isEqual from 'lodash/isEqual';
+
+import type { Dosage, Regimen, Schedule, Therapy } from '@/data/therapy';
+
+import { addDays, getCalendarDate } from './calendar-date';
+import { DAY_MS, HOUR_MS } from './durations';
+import { formatTimestamp } from './records';
+import { getDayStartMs } from './wall-clock';
+
+export function getDosage({ doseAmount, doseUnit, costPerDoseMinor, costPerUnit }: Dosage): Dosage {
+  return { doseAmount, doseUnit, costPerDoseMinor, costPerUnit };
+}
+
+export function getSchedule({ frequencyType, frequencyN, reminderTimes }: Schedule): Schedule {
+  return { frequencyType, frequencyN, reminderTimes };
+}
+
+export function isSameDosage(left: Dosage, right: Dosage): boolean {
+  return isEqual(getDosage(left), getDosage(right));
+}
+
+export function isSameSchedule(left: Schedule, right: Schedule): boolean {
+  return isEqual(getSchedule(left), getSchedule(right));
+}
+
+/** True for the schedules that step from their first dose instead of repeating daily times. */
+export function isIntervalFrequency(
+  frequencyType: Schedule['frequencyType'],
+): frequencyType is 'every_n_hours' | 'every_n_days' {
+  return frequencyType === 'every_n_hours' || frequencyType === 'every_n_days';
+}
+
+/** The mean wall-clock time between two doses, or 0 for `as_needed`. */
+export function getDoseIntervalMs({
+  frequencyType,
+  frequencyN = 1,
+  reminderTimes,
+}: Schedule): number {
+  switch (frequencyType) {
+    case 'once_daily':
+    case 'twice_daily':
+      return DAY_MS / reminderTimes.length;
+    case 'every_n_hours':
+      return frequencyN * HOUR_MS;
+    case 'every_n_days':
+      return frequencyN * DAY_MS;
+    case 'as_needed':
+      return 0;
+  }
+}
+
+export function getRegimenStartMs({ effectiveAt, effectiveDate, timeZone }: Regimen): number {
+  return effectiveAt ? Date.parse(effectiveAt) : getDayStartMs(effectiveDate, timeZone);
+}
+
+export function setRegimenStart(regimen: Regimen, startMs: number): Regimen {
+  const effectiveDate = getCalendarDate(startMs, regimen.timeZone);
+  const isDayStart = startMs === getDayStartMs(effectiveDate, regimen.timeZone);
+  return {
+    ...regimen,
+    effectiveDate,
+    effectiveAt: isDayStart ? undefined : formatTimestamp(startMs),
+  };
+}
+
+/** The index of the regimen in force at `timeMs`, or 0 before the first one starts. */
+export function getRegimenIndexAt(regimens: Regimen[], timeMs: number): number {
+  return Math.max(
+    0,
+    findLastIndex(regimens, (regimen) => getRegimenStartMs(regimen) <= timeMs),
+  );
+}
+
+export function getRegimenAt({ regimens }: Therapy, timeMs: number): Regimen {
+  return regimens[getRegimenIndexAt(regimens, timeMs)];
+}
+
+/** Splits `regimens` at `timeMs` without changing any dose. `later` is never empty. */
+export function splitRegimens(
+  regimens: Regimen[],
+  timeMs: number,
+): { earlier: Regimen[]; later: Regimen[] } {
+  const index = getRegimenIndexAt(regimens, timeMs);
+  if (getRegimenStartMs(regimens[index]) >= timeMs) {
+    return { earlier: regimens.slice(0, index), later: regimens.slice(index) };
+  }
+  return {
+    earlier: regimens.slice(0, index + 1),
+    later: [setRegimenStart(regimens[index], timeMs), ...regimens.slice(index + 1)],
+  };
+}
+
+/** The instant from which `therapy` has no more doses, or Infinity. */
+export function getTherapyEndMs({ endDate, regimens }: Therapy): number {
+  const { stoppedAt, timeZone } = regimens[regimens.length - 1];
+  return Math.min(
+    stoppedAt ? Date.parse(stoppedAt) : Infinity,
+    endDate ? getDayStartMs(addDays(endDate, 1), timeZone) : Infinity,
+  );
+}
+
+/** A therapy that starts in the future is active too. */
+export function isTherapyActive(therapy: Therapy, nowMs: number): boolean {
+  return nowMs < getTherapyEndMs(therapy);
+}
+
+/** The regimen in force now, or the last one that was in force before the therapy ended. */
+export function getCurrentRegimen(therapy: Therapy, nowMs: number): Regimen {
+  return getRegimenAt(therapy, Math.min(nowMs, getTherapyEndMs(therapy) - 1));
+}
+
+export type RegimenPhase = 'past' | 'current' | 'planned';
+
+export function getRegimenPhase(therapy: Therapy, regimen: Regimen, nowMs: number): RegimenPhase {
+  if (getRegimenStartMs(regimen) > nowMs) return 'planned';
+  return isTherapyActive(therapy, nowMs) && regimen === getRegimenAt(therapy, nowMs)
+    ? 'current'
+    : 'past';
+}
+
+export function isAvailableAsNeeded(therapy: Therapy, nowMs: number): boolean {
+  const regimen = getRegimenAt(therapy, nowMs);
+  return (
+    regimen.frequencyType === 'as_needed' && getRegimenPhase(therapy, regimen, nowMs) === 'current'
+  );
+}
+
+export function hasCost({ regimens }: Therapy): boolean {
+  return regimens.some((regimen) => regimen.costPerDoseMinor !== undefined);
+}

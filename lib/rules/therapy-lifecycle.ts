@@ -1,0 +1,73 @@
+import type { Regimen, Therapy } from '@/data/therapy';
+
+import { getCalendarDate } from './calendar-date';
+import type { TherapyHistory } from './dose-logs';
+import { spacePlannedSteps } from './first-dose';
+import { formatTimestamp } from './records';
+import {
+  getDoseIntervalMs,
+  getRegimenIndexAt,
+  getRegimenStartMs,
+  getTherapyEndMs,
+  isIntervalFrequency,
+  setRegimenStart,
+} from './regimens';
+import { formatWallTime, parseWallTime } from './wall-clock';
+
+/** Drops the steps planned after `stopMs`, and stops the regimen that is in force then. */
+function stopRegimens(regimens: Regimen[], stopMs: number): Regimen[] {
+  const index = getRegimenIndexAt(regimens, stopMs - 1);
+  const { stoppedAt = formatTimestamp(stopMs) } = regimens[index];
+  return [...regimens.slice(0, index), { ...regimens[index], stoppedAt }];
+}
+
+/** Ends `therapy` at once, which also cancels the rest of today's doses. */
+export function stopTherapy(therapy: Therapy, nowMs: number): Therapy {
+  const regimens = stopRegimens(therapy.regimens, nowMs);
+  const today = getCalendarDate(nowMs, regimens[regimens.length - 1].timeZone);
+  const startDate = therapy.startDate > today ? today : therapy.startDate;
+  return { ...therapy, regimens, startDate, endDate: today };
+}
+
+/** Continues an ended therapy from `startMs`. The pause before it has no doses. */
+export function resumeTherapy(therapy: Therapy, startMs: number, timeZone: string): Therapy {
+  const stopped = stopRegimens(therapy.regimens, getTherapyEndMs(therapy));
+  const resumed = setRegimenStart(
+    { ...stopped[stopped.length - 1], stoppedAt: undefined, timeZone },
+    startMs,
+  );
+  const started = stopped.filter((regimen) => getRegimenStartMs(regimen) < startMs);
+  return { ...therapy, regimens: [...started, resumed], endDate: undefined };
+}
+
+/** An earlier `startDate` extends the first regimen backwards. No remaining dose changes its time. */
+export function moveStartDate(therapy: Therapy, startDate: string): Therapy {
+  const [first, ...rest] = therapy.regimens;
+  if (startDate >= therapy.startDate || startDate >= first.effectiveDate)
+    return { ...therapy, startDate };
+
+  const dayStartMs = Date.parse(startDate);
+  const phaseMs = isIntervalFrequency(first.frequencyType)
+    ? (parseWallTime(first.firstDoseDateTime) - dayStartMs) % getDoseIntervalMs(first)
+    : 0;
+  const extended = {
+    ...first,
+    effectiveDate: startDate,
+    effectiveAt: undefined,
+    firstDoseDateTime: formatWallTime(dayStartMs + phaseMs),
+  };
+  return { ...therapy, startDate, regimens: [extended, ...rest] };
+}
+
+/** Removes the taper step that starts at `startMs`, unless it has begun or is the first regimen. */
+export function removePlannedStep(
+  { therapy, logs }: TherapyHistory,
+  startMs: number,
+  nowMs: number,
+): Therapy {
+  if (startMs <= nowMs) return therapy;
+  const regimens = therapy.regimens.filter(
+    (regimen, index) => index === 0 || getRegimenStartMs(regimen) !== startMs,
+  );
+  return spacePlannedSteps({ therapy: { ...therapy, regimens }, logs }, nowMs);
+}
