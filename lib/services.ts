@@ -1,5 +1,8 @@
 import type { ComponentType } from 'react';
 
+import type { DoseLogStatus } from '@/data/dose-log';
+import type { ReminderRepeat, ReminderSubject } from '@/data/reminder';
+
 export type Unsubscribe = () => void;
 
 export interface Clock {
@@ -37,7 +40,33 @@ export type DeviceLocale = {
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
+export type NotificationPayload = { title: string; body: string; subject: ReminderSubject };
+
+export type NotificationLabels = { channelName: string; actions: Record<DoseLogStatus, string> };
+
+/** `open` is a tap on the notification's body. */
+export type NotificationResponse = { action: DoseLogStatus | 'open'; subject: ReminderSubject };
+
 export interface Notifier {
+  /** How many notifications the app may keep pending. */
+  readonly capacity: number;
+  /** Replaces a pending notification with the same `id`. `scheduled` is false without permission. */
+  schedule(
+    id: string,
+    fireAt: string,
+    repeat: ReminderRepeat,
+    payload: NotificationPayload,
+  ): Promise<{ scheduled: boolean }>;
+  /** Removes the notification, whether it is pending or displayed. */
+  cancel(id: string): Promise<void>;
+  cancelAllForPet(petId: string): Promise<void>;
+  /** All pending and displayed notifications. */
+  listNotifications(): Promise<{ id: string; subject: ReminderSubject }[]>;
+  setLabels(labels: NotificationLabels): Promise<void>;
+  /** Also delivers the response that launched the app, once. */
+  subscribeToResponses(listener: (response: NotificationResponse) => void): Unsubscribe;
+  /** Present from Android 12 on, where punctual alarms are a system setting. Resolves on return. */
+  openExactAlarmSettings?: () => Promise<void>;
   permission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
 }

@@ -3,10 +3,9 @@ import compact from 'lodash/compact';
 
 import type { Alert } from '@/data/alert';
 import type { Pet } from '@/data/pet';
+import { DAYS_PER_WEEK } from '@/lib/rules/durations';
 
 export type AlertText = { title: string; message: string };
-
-const DAYS_PER_WEEK = 7;
 
 function formatCriticalTotal(totals: number[], name: string, t: TFunction): AlertText {
   const variant = (['oneDay', 'twoDays', 'threeDays'] as const)[totals.length - 1];

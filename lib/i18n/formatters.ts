@@ -1,6 +1,9 @@
 import memoize from 'lodash/memoize';
+import once from 'lodash/once';
 
 import { addDays } from '@/lib/rules/calendar-date';
+import { convertToMajorUnits } from '@/lib/rules/money';
+import { parseWallTime } from '@/lib/rules/wall-clock';
 
 const REFERENCE_SUNDAY = '2023-01-01';
 
@@ -22,10 +25,13 @@ export type Formatters = {
   formatWeekday: (weekday: number, width: 'short' | 'long') => string;
   /** Never groups thousands, so that `parseDecimalInput` can read the result back. */
   formatNumber: (value: number, maximumFractionDigits?: number) => string;
+  /** `time` is `HH:mm`. */
+  formatTime: (time: string) => string;
+  formatPercent: (percent: number) => string;
+  formatMoney: (amountMinor: number, currency: string) => string;
 };
 
-/** Memoized at each level, because Hermes constructs `Intl` formatters slowly. */
-export const getFormatters = memoize((localeTag: string): Formatters => {
+function createFormatters(localeTag: string, uses24HourClock: boolean): Formatters {
   const getDateFormat = memoize(
     (style: DateStyle) =>
       new Intl.DateTimeFormat(localeTag, { ...DATE_STYLES[style], timeZone: 'UTC' }),
@@ -34,12 +40,32 @@ export const getFormatters = memoize((localeTag: string): Formatters => {
     (maximumFractionDigits: number) =>
       new Intl.NumberFormat(localeTag, { maximumFractionDigits, useGrouping: false }),
   );
+  const getTimeFormat = once(
+    () =>
+      new Intl.DateTimeFormat(localeTag, {
+        hour: uses24HourClock ? '2-digit' : 'numeric',
+        minute: '2-digit',
+        hourCycle: uses24HourClock ? 'h23' : 'h12',
+        timeZone: 'UTC',
+      }),
+  );
+  const getPercentFormat = once(() => new Intl.NumberFormat(localeTag, { style: 'percent' }));
+  const getMoneyFormat = memoize(
+    (currency: string) => new Intl.NumberFormat(localeTag, { style: 'currency', currency }),
+  );
 
   return {
+    formatTime: (time) => getTimeFormat().format(parseWallTime(`${REFERENCE_SUNDAY}T${time}`)),
+    formatPercent: (percent) => getPercentFormat().format(percent / 100),
+    formatMoney: (amountMinor, currency) =>
+      getMoneyFormat(currency).format(convertToMajorUnits(amountMinor, currency)),
     formatDate: (date, style) => getDateFormat(style).format(Date.parse(date)),
     formatWeekday: (weekday, width) =>
       getDateFormat(`${width}Weekday`).format(Date.parse(addDays(REFERENCE_SUNDAY, weekday))),
     formatNumber: (value, maximumFractionDigits = 3) =>
       getNumberFormat(maximumFractionDigits).format(value),
   };
-});
+}
+
+/** Memoized at each level, because Hermes constructs `Intl` formatters slowly. */
+export const getFormatters = memoize(createFormatters, (...parameters) => parameters.join());

@@ -28,7 +28,7 @@ export function getLocalization(
   const language = selectedLanguage ?? getDeviceLanguage(deviceLocale);
   const localeTag = deviceLocale.regionCode ? `${language}-${deviceLocale.regionCode}` : language;
   return {
-    ...getFormatters(localeTag),
+    ...getFormatters(localeTag, deviceLocale.uses24HourClock),
     t: getI18nInstance(language).getFixedT(language),
     language,
     localeTag,

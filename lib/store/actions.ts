@@ -2,8 +2,11 @@ import { createAction } from '@reduxjs/toolkit';
 
 import type { Alert } from '@/data/alert';
 import type { CheckIn } from '@/data/check-in';
+import type { DoseLog } from '@/data/dose-log';
 import type { Pet } from '@/data/pet';
 import type { BaseRecord, Tombstone } from '@/data/record';
+import type { Therapy } from '@/data/therapy';
+import type { EffectRating, SideEffect } from '@/data/therapy-effects';
 
 export type PartitionWrite<T extends BaseRecord> = {
   ownerId: string;
@@ -16,6 +19,10 @@ export type RecordWrites = {
   pets?: (Pet | Tombstone)[];
   checkIns?: PartitionWrite<CheckIn>[];
   alerts?: PartitionWrite<Alert>[];
+  therapies?: (Therapy | Tombstone)[];
+  doseLogs?: PartitionWrite<DoseLog>[];
+  effectRatings?: PartitionWrite<EffectRating>[];
+  sideEffects?: PartitionWrite<SideEffect>[];
 };
 
 /** The only action that changes a record. Thunks compute the writes; reducers only store them. */

@@ -2,21 +2,37 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import type { Alert } from '@/data/alert';
 import type { CheckIn } from '@/data/check-in';
+import type { DoseLog } from '@/data/dose-log';
 import type { Pet } from '@/data/pet';
+import type { Therapy } from '@/data/therapy';
+import type { EffectRating, SideEffect } from '@/data/therapy-effects';
 
 import type { RecordWrites } from './actions';
+import { remindersSlice } from './reminders-slice';
 import { settingsSlice } from './settings-slice';
 import { storageSlice } from './storage-slice';
 import { createPartitionedTableReducer, createTableReducer } from './table-reducers';
 
 const getPetWrites = (writes: RecordWrites): RecordWrites['pets'] => writes.pets;
+const getTherapyWrites = (writes: RecordWrites): RecordWrites['therapies'] => writes.therapies;
 
 export const rootReducer = combineReducers({
   storage: storageSlice.reducer,
+  reminders: remindersSlice.reducer,
   settings: settingsSlice.reducer,
   pets: createTableReducer<Pet>(getPetWrites),
   checkIns: createPartitionedTableReducer<CheckIn>((writes) => writes.checkIns, getPetWrites),
   alerts: createPartitionedTableReducer<Alert>((writes) => writes.alerts, getPetWrites),
+  therapies: createTableReducer<Therapy>(getTherapyWrites),
+  doseLogs: createPartitionedTableReducer<DoseLog>((writes) => writes.doseLogs, getTherapyWrites),
+  effectRatings: createPartitionedTableReducer<EffectRating>(
+    (writes) => writes.effectRatings,
+    getTherapyWrites,
+  ),
+  sideEffects: createPartitionedTableReducer<SideEffect>(
+    (writes) => writes.sideEffects,
+    getTherapyWrites,
+  ),
 });
 
 export type RootState = ReturnType<typeof rootReducer>;

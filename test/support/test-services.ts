@@ -43,11 +43,15 @@ function createSequentialUuid(): string {
 export function createTestServices<Overrides extends Partial<Services> = object>(
   overrides: Overrides = {} as Overrides,
 ): Omit<TestServices, keyof Overrides> & Overrides {
+  const clock = createFakeClock(TEST_TIME, TEST_TIME_ZONE);
+  const notifierClock = overrides.clock ?? clock;
+  const notifier = createFakeNotifier(notifierClock);
+  notifierClock.subscribe(notifier.fireDueNotifications);
   const services: TestServices = {
-    clock: createFakeClock(TEST_TIME, TEST_TIME_ZONE),
+    clock,
     lifecycle: createEmitter<LifecycleEvent>(),
     storage: createMemoryStorage(),
-    notifier: createFakeNotifier(),
+    notifier,
     photos: createFakePhotoService(),
     links: createFakeLinkOpener(),
     fileSharer: createFakeFileSharer(),

@@ -1,5 +1,4 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import sortBy from 'lodash/sortBy';
 
 import type { BaseRecord, MonthlyPartitions, RecordTable } from '@/data/record';
 import { listLiveRecords } from '@/lib/rules/records';
@@ -21,5 +20,7 @@ export function createPartitionReader<T extends BaseRecord>(
 }
 
 export function sortByDate<T extends { date: string }>(records: T[]): T[] {
-  return sortBy(records, 'date');
+  return [...records].sort(
+    (left, right) => Number(left.date > right.date) - Number(left.date < right.date),
+  );
 }

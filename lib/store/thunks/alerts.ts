@@ -21,7 +21,12 @@ function writeAlert(alert: Alert): ReturnType<typeof recordsWritten> {
   });
 }
 
-export function reconcilePetAlerts(petId: string, fromDate: string): AppThunk {
+/** `throughDate` is the last date that changed. Without it, every later date counts as changed. */
+export function reconcilePetAlerts(
+  petId: string,
+  fromDate: string,
+  throughDate?: string,
+): AppThunk {
   return (dispatch, getState, { clock }) => {
     const state = getState();
     const pet = selectPet(state, petId);
@@ -31,6 +36,7 @@ export function reconcilePetAlerts(petId: string, fromDate: string): AppThunk {
       checkIns: selectCheckIns(state, petId),
       alerts: state.alerts[petId] ?? {},
       fromDate,
+      throughDate,
       nowMs: clock.getCurrentTime(),
     });
     if (changes.length === 0) return;

@@ -16,7 +16,7 @@ export type CheckInInput = Pick<CheckIn, 'petId' | 'date' | 'notes' | 'measureNo
 function writeCheckIn(petId: string, date: string, record: CheckIn | Tombstone): AppThunk {
   return (dispatch) => {
     dispatch(recordsWritten({ checkIns: [{ ownerId: petId, month: getMonth(date), record }] }));
-    dispatch(reconcilePetAlerts(petId, date));
+    dispatch(reconcilePetAlerts(petId, date, date));
   };
 }
 

@@ -6,6 +6,7 @@ import { selectCheckIns } from '../selectors/check-ins';
 import { selectPet } from '../selectors/pets';
 import type { AppThunk } from '../types';
 import { reconcilePetAlerts } from './alerts';
+import { selectTherapyHistories } from '../selectors/therapies';
 
 /** Returns the new pet's id. */
 export function addPet(input: PetInput): AppThunk<string> {
@@ -36,6 +37,11 @@ export function updatePet(petId: string, changes: Partial<PetInput>): AppThunk {
 export function deletePet(petId: string): AppThunk {
   return (dispatch, getState, { clock }) => {
     const pet = selectPet(getState(), petId);
-    if (pet) dispatch(recordsWritten({ pets: [createTombstone(pet, clock.getCurrentTime())] }));
+    if (!pet) return;
+    const nowMs = clock.getCurrentTime();
+    const therapies = selectTherapyHistories(getState(), petId).map(({ therapy }) =>
+      createTombstone(therapy, nowMs),
+    );
+    dispatch(recordsWritten({ pets: [createTombstone(pet, nowMs)], therapies }));
   };
 }

@@ -1,0 +1,56 @@
+import upperFirst from 'lodash/upperFirst';
+
+import type { DoseEntry } from '@/lib/rules/dose-entries';
+import type { ZonedTime } from '@/lib/rules/wall-clock';
+
+import { formatDuration, formatRecentTime } from './date-text';
+import type { Localization } from './localization';
+
+/** "last given: 6:05 AM". */
+export function formatLastGiven(
+  lastGivenAt: string | undefined,
+  time: ZonedTime,
+  localization: Localization,
+): string {
+  const { t } = localization;
+  if (!lastGivenAt) return t('doses.neverGiven');
+  return t('doses.lastGiven', {
+    time: formatRecentTime(Date.parse(lastGivenAt), time, localization),
+  });
+}
+
+/** When this dose was given, or otherwise when the last one was. */
+export function formatGivenTime(
+  { log }: DoseEntry,
+  lastGivenAt: string | undefined,
+  time: ZonedTime,
+  localization: Localization,
+): string {
+  if (!log?.givenAt) return formatLastGiven(lastGivenAt, time, localization);
+  return localization.t('doses.givenAt', {
+    time: formatRecentTime(Date.parse(log.givenAt), time, localization),
+  });
+}
+
+/** "In 3 h 20 min". */
+export function formatTimeUntil(
+  timeMs: number,
+  { nowMs }: ZonedTime,
+  localization: Localization,
+): string {
+  return localization.t('doses.dueIn', { duration: formatDuration(timeMs - nowMs, localization) });
+}
+
+/** What the owner must know before acting on a dose. */
+export function formatDoseNotice(
+  entry: DoseEntry,
+  lastGivenAt: string | undefined,
+  time: ZonedTime,
+  localization: Localization,
+): { title: string; message: string } {
+  const duration = formatDuration(entry.timeMs - time.nowMs, localization);
+  return {
+    title: localization.t(`doseSheet.notices.${entry.status}`, { duration }),
+    message: upperFirst(formatGivenTime(entry, lastGivenAt, time, localization)),
+  };
+}

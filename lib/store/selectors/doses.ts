@@ -1,0 +1,103 @@
+import { createSelector } from '@reduxjs/toolkit';
+import minBy from 'lodash/minBy';
+import sortBy from 'lodash/sortBy';
+
+import type { DateRange } from '@/data/record';
+import type { Therapy } from '@/data/therapy';
+import { summarizeDoses } from '@/lib/rules/adherence';
+import {
+  type DoseEntry,
+  listBackfillDoses,
+  listDoseEntries,
+  listTodayEntries,
+} from '@/lib/rules/dose-entries';
+import { findLastGivenAt } from '@/lib/rules/dose-logs';
+import { listNextDoses } from '@/lib/rules/dose-schedule';
+import { isScheduledInOtherZone, moveToTimeZone } from '@/lib/rules/time-zone-change';
+import type { ZonedTime } from '@/lib/rules/wall-clock';
+
+import type { RootState } from '../root-reducer';
+import {
+  selectAllTherapyHistories,
+  selectTherapyHistories,
+  selectTherapyHistory,
+} from './therapies';
+
+export type TodayDose = { therapy: Therapy; entry: DoseEntry; lastGivenAt: string | undefined };
+
+/** Ascending by time. */
+export const selectDoseEntries = createSelector(
+  [
+    (state: RootState, therapyId: string) => selectTherapyHistory(state, therapyId),
+    (_state: RootState, _therapyId: string, range: DateRange) => range.startDate,
+    (_state: RootState, _therapyId: string, range: DateRange) => range.endDate,
+    (_state: RootState, _therapyId: string, _range: DateRange, nowMs: number) => nowMs,
+  ],
+  (history, startDate, endDate, nowMs) =>
+    history ? listDoseEntries(history, { startDate, endDate }, nowMs) : [],
+);
+
+export const selectDoseSummary = createSelector([selectDoseEntries], summarizeDoses);
+
+/** The doses that are logged or have come due, newest first. */
+export const selectDoseLogEntries = createSelector([selectDoseEntries], (entries) =>
+  entries.filter((entry) => entry.status !== 'upcoming').reverse(),
+);
+
+export function selectLastGivenAt(state: RootState, therapyId: string): string | undefined {
+  return findLastGivenAt(selectTherapyHistory(state, therapyId)?.logs ?? []);
+}
+
+/** The soonest future dose among a pet's therapies. */
+export const selectNextDose = createSelector(
+  [
+    (state: RootState, petId: string) => selectTherapyHistories(state, petId),
+    (_state: RootState, _petId: string, nowMs: number) => nowMs,
+  ],
+  (histories, nowMs) =>
+    minBy(
+      histories.flatMap(({ therapy }) =>
+        listNextDoses(therapy, nowMs, 1).map(({ timeMs }) => ({ therapy, timeMs })),
+      ),
+      'timeMs',
+    ),
+);
+
+export const selectTodayDoses = createSelector(
+  [
+    (state: RootState, petId: string) => selectTherapyHistories(state, petId),
+    (_state: RootState, _petId: string, time: ZonedTime) => time.nowMs,
+    (_state: RootState, _petId: string, time: ZonedTime) => time.timeZone,
+  ],
+  (histories, nowMs, timeZone): TodayDose[] => {
+    const doses = histories.flatMap((history) => {
+      const lastGivenAt = findLastGivenAt(history.logs);
+      return listTodayEntries(history, nowMs, timeZone).map((entry) => ({
+        therapy: history.therapy,
+        entry,
+        lastGivenAt,
+      }));
+    });
+    return sortBy(doses, ({ entry }) => entry.timeMs);
+  },
+);
+
+/** A pet's therapies with doses from before they were entered, which the owner is asked about. */
+export const selectBackfillPrompts = createSelector([selectTherapyHistories], (histories) =>
+  histories
+    .map((history) => ({ therapy: history.therapy, doses: listBackfillDoses(history) }))
+    .filter(({ doses }) => doses.length > 0),
+);
+
+/** Each therapy that follows another time zone, as it would be after a move to the phone's. */
+export const selectTimeZoneMoves = createSelector(
+  [
+    (state: RootState) => selectAllTherapyHistories(state),
+    (_state: RootState, time: ZonedTime) => time.nowMs,
+    (_state: RootState, time: ZonedTime) => time.timeZone,
+  ],
+  (histories, nowMs, timeZone) =>
+    histories
+      .filter((history) => isScheduledInOtherZone(history, timeZone, nowMs))
+      .map((history) => moveToTimeZone(history, timeZone, nowMs)),
+);

@@ -1,0 +1,59 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import sortBy from 'lodash/sortBy';
+
+import type { DoseLog } from '@/data/dose-log';
+import type { MonthlyPartitions } from '@/data/record';
+import type { Therapy } from '@/data/therapy';
+import type { EffectRating, SideEffect } from '@/data/therapy-effects';
+import type { TherapyHistory } from '@/lib/rules/dose-logs';
+import { findLiveRecord, listLiveRecords } from '@/lib/rules/records';
+
+import type { RootState } from '../root-reducer';
+import { createPartitionReader, sortByDate } from './partitions';
+
+const listDoseLogs = weakMapMemoize(createPartitionReader<DoseLog>(sortByDate));
+
+const getHistory = weakMapMemoize(
+  (therapy: Therapy, partitions: MonthlyPartitions<DoseLog> | undefined): TherapyHistory => ({
+    therapy,
+    logs: listDoseLogs(partitions),
+  }),
+);
+
+const selectAllTherapies = createSelector([(state: RootState) => state.therapies], (therapies) =>
+  sortBy(listLiveRecords(therapies), 'createdAt', 'name'),
+);
+
+/** The therapies of all pets, in the order in which they were entered. */
+export const selectAllTherapyHistories = createSelector(
+  [selectAllTherapies, (state: RootState) => state.doseLogs],
+  (therapies, doseLogs) => therapies.map((therapy) => getHistory(therapy, doseLogs[therapy.id])),
+);
+
+export const selectTherapyHistories = createSelector(
+  [
+    (state: RootState) => selectAllTherapyHistories(state),
+    (_state: RootState, petId: string) => petId,
+  ],
+  (histories, petId) => histories.filter(({ therapy }) => therapy.petId === petId),
+);
+
+export function selectTherapyHistory(
+  state: RootState,
+  therapyId: string,
+): TherapyHistory | undefined {
+  const therapy = findLiveRecord(state.therapies, therapyId);
+  return therapy && getHistory(therapy, state.doseLogs[therapyId]);
+}
+
+/** Ascending by date. */
+export const selectEffectRatings = createSelector(
+  [(state: RootState, therapyId: string) => state.effectRatings[therapyId]],
+  createPartitionReader<EffectRating>(sortByDate),
+);
+
+/** Ascending by date. */
+export const selectSideEffects = createSelector(
+  [(state: RootState, therapyId: string) => state.sideEffects[therapyId]],
+  createPartitionReader<SideEffect>(sortByDate),
+);

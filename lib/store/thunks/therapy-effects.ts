@@ -1,0 +1,17 @@
+import { effectRatingSchema, sideEffectSchema } from '@/data/therapy-effects';
+
+import { createDatedRecordThunks } from './dated-records';
+
+export const { saveRecord: saveEffectRating, deleteRecord: deleteEffectRating } =
+  createDatedRecordThunks({
+    name: 'effectRatings',
+    schema: effectRatingSchema,
+    getOwnerId: (rating) => rating.therapyId,
+  });
+
+export const { saveRecord: saveSideEffect, deleteRecord: deleteSideEffect } =
+  createDatedRecordThunks({
+    name: 'sideEffects',
+    schema: sideEffectSchema,
+    getOwnerId: (sideEffect) => sideEffect.therapyId,
+  });
