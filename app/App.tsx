@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,11 +10,15 @@ import { ThemeProvider } from '@/contexts/ThemeContext';
 import { TodayProvider } from '@/contexts/TodayContext';
 import type { Services } from '@/lib/services';
 import { createAppStore } from '@/lib/store/create-app-store';
+import { startReminderScheduler } from '@/lib/store/reminder-scheduler';
 
 import { AppContent } from './AppContent';
 
 export function App({ services }: { services: Services }): ReactNode {
   const [store] = useState(() => createAppStore(services));
+
+  useEffect(() => startReminderScheduler(store, services), [store, services]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -17,6 +17,7 @@ import { MIN_TOUCH_SIZE, RADII, SCREEN_PADDING, SECTION_GAP } from '@/constants/
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useSheet } from '@/contexts/SheetContext';
 import { BackgroundColorContext } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { AppText } from './AppText';
@@ -40,6 +41,7 @@ export function BottomSheet({ title, message, footer, onDismiss, children }: Pro
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const dismissSheet = onDismiss ?? closeSheet;
+  useAnnouncement(title);
 
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));

@@ -1,12 +1,12 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

@@ -11,7 +11,11 @@ import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { Banner } from './Banner';
 import { Touchable } from './Touchable';
 
-export type ToastContent = { kind: 'success' | 'error'; message: string };
+export type ToastContent = {
+  kind: 'success' | 'error';
+  message: string;
+  action?: { label: string; onPress: () => void };
+};
 
 type Props = ToastContent & { onDismiss: () => void };
 
@@ -20,17 +24,27 @@ const TOAST_ICONS: Record<ToastContent['kind'], TonedIcon> = {
   error: { icon: 'alert-circle-outline', tone: 'poor' },
 };
 
-export function Toast({ kind, message, onDismiss }: Props): ReactNode {
+export function Toast({ kind, message, action, onDismiss }: Props): ReactNode {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+
+  function handleAction(): void {
+    onDismiss();
+    action?.onPress();
+  }
+
   return (
     <Animated.View
       entering={SlideInUp.springify()}
       exiting={FadeOutUp}
       style={[styles.toast, { top: insets.top + 8 }]}
     >
-      <Touchable role="alert" onPress={onDismiss}>
-        <Banner {...TOAST_ICONS[kind]} message={message} />
+      <Touchable role="alert" accessible={false} onPress={onDismiss}>
+        <Banner
+          {...TOAST_ICONS[kind]}
+          message={message}
+          action={action && { label: action.label, onPress: handleAction }}
+        />
       </Touchable>
     </Animated.View>
   );

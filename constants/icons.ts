@@ -3,6 +3,8 @@ import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIco
 import type { AlertSeverity } from '@/data/alert';
 import type { Measure } from '@/data/check-in';
 import type { Species } from '@/data/pet';
+import type { TherapyKind } from '@/data/therapy';
+import type { DoseStatus } from '@/lib/rules/dose-entries';
 import type { TrendDirection } from '@/lib/rules/trend';
 
 import type { Tone } from './palette';
@@ -38,4 +40,19 @@ export const ALERT_SEVERITY_ICONS: Record<AlertSeverity, TonedIcon> = {
   info: { icon: 'information-outline', tone: 'info' },
   warning: { icon: 'alert-outline', tone: 'fair' },
   consult_vet: { icon: 'stethoscope', tone: 'poor' },
+};
+
+export const THERAPY_KIND_ICONS: Record<TherapyKind, TonedIcon> = {
+  medication: { icon: 'pill', tone: 'medication' },
+  supplement: { icon: 'leaf', tone: 'info' },
+  treatment: { icon: 'hand-heart', tone: 'good' },
+};
+
+export const DOSE_STATUS_ICONS: Record<DoseStatus, TonedIcon> = {
+  given: { icon: 'check', tone: 'good' },
+  late: { icon: 'clock-outline', tone: 'fair' },
+  skipped: { icon: 'minus', tone: 'info' },
+  missed: { icon: 'close', tone: 'poor' },
+  due: { icon: 'bell-outline', tone: 'fair' },
+  upcoming: { icon: 'timer-sand', tone: 'info' },
 };

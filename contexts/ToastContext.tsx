@@ -6,7 +6,8 @@ import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 type ShowToast = (content: ToastContent) => void;
 
-const TOAST_DURATIONS_MS: Record<ToastContent['kind'], number> = { success: 3000, error: 8000 };
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 8000;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
@@ -16,7 +17,11 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (!content) return undefined;
     AccessibilityInfo.announceForAccessibility(content.message);
-    const timeout = setTimeout(() => setContent(null), TOAST_DURATIONS_MS[content.kind]);
+    const needsAttention = content.kind === 'error' || content.action !== undefined;
+    const timeout = setTimeout(
+      () => setContent(null),
+      needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
     return () => clearTimeout(timeout);
   }, [content]);
 

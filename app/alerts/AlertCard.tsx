@@ -28,8 +28,9 @@ export function AlertCard({ alert }: { alert: Alert }): ReactNode {
   const { icon, tone } = getAlertAppearance(alert);
   const isOpen = alert.state !== 'resolved';
 
+  // The card has no `aria-label`, because TalkBack would read that instead of the card's text.
   return (
-    <Card role="group" aria-label={title}>
+    <Card role="group">
       <Row wrap justify="space-between">
         <Badge label={formatAlertSeverity(alert, t)} icon={icon} tone={isOpen ? tone : 'neutral'} />
         <AppText variant="secondary" color="textSecondary">

@@ -10,6 +10,7 @@ import { TextField } from '@/components/TextField';
 import { FIXED_LAYOUT_FONT_SCALE } from '@/constants/typography';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { MEASURES } from '@/data/check-in';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppSelector, useAppStore } from '@/hooks/useAppStore';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { type CheckInFormValues, getCheckInFormValues } from '@/lib/forms/check-in-form';
@@ -34,6 +35,8 @@ export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): Re
   const measure = MEASURES[stepIndex];
   const isEditing = checkIn !== undefined;
   const isLastStep = stepIndex === LAST_STEP_INDEX;
+  const stepText = t('checkIn.step', { step: stepIndex + 1 });
+  useAnnouncement(`${stepText}, ${t(`measures.${measure}.caption`)}`);
 
   /** Answers carry over between two days without a check-in. Otherwise the new day's are loaded. */
   function changeDate(nextDate: string): void {
@@ -97,7 +100,7 @@ export function CheckInScreen({ route, navigation }: ScreenProps<'CheckIn'>): Re
               color="textSecondary"
               maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
             >
-              {t('checkIn.step', { step: stepIndex + 1 })}
+              {stepText}
             </AppText>
           }
         >

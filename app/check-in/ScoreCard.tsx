@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -9,7 +10,7 @@ import { Column, Row } from '@/components/Stack';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { MAX_SCORE, type Measure } from '@/data/check-in';
 import { joinDetails } from '@/lib/i18n/join-details';
-import { formatScoreLevel } from '@/lib/i18n/score-text';
+import { formatScoreLevel, formatSpokenScore } from '@/lib/i18n/score-text';
 import { getMeasureBand } from '@/lib/rules/scores';
 
 import { useScoreField } from './useScoreField';
@@ -19,6 +20,12 @@ export function ScoreCard({ measure }: { measure: Measure }): ReactNode {
   const { sliderProps, error } = useScoreField(measure);
   const { score, onChange } = sliderProps;
 
+  function stepScore(step: 1 | -1): void {
+    const nextScore = getSteppedScore(score, step);
+    onChange(nextScore);
+    AccessibilityInfo.announceForAccessibility(formatSpokenScore(measure, nextScore, t));
+  }
+
   return (
     <Card style={{ gap: 2, paddingTop: 14 }}>
       <Row justify="space-between">
@@ -26,7 +33,7 @@ export function ScoreCard({ measure }: { measure: Measure }): ReactNode {
           icon="minus"
           label={t('checkIn.decrease')}
           isDisabled={score === 0}
-          onPress={() => onChange(getSteppedScore(score, -1))}
+          onPress={() => stepScore(-1)}
         />
         <AppText variant="display" color={score === null ? 'inputBorder' : getMeasureBand(score)}>
           {score ?? '?'}
@@ -35,19 +42,14 @@ export function ScoreCard({ measure }: { measure: Measure }): ReactNode {
           icon="plus"
           label={t('checkIn.increase')}
           isDisabled={score === MAX_SCORE}
-          onPress={() => onChange(getSteppedScore(score, 1))}
+          onPress={() => stepScore(1)}
         />
       </Row>
       <Column align="center">
         {error ? (
           <FieldError message={error} />
         ) : (
-          <AppText
-            weight="medium"
-            align="center"
-            color={score === null ? 'textSecondary' : 'text'}
-            aria-live="polite"
-          >
+          <AppText weight="medium" align="center" color={score === null ? 'textSecondary' : 'text'}>
             {score === null ? t('checkIn.unanswered') : formatScoreLevel(measure, score, t)}
           </AppText>
         )}

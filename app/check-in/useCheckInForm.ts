@@ -39,7 +39,7 @@ export function useCheckInForm(date: string, defaultValues: CheckInFormValues): 
     () => zodResolver(createCheckInFormSchema(localization)),
     [localization],
   );
-  const form = useForm({ defaultValues, resolver });
+  const form = useForm({ defaultValues, resolver, mode: 'onChange' });
   const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
 
   function saveForm(output: CheckInFormOutput): void {

@@ -1,18 +1,33 @@
 import type { ReactNode } from 'react';
 
 import { ScreenBody } from '@/components/ScreenBody';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { selectHasConsultVetAlert } from '@/lib/store/selectors/alerts';
 
 import { ActiveAlertsCard } from './ActiveAlertsCard';
 import { LatestScoresCard } from './LatestScoresCard';
 import { RecentTotalsCard } from './RecentTotalsCard';
 import { TodayCard } from './TodayCard';
+import { BackfillCards } from '../doses/BackfillCards';
+import { TodayDosesCard } from '../doses/TodayDosesCard';
+import { useCurrentPet } from '../navigation/CurrentPetContext';
+import { PermissionBanner } from '../reminders/PermissionBanner';
+import { TimeZoneBanner } from '../reminders/TimeZoneBanner';
 import { VetCard } from '../vet/VetCard';
 
 export function DashboardScreen(): ReactNode {
+  const petId = useCurrentPet().id;
+  const hasConsultVetAlert = useAppSelector((state) => selectHasConsultVetAlert(state, petId));
+
   return (
     <ScreenBody>
+      <PermissionBanner />
+      <TimeZoneBanner />
       <TodayCard />
-      <ActiveAlertsCard />
+      {hasConsultVetAlert && <ActiveAlertsCard />}
+      <BackfillCards />
+      <TodayDosesCard />
+      {!hasConsultVetAlert && <ActiveAlertsCard />}
       <RecentTotalsCard />
       <LatestScoresCard />
       <VetCard />

@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/Stack';
 import { FIXED_LAYOUT_FONT_SCALE } from '@/constants/typography';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { addMonths, getMonth } from '@/lib/rules/calendar-date';
 
 import { CalendarDay } from './CalendarDay';
@@ -42,6 +43,8 @@ function WeekdayHeader(): ReactNode {
 export function MonthCalendar({ month, onMonthChange }: Props): ReactNode {
   const { t, formatDate, deviceLocale } = useLocalization();
   const currentMonth = getMonth(useToday());
+  const monthTitle = upperFirst(formatDate(`${month}-01`, 'month'));
+  useAnnouncement(monthTitle);
 
   return (
     <Card style={styles.card}>
@@ -53,8 +56,8 @@ export function MonthCalendar({ month, onMonthChange }: Props): ReactNode {
           onPress={() => onMonthChange(addMonths(month, -1))}
         />
         <Column grow>
-          <AppText variant="heading" align="center" role="heading" aria-live="polite">
-            {upperFirst(formatDate(`${month}-01`, 'month'))}
+          <AppText variant="heading" align="center" role="heading">
+            {monthTitle}
           </AppText>
         </Column>
         <IconButton

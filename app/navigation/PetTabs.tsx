@@ -9,11 +9,13 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { PetHeader } from './PetHeader';
 import type { PetTabParamList } from './routes';
 import { DashboardScreen } from '../dashboard/DashboardScreen';
+import { TherapiesScreen } from '../therapies/TherapiesScreen';
 
 const Tabs = createBottomTabNavigator<PetTabParamList>();
 
 const TAB_ICONS: Record<keyof PetTabParamList, IconName> = {
   Dashboard: 'paw',
+  Therapies: 'pill',
 };
 
 function renderTabBar(props: BottomTabBarProps): ReactNode {
@@ -30,6 +32,11 @@ export function PetTabs(): ReactNode {
           name="Dashboard"
           component={DashboardScreen}
           options={{ title: t('dashboard.tab') }}
+        />
+        <Tabs.Screen
+          name="Therapies"
+          component={TherapiesScreen}
+          options={{ title: t('therapies.tab') }}
         />
       </Tabs.Navigator>
     </Screen>

@@ -1,12 +1,18 @@
-import { DefaultTheme, NavigationContainer, type RouteProp } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type RouteProp,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useTheme } from '@/hooks/useTheme';
 import { selectSettings } from '@/lib/store/settings-slice';
 
 import { CurrentPetProvider } from './CurrentPetContext';
+import { CurrentTherapyProvider } from './CurrentTherapyContext';
 import { PetTabs } from './PetTabs';
 import type { RootStackParamList } from './routes';
 import { AlertsScreen } from '../alerts/AlertsScreen';
@@ -16,7 +22,12 @@ import { HistoryScreen } from '../history/HistoryScreen';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { PetEditorScreen } from '../pets/PetEditorScreen';
 import { PetListScreen } from '../pets/PetListScreen';
+import { useNotificationResponses } from '../reminders/useNotificationResponses';
+import { useReminderFailureToast } from '../reminders/useReminderFailureToast';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { DoseLogScreen } from '../therapies/detail/DoseLogScreen';
+import { TherapyDetailScreen } from '../therapies/detail/TherapyDetailScreen';
+import { TherapyEditorScreen } from '../therapies/editor/TherapyEditorScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -27,9 +38,17 @@ function renderScreenLayout(props: {
   route: RouteProp<RootStackParamList>;
   children: ReactElement;
 }): ReactElement {
-  const petId = props.route.params?.petId;
+  const { petId, therapyId }: { petId?: string; therapyId?: string } = props.route.params ?? {};
   if (!petId) return props.children;
-  return <CurrentPetProvider petId={petId}>{props.children}</CurrentPetProvider>;
+  return (
+    <CurrentPetProvider petId={petId}>
+      {therapyId ? (
+        <CurrentTherapyProvider therapyId={therapyId}>{props.children}</CurrentTherapyProvider>
+      ) : (
+        props.children
+      )}
+    </CurrentPetProvider>
+  );
 }
 
 export function RootNavigator(): ReactNode {
@@ -37,6 +56,11 @@ export function RootNavigator(): ReactNode {
   const isOnboardingComplete = useAppSelector(
     (state) => selectSettings(state).isOnboardingComplete,
   );
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
+  useNotificationResponses(navigationRef, isReady);
+  useReminderFailureToast();
+
   const navigationTheme = {
     ...DefaultTheme,
     dark: scheme === 'dark',
@@ -44,7 +68,12 @@ export function RootNavigator(): ReactNode {
   };
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      onReady={() => setIsReady(true)}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
         {isOnboardingComplete ? (
           <>
@@ -56,6 +85,9 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="QuickCheckIn" component={QuickCheckInScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="Alerts" component={AlertsScreen} />
+            <Stack.Screen name="TherapyEditor" component={TherapyEditorScreen} />
+            <Stack.Screen name="TherapyDetail" component={TherapyDetailScreen} />
+            <Stack.Screen name="DoseLog" component={DoseLogScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

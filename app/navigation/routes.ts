@@ -5,12 +5,17 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { Measure } from '@/data/check-in';
+import type { EditMode } from '@/lib/rules/therapy-edit';
+
+import type { DoseRangeKey } from '../therapies/detail/DoseRangeSelector';
 
 export type PetTabParamList = {
   Dashboard: undefined;
+  Therapies: undefined;
 };
 
 type PetParams = { petId: string };
+type TherapyParams = PetParams & { therapyId: string };
 
 /** Routes carry ids, never records. */
 export type RootStackParamList = {
@@ -23,6 +28,9 @@ export type RootStackParamList = {
   QuickCheckIn: PetParams & { date: string };
   History: PetParams;
   Alerts: PetParams;
+  TherapyEditor: PetParams & { therapyId?: string; mode?: EditMode };
+  TherapyDetail: TherapyParams;
+  DoseLog: TherapyParams & { rangeKey: DoseRangeKey };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconLabel } from '@/components/IconLabel';
-import { Column } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import type { Theme } from '@/constants/palette';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/spacing';
@@ -17,6 +17,7 @@ import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { selectHasConsultVetAlert } from '@/lib/store/selectors/alerts';
 import { selectCheckIn } from '@/lib/store/selectors/check-ins';
 
+import { DueHint } from '../doses/DueHint';
 import { useAppNavigation } from '../navigation/routes';
 
 /** The lower part of a pet's card: what needs the owner's attention today. */
@@ -46,15 +47,21 @@ export function PetCardStatus({ pet }: { pet: Pet }): ReactNode {
         </Touchable>
       )}
       {isCheckedIn ? (
-        <IconLabel icon="check-circle" iconColor="accent" text={t('dashboard.checkedIn')} />
+        <Row wrap justify="space-between">
+          <IconLabel icon="check-circle" iconColor="accent" text={t('dashboard.checkedIn')} />
+          <DueHint petId={petId} />
+        </Row>
       ) : (
-        <Button
-          label={t('petList.checkIn')}
-          accessibilityLabel={t('petList.checkInLabel', { name: pet.name })}
-          variant="tonal"
-          size="small"
-          onPress={() => navigation.navigate('CheckIn', { petId, date: today })}
-        />
+        <>
+          <DueHint petId={petId} />
+          <Button
+            label={t('petList.checkIn')}
+            accessibilityLabel={t('petList.checkInLabel', { name: pet.name })}
+            variant="tonal"
+            size="small"
+            onPress={() => navigation.navigate('CheckIn', { petId, date: today })}
+          />
+        </>
       )}
     </>
   );

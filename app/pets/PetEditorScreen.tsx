@@ -57,6 +57,8 @@ export function PetEditorScreen({ route, navigation }: ScreenProps<'PetEditor'>)
     const photoUri = photo.temporaryUri
       ? await photos.savePhoto(photo.temporaryUri)
       : photo.storedUri;
+    // The form may have been discarded while `savePhoto` was pending.
+    if (!navigation.isFocused()) return;
     if (pet) dispatch(updatePet(pet.id, { ...fields, photoUri }));
     else dispatch(addPet({ ...fields, photoUri }));
     playSaveHaptic();

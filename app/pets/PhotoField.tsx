@@ -11,6 +11,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSheet } from '@/contexts/SheetContext';
 import { useToast } from '@/contexts/ToastContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { PetFormValues } from '@/lib/forms/pet-form';
 import type { PhotoSource } from '@/lib/services';
 
@@ -25,6 +26,7 @@ export function PhotoField(): ReactNode {
   const { storedUri, temporaryUri } = field.value;
   const hasPhoto = Boolean(storedUri ?? temporaryUri);
   const label = hasPhoto ? t('photo.change') : t('photo.add');
+  useAnnouncement(deniedSource && t(`photo.denied.${deniedSource}`));
 
   async function pickPhoto(source: PhotoSource): Promise<void> {
     try {

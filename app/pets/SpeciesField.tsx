@@ -9,7 +9,11 @@ import type { PetFormValues } from '@/lib/forms/pet-form';
 
 export function SpeciesField(): ReactNode {
   const { t } = useLocalization();
-  const { field } = useController<PetFormValues, 'species'>({ name: 'species' });
+  const { field } = useController<PetFormValues, 'species'>({
+    name: 'species',
+    // The weight limit depends on the species.
+    rules: { deps: 'weightKg' },
+  });
   return (
     <TileSelector
       label={t('petEditor.species')}

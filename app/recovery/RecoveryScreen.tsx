@@ -2,12 +2,12 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { FieldError } from '@/components/FieldError';
 import { IconCircle } from '@/components/IconCircle';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { Column } from '@/components/Stack';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { useToast } from '@/contexts/ToastContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import type { ReadFailure } from '@/lib/storage/read-failure';
@@ -19,18 +19,17 @@ import { useRawExport } from './useRawExport';
 export function RecoveryScreen({ cause }: Pick<ReadFailure, 'cause'>): ReactNode {
   const { t } = useLocalization();
   const store = useAppStore();
-  const showToast = useToast();
   const { requestConfirmation } = useConfirmation();
   const rawExport = useRawExport();
   const [isLoading, setIsLoading] = useState(false);
+  const [hasRetryFailed, setHasRetryFailed] = useState(false);
 
   async function loadData(thunk: ReturnType<typeof retryStorageRead>): Promise<void> {
     setIsLoading(true);
+    setHasRetryFailed(false);
     await store.dispatch(thunk);
     setIsLoading(false);
-    if (selectReadFailure(store.getState())) {
-      showToast({ kind: 'error', message: t('recovery.retryFailed') });
-    }
+    setHasRetryFailed(selectReadFailure(store.getState()) !== undefined);
   }
 
   function confirmContinue(): void {
@@ -53,6 +52,11 @@ export function RecoveryScreen({ cause }: Pick<ReadFailure, 'cause'>): ReactNode
           message={t(`recovery.causes.${cause}.message`)}
         />
         <Column gap={8}>
+          {hasRetryFailed && (
+            <Column align="center">
+              <FieldError message={t('recovery.retryFailed')} />
+            </Column>
+          )}
           <Button
             label={t('common.retry')}
             icon="refresh"

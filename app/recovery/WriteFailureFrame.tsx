@@ -6,6 +6,7 @@ import { Banner } from '@/components/Banner';
 import type { Theme } from '@/constants/palette';
 import { SCREEN_PADDING } from '@/constants/spacing';
 import { useLocalization } from '@/contexts/LocalizationContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { selectHasWriteFailure } from '@/lib/store/storage-slice';
@@ -18,6 +19,7 @@ export function WriteFailureFrame({ children }: PropsWithChildren): ReactNode {
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const hasWriteFailure = useAppSelector(selectHasWriteFailure);
+  useAnnouncement(hasWriteFailure ? t('writeFailure.title') : undefined);
 
   return (
     <View style={styles.frame}>

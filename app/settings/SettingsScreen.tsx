@@ -9,8 +9,10 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionCaption } from '@/components/SectionCaption';
 import { useLocalization } from '@/contexts/LocalizationContext';
 
+import { CurrencyRow } from './CurrencyRow';
 import { DataSection } from './DataSection';
 import { LanguageRow } from './LanguageRow';
+import { RemindersSection } from './RemindersSection';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useLocalization();
@@ -21,7 +23,9 @@ export function SettingsScreen(): ReactNode {
         <SectionCaption icon="tune" title={t('settings.preferences')} />
         <ListGroup>
           <LanguageRow />
+          <CurrencyRow />
         </ListGroup>
+        <RemindersSection />
         <DataSection />
         <AppText
           variant="caption"

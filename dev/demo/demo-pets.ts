@@ -1,9 +1,17 @@
 import type { Scores } from '@/data/check-in';
 import type { PetInput } from '@/data/pet';
 
+import {
+  BISCUIT_THERAPIES,
+  CLOVER_THERAPIES,
+  type DemoTherapy,
+  MISO_THERAPIES,
+} from './demo-therapies';
+
 export type DemoPet = {
   profile: Omit<PetInput, 'birthDate'>;
   ageDays: number;
+  therapies: DemoTherapy[];
   /** Oldest first. Scores are interpolated between them. */
   keyframes: { daysAgo: number; scores: Scores }[];
   skippedDaysAgo: number[];
@@ -29,6 +37,7 @@ const DEMO_VET = {
 export const BISCUIT: DemoPet = {
   profile: { name: 'Biscuit', species: 'dog', breed: 'Beagle', weightKg: 12.4, ...DEMO_VET },
   ageDays: 4815,
+  therapies: BISCUIT_THERAPIES,
   keyframes: [
     createKeyframe(120, [8, 8, 8, 7, 5, 7, 6]),
     createKeyframe(32, [8, 8, 8, 7, 4, 6, 5]),
@@ -48,6 +57,7 @@ export const BISCUIT: DemoPet = {
 export const MISO: DemoPet = {
   profile: { name: 'Miso', species: 'cat', breed: 'Siamese', weightKg: 3.2 },
   ageDays: 5990,
+  therapies: MISO_THERAPIES,
   keyframes: [
     createKeyframe(120, [8, 7, 8, 8, 7, 8, 8]),
     createKeyframe(16, [7, 6, 7, 6, 6, 6, 7]),
@@ -62,6 +72,7 @@ export const MISO: DemoPet = {
 export const CLOVER: DemoPet = {
   profile: { name: 'Clover', species: 'rabbit', breed: 'Holland Lop', weightKg: 1.85, ...DEMO_VET },
   ageDays: 3400,
+  therapies: CLOVER_THERAPIES,
   keyframes: [createKeyframe(120, [8, 7, 6, 7, 5, 7, 7]), createKeyframe(1, [8, 7, 6, 7, 5, 7, 7])],
   skippedDaysAgo: [6, 33, 34, 35],
   notesByDaysAgo: { 4: 'Flopped in the sun after breakfast.' },

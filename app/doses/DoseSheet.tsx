@@ -1,0 +1,133 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { Banner } from '@/components/Banner';
+import { Button, ButtonRow } from '@/components/Button';
+import { ChipField } from '@/components/ChipSelector';
+import { DateField } from '@/components/DateField';
+import { FieldRow } from '@/components/FieldRow';
+import { FormSheet } from '@/components/FormSheet';
+import { TextField } from '@/components/TextField';
+import { TimeField } from '@/components/TimeField';
+import { DOSE_STATUS_ICONS } from '@/constants/icons';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useSheet } from '@/contexts/SheetContext';
+import { useToday } from '@/contexts/TodayContext';
+import { DOSE_LOG_STATUSES, type DoseLog, type DoseLogStatus } from '@/data/dose-log';
+import type { Therapy } from '@/data/therapy';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { createDoseLogFormSchema, getDoseLogFormValues } from '@/lib/forms/dose-log-form';
+import { formatRelativeDateTime } from '@/lib/i18n/date-text';
+import { formatDoseNotice } from '@/lib/i18n/dose-text';
+import { joinDetails } from '@/lib/i18n/join-details';
+import { formatDoseQuantity, formatDoseUnit } from '@/lib/i18n/therapy-text';
+import type { DoseEntry } from '@/lib/rules/dose-entries';
+import { selectLastGivenAt } from '@/lib/store/selectors/doses';
+import { selectPet } from '@/lib/store/selectors/pets';
+import { deleteDoseLog } from '@/lib/store/thunks/doses';
+
+import { DoseActionButtons } from './DoseActionButtons';
+import { useDoseLogger } from './useDoseLogger';
+
+type Props = { therapy: Therapy; entry: DoseEntry };
+
+export function DoseSheet({ therapy, entry }: Props): ReactNode {
+  const localization = useLocalization();
+  const { t } = localization;
+  const { closeSheet } = useSheet();
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const time = useCurrentTime();
+  const logDose = useDoseLogger(entry);
+  const petName = useAppSelector((state) => selectPet(state, therapy.petId)?.name);
+  const lastGivenAt = useAppSelector((state) => selectLastGivenAt(state, therapy.id));
+  const { control, formState, handleSubmit, setValue } = useForm({
+    defaultValues: getDoseLogFormValues(therapy, entry, time, localization),
+    resolver: zodResolver(createDoseLogFormSchema(time, localization)),
+  });
+  const isSkipped = useWatch({ control, name: 'status' }) === 'skipped';
+  const { log, quantity } = entry;
+
+  const submitForm = handleSubmit((details) => {
+    closeSheet();
+    logDose(details);
+  });
+
+  function submitWithStatus(status: DoseLogStatus): void {
+    setValue('status', status);
+    void submitForm();
+  }
+
+  function undoLog(doseLog: DoseLog): void {
+    closeSheet();
+    dispatch(deleteDoseLog(doseLog));
+  }
+
+  const footer = log ? (
+    <ButtonRow>
+      <Button label={t('common.undo')} variant="destructive" onPress={() => undoLog(log)} />
+      <Button label={t('common.save')} onPress={submitForm} />
+    </ButtonRow>
+  ) : (
+    <DoseActionButtons
+      doseLabel={therapy.name}
+      secondaryVariant="neutral"
+      onSelect={submitWithStatus}
+    />
+  );
+
+  return (
+    <FormSheet
+      title={therapy.name}
+      message={joinDetails([
+        petName,
+        formatDoseQuantity(quantity, localization),
+        formatRelativeDateTime(entry.timeMs, time, localization),
+      ])}
+      isDirty={formState.isDirty}
+      footer={footer}
+    >
+      <Banner
+        {...DOSE_STATUS_ICONS[entry.status]}
+        {...formatDoseNotice(entry, lastGivenAt, time, localization)}
+      />
+      {entry.isLoggedTwice && (
+        <Banner
+          icon="alert-outline"
+          title={t('doses.loggedTwice')}
+          message={t('doses.loggedTwiceMessage')}
+        />
+      )}
+      {log?.scheduledAt !== undefined && (
+        <ChipField
+          control={control}
+          name="status"
+          label={t('doseSheet.status')}
+          options={DOSE_LOG_STATUSES.map((value) => ({ value, label: t(`doseStatus.${value}`) }))}
+        />
+      )}
+      {!isSkipped && (
+        <>
+          <FieldRow widthRatios={[5, 4]} hasError={formState.errors.time !== undefined}>
+            <DateField
+              control={control}
+              name="date"
+              label={t('doseSheet.date')}
+              maximumDate={today}
+            />
+            <TimeField control={control} name="time" label={t('doseSheet.time')} />
+          </FieldRow>
+          <TextField
+            control={control}
+            name="doseAmount"
+            label={t('doseSheet.amount', { unit: formatDoseUnit(quantity, t) })}
+            inputMode="decimal"
+          />
+        </>
+      )}
+      <TextField control={control} name="note" label={t('entry.note')} multiline />
+    </FormSheet>
+  );
+}

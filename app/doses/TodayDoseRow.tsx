@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Column, Row } from '@/components/Stack';
+import { StripedRow } from '@/components/StripedRow';
+import { Touchable } from '@/components/Touchable';
+import { THERAPY_KIND_ICONS } from '@/constants/icons';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useSheet } from '@/contexts/SheetContext';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
+import { formatRecentTime } from '@/lib/i18n/date-text';
+import { formatGivenTime, formatTimeUntil } from '@/lib/i18n/dose-text';
+import { joinDetails } from '@/lib/i18n/join-details';
+import { formatDoseQuantity } from '@/lib/i18n/therapy-text';
+import { isReadyToLog } from '@/lib/rules/dose-entries';
+import type { ZonedTime } from '@/lib/rules/wall-clock';
+import type { TodayDose } from '@/lib/store/selectors/doses';
+import { deleteDoseLog } from '@/lib/store/thunks/doses';
+
+import { DoseActionButtons } from './DoseActionButtons';
+import { DoseSheet } from './DoseSheet';
+import { DoseStatusBadge } from './DoseStatusBadge';
+import { useDoseLogger } from './useDoseLogger';
+
+export function TodayDoseRow({
+  therapy,
+  entry,
+  lastGivenAt,
+  time,
+}: TodayDose & { time: ZonedTime }): ReactNode {
+  const localization = useLocalization();
+  const { t } = localization;
+  const { openSheet } = useSheet();
+  const dispatch = useAppDispatch();
+  const isCompact = useCompactLayout();
+  const logDose = useDoseLogger(entry);
+  const { log, status, timeMs } = entry;
+  const { tone } = THERAPY_KIND_ICONS[therapy.kind];
+  const timeText = formatRecentTime(timeMs, time, localization);
+  const doseLabel = `${therapy.name}, ${timeText}`;
+  const Layout = isCompact ? Column : Row;
+
+  return (
+    <StripedRow tone={tone}>
+      <Row wrap justify="space-between">
+        <AppText variant="secondary" weight="semibold" color={tone}>
+          {timeText}
+        </AppText>
+        {status === 'upcoming' ? (
+          <AppText variant="secondary" color="textSecondary">
+            {formatTimeUntil(timeMs, time, localization)}
+          </AppText>
+        ) : (
+          <DoseStatusBadge status={status} />
+        )}
+      </Row>
+      <Column gap={10}>
+        <Layout gap={8}>
+          <Column grow={!isCompact}>
+            <Touchable
+              accessibilityHint={t('doses.openHint')}
+              onPress={() => openSheet(<DoseSheet therapy={therapy} entry={entry} />)}
+            >
+              <AppText variant="heading">{therapy.name}</AppText>
+              <AppText variant="label" weight="regular" color="textSecondary">
+                {joinDetails([
+                  formatDoseQuantity(entry.quantity, localization),
+                  formatGivenTime(entry, lastGivenAt, time, localization),
+                ])}
+              </AppText>
+            </Touchable>
+          </Column>
+          {log && (
+            <Button
+              label={t('common.undo')}
+              accessibilityLabel={`${t('common.undo')}: ${doseLabel}`}
+              variant="surface"
+              size="small"
+              onPress={() => dispatch(deleteDoseLog(log))}
+            />
+          )}
+        </Layout>
+        {entry.isLoggedTwice && (
+          <Badge icon="alert-outline" tone="poor" label={t('doses.loggedTwice')} />
+        )}
+        {isReadyToLog(entry, time.nowMs) && (
+          <DoseActionButtons
+            doseLabel={doseLabel}
+            secondaryVariant="surface"
+            onSelect={(selectedStatus) => logDose({ status: selectedStatus })}
+          />
+        )}
+      </Column>
+    </StripedRow>
+  );
+}

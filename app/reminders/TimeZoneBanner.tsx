@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/Banner';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useSheet } from '@/contexts/SheetContext';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { selectTimeZoneMoves } from '@/lib/store/selectors/doses';
+import { selectSettings } from '@/lib/store/settings-slice';
+
+import { TimeZoneSheet } from './TimeZoneSheet';
+
+type Props = {
+  /** Keeps the offer available after the owner has declined it. */
+  isAlwaysRelevant?: boolean;
+};
+
+export function TimeZoneBanner({ isAlwaysRelevant = false }: Props): ReactNode {
+  const { t } = useLocalization();
+  const { openSheet } = useSheet();
+  const time = useCurrentTime();
+  const hasMoves = useAppSelector((state) => selectTimeZoneMoves(state, time).length > 0);
+  const isDeclined = useAppSelector(selectSettings).declinedTimeZone === time.timeZone;
+  if (!hasMoves || (isDeclined && !isAlwaysRelevant)) return null;
+
+  return (
+    <Banner
+      icon="earth"
+      tone="info"
+      title={t('timeZone.title')}
+      message={t('timeZone.message')}
+      action={{ label: t('timeZone.review'), onPress: () => openSheet(<TimeZoneSheet />) }}
+    />
+  );
+}

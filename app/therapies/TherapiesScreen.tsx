@@ -1,0 +1,92 @@
+import partition from 'lodash/partition';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { IconCircle } from '@/components/IconCircle';
+import { ScreenBody } from '@/components/ScreenBody';
+import { SectionCaption } from '@/components/SectionCaption';
+import { Row } from '@/components/Stack';
+import { THERAPY_KIND_ICONS } from '@/constants/icons';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { isTherapyActive } from '@/lib/rules/regimens';
+import { selectTherapyHistories } from '@/lib/store/selectors/therapies';
+
+import { ActiveTherapyRow, EndedTherapyRow } from './TherapyRows';
+import { BackfillCards } from '../doses/BackfillCards';
+import { useCurrentPet } from '../navigation/CurrentPetContext';
+import { useAppNavigation } from '../navigation/routes';
+import { PermissionBanner } from '../reminders/PermissionBanner';
+import { TimeZoneBanner } from '../reminders/TimeZoneBanner';
+
+export function TherapiesScreen(): ReactNode {
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  const pet = useCurrentPet();
+  const time = useCurrentTime();
+  const histories = useAppSelector((state) => selectTherapyHistories(state, pet.id));
+  const [active, ended] = partition(histories, ({ therapy }) =>
+    isTherapyActive(therapy, time.nowMs),
+  );
+
+  const addButton = (
+    <Button
+      label={t('therapies.add')}
+      icon="plus"
+      onPress={() => navigation.navigate('TherapyEditor', { petId: pet.id })}
+    />
+  );
+
+  if (histories.length === 0) {
+    return (
+      <ScreenBody>
+        <PermissionBanner isAlwaysRelevant />
+        <EmptyState
+          artwork={
+            <Row gap={10}>
+              <IconCircle {...THERAPY_KIND_ICONS.supplement} size={64} />
+              <IconCircle {...THERAPY_KIND_ICONS.medication} size={104} />
+              <IconCircle {...THERAPY_KIND_ICONS.treatment} size={64} />
+            </Row>
+          }
+          title={t('therapies.emptyTitle')}
+          message={t('therapies.emptyMessage', { name: pet.name })}
+        >
+          {addButton}
+        </EmptyState>
+      </ScreenBody>
+    );
+  }
+
+  return (
+    <ScreenBody>
+      <PermissionBanner isAlwaysRelevant />
+      <TimeZoneBanner isAlwaysRelevant />
+      <BackfillCards />
+      {active.length > 0 && (
+        <Card>
+          <SectionCaption
+            icon="pill"
+            title={t('therapies.active')}
+            detail={t('dashboard.chartCaption')}
+          />
+          {active.map(({ therapy }) => (
+            <ActiveTherapyRow key={therapy.id} therapy={therapy} time={time} />
+          ))}
+        </Card>
+      )}
+      {addButton}
+      {ended.length > 0 && (
+        <Card>
+          <SectionCaption icon="archive-outline" title={t('therapies.ended')} />
+          {ended.map(({ therapy }) => (
+            <EndedTherapyRow key={therapy.id} therapy={therapy} />
+          ))}
+        </Card>
+      )}
+    </ScreenBody>
+  );
+}

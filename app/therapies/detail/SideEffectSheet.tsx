@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { Banner } from '@/components/Banner';
+import { ChipField } from '@/components/ChipSelector';
+import { DateField } from '@/components/DateField';
+import { RecordSheet } from '@/components/RecordSheet';
+import { TextField } from '@/components/TextField';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useToday } from '@/contexts/TodayContext';
+import { SIDE_EFFECT_SEVERITIES, type SideEffect } from '@/data/therapy-effects';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import {
+  createSideEffectFormSchema,
+  type SideEffectFormValues,
+} from '@/lib/forms/therapy-effect-forms';
+import { deleteSideEffect, saveSideEffect } from '@/lib/store/thunks/therapy-effects';
+
+type Props = { therapyId: string; sideEffect?: SideEffect };
+
+export function SideEffectSheet({ therapyId, sideEffect }: Props): ReactNode {
+  const localization = useLocalization();
+  const { t } = localization;
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const form = useForm<SideEffectFormValues>({
+    defaultValues: sideEffect ?? { date: today, description: '', severity: 'mild' },
+    resolver: zodResolver(createSideEffectFormSchema(localization)),
+  });
+  const { control } = form;
+  const isSevere = useWatch({ control, name: 'severity' }) === 'severe';
+
+  return (
+    <RecordSheet
+      title={t('sideEffects.title')}
+      form={form}
+      onSave={(values) => dispatch(saveSideEffect({ ...values, therapyId }, sideEffect))}
+      onDelete={sideEffect && (() => dispatch(deleteSideEffect(sideEffect)))}
+    >
+      <TextField
+        control={control}
+        name="description"
+        label={t('sideEffects.description')}
+        multiline
+      />
+      <ChipField
+        control={control}
+        name="severity"
+        label={t('sideEffects.severity')}
+        options={SIDE_EFFECT_SEVERITIES.map((value) => ({
+          value,
+          label: t(`sideEffects.severities.${value}`),
+        }))}
+      />
+      {isSevere && <Banner icon="stethoscope" message={t('sideEffects.severeAdvice')} />}
+      <DateField control={control} name="date" label={t('entry.date')} maximumDate={today} />
+    </RecordSheet>
+  );
+}

@@ -1,0 +1,76 @@
+import { type ReactNode, useState } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { IconCircle } from '@/components/IconCircle';
+import { Screen } from '@/components/Screen';
+import { ScreenBody } from '@/components/ScreenBody';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Column } from '@/components/Stack';
+import { THERAPY_KIND_ICONS } from '@/constants/icons';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useToday } from '@/contexts/TodayContext';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { joinDetails } from '@/lib/i18n/join-details';
+import { formatRegimen, formatTherapyPeriod } from '@/lib/i18n/therapy-text';
+import { getCurrentRegimen } from '@/lib/rules/regimens';
+
+import { DoseLogCard } from './DoseLogCard';
+import { type DoseRangeKey, DoseRangeSelector, getDoseRange } from './DoseRangeSelector';
+import { RatingsCard } from './RatingsCard';
+import { RegimensCard } from './RegimensCard';
+import { SideEffectsCard } from './SideEffectsCard';
+import { TherapyActions } from './TherapyActions';
+import { TherapyStatTiles } from './TherapyStatTiles';
+import { useCurrentTherapy } from '../../navigation/CurrentTherapyContext';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function TherapyDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'TherapyDetail'>): ReactNode {
+  const localization = useLocalization();
+  const { t } = localization;
+  const today = useToday();
+  const time = useCurrentTime();
+  const { therapy } = useCurrentTherapy();
+  const [rangeKey, setRangeKey] = useState<DoseRangeKey>(
+    therapy.endDate && therapy.endDate < today ? 'all' : 30,
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t(`therapyKinds.${therapy.kind}`)}
+        trailing={
+          <IconButton
+            icon="pencil-outline"
+            label={t('therapyEditor.titles.edit')}
+            onPress={() => navigation.navigate('TherapyEditor', route.params)}
+          />
+        }
+      />
+      <ScreenBody>
+        <Column align="center" gap={2}>
+          <IconCircle {...THERAPY_KIND_ICONS[therapy.kind]} size={72} />
+          <AppText variant="title" align="center" role="heading" style={{ paddingTop: 6 }}>
+            {therapy.name}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary" align="center">
+            {joinDetails([
+              formatRegimen(getCurrentRegimen(therapy, time.nowMs), localization),
+              formatTherapyPeriod(therapy, today, localization),
+            ])}
+          </AppText>
+        </Column>
+        <DoseRangeSelector rangeKey={rangeKey} onSelect={setRangeKey} />
+        <TherapyStatTiles range={getDoseRange(rangeKey, today)} time={time} />
+        <DoseLogCard rangeKey={rangeKey} time={time} />
+        <RegimensCard time={time} />
+        <RatingsCard />
+        <SideEffectsCard />
+        <TherapyActions time={time} />
+      </ScreenBody>
+    </Screen>
+  );
+}
