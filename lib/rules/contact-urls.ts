@@ -1,11 +1,13 @@
-const PHONE_PATTERN = /^([+\d\s()./‐-―-]+)(?:(?:ext\.?|x|poste|int\.?|dw\.?|[,;#])\s*(\d+))?$/i;
+/** An extension has at most 5 digits, so that a second number is not taken for one. */
+const PHONE_PATTERN =
+  /^([+\d\s()./‐-―-]+)(?:(?:(?:ext\.?|x|poste|int\.?|dw\.?|[,;#])\s*)+(\d{1,5}))?$/i;
 const DIAL_STRING_PATTERN = /^\+?\d{3,17}$/;
 
 /** Numbers copied from a contacts app are wrapped in invisible direction marks. */
 const DIRECTION_MARK_PATTERN = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
 /** The `(0)` in `+49 (0)30 …` is a trunk prefix, which is not dialled after a country code. */
-const TRUNK_PREFIX_PATTERN = /^((?:\+|00)\d+\s*)\(0\)/;
+const TRUNK_PREFIX_PATTERN = /^(\(?(?:\+|00)\d+\D*)\(0\)/;
 
 /** Returns null if `phone` cannot be dialled. An extension is dialled after a pause. */
 export function createPhoneUrl(phone: string): string | null {
