@@ -1,13 +1,13 @@
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const FRACTION_PATTERN = /^(?:(\d+)\s+)?(\d+)\s*[/⁄]\s*(\d+)$/;
-const VULGAR_FRACTION_PATTERN = /[¼-¾⅐-⅞]/;
+const VULGAR_FRACTION_OR_SUPERSCRIPT_PATTERN = /[¼-¾⅐-⅞¹²³⁰⁴-⁹]/;
 
 /** Such as `1.000` or `1,250`, where the separator may also group thousands. */
 const AMBIGUOUS_PATTERN = /^0*[1-9]\d*[.,]\d\d0$/;
 
-/** NFKC turns `½` into `1⁄2`. The inserted space keeps `1½` from becoming `11⁄2`. */
+/** NFKC turns `½` into `1⁄2`. The inserted spaces keep `1½` from becoming `11⁄2`. */
 function normalizeInput(text: string): string {
-  return text.replace(VULGAR_FRACTION_PATTERN, ' $&').normalize('NFKC').trim();
+  return text.replace(VULGAR_FRACTION_OR_SUPERSCRIPT_PATTERN, ' $& ').normalize('NFKC').trim();
 }
 
 function parseDecimal(text: string): number {
