@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { selectOpenAlerts } from '@/lib/store/selectors/alerts';
-import { selectCheckIns } from '@/lib/store/selectors/check-ins';
 import { selectPets } from '@/lib/store/selectors/pets';
 import { createScores } from '@/test/support/check-in-factory';
 import {
+  readStoredCheckIns,
   readStoredState,
   renderApp,
   renderDashboard,
@@ -13,7 +13,7 @@ import {
 import {
   dragSlider,
   fillField,
-  getGroup,
+  getAlertCard,
   pressButton,
   pressControl,
   saveGuidedCheckIn,
@@ -64,7 +64,7 @@ describe('3. One check-in per day', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('img', { name: '53 of 70' })).toBeOnTheScreen();
-    expect(selectCheckIns(await readStoredState(app), app.petIds[0])).toMatchObject([
+    expect(await readStoredCheckIns(app)).toMatchObject([
       { date: '2027-03-19', appetite: 5, total: 53 },
     ]);
   });
@@ -77,8 +77,8 @@ describe('4. Critical total alert', () => {
     await saveGuidedCheckIn(createScores(34));
     await pressButton('Alerts, 2 new alerts');
 
-    expect(getGroup('Rapid decline').getByText('Warning')).toBeOnTheScreen();
-    expect(getGroup('A low total').getByText('Warning')).toBeOnTheScreen();
+    expect(getAlertCard('Rapid decline').getByText('Warning')).toBeOnTheScreen();
+    expect(getAlertCard('A low total').getByText('Warning')).toBeOnTheScreen();
     expect(selectOpenAlerts(await readStoredState(app), app.petIds[0])).toMatchObject([
       { rule: 'critical_total', severity: 'warning' },
       { rule: 'rapid_decline', severity: 'warning' },
@@ -93,7 +93,7 @@ describe('5. Escalation to consult vet', () => {
     await saveGuidedCheckIn(createScores(33));
     await pressButton('Alerts');
 
-    const alertCard = getGroup('Three hard days in a row');
+    const alertCard = getAlertCard('Three hard days in a row');
     expect(alertCard.getByText('Consult your vet')).toBeOnTheScreen();
     expect(alertCard.getByRole('button', { name: 'Call vet' })).toBeOnTheScreen();
     expect(alertCard.getByRole('button', { name: 'Email vet' })).toBeOnTheScreen();

@@ -1,12 +1,13 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
-import { createFakeClock } from '@/dev/fakes/clock';
+import type { CheckIn } from '@/data/check-in';
 import { createEmitter } from '@/dev/fakes/emitter';
 import { createMemoryStorage } from '@/dev/fakes/memory-storage';
-import type { Clock, Services } from '@/lib/services';
+import type { Services } from '@/lib/services';
 import type { AppStore } from '@/lib/store/create-app-store';
 import type { RootState } from '@/lib/store/root-reducer';
+import { selectCheckIns } from '@/lib/store/selectors/check-ins';
 import { settingsChanged } from '@/lib/store/settings-slice';
 import { flushStorage } from '@/lib/store/storage-thunks';
 
@@ -28,10 +29,6 @@ export type RenderedApp = {
   petIds: string[];
 };
 
-function copyClock(clock: Clock) {
-  return createFakeClock(clock.getCurrentTime(), clock.getTimeZone());
-}
-
 async function launchApp(services: TestServices, petIds: string[]): Promise<RenderedApp> {
   jest.useFakeTimers({ now: new Date(TEST_TIME) });
   render(<App services={services} />);
@@ -51,9 +48,9 @@ export async function renderApp({
   seedStore,
 }: RenderOptions = {}): Promise<RenderedApp> {
   const services = createTestServices(overrides);
-  // The seeding store shares only the storage, so that no later event reaches it.
+  // The seeding store has its own lifecycle and notifier, so that no later event reaches it.
   const store = await createTestStore(
-    createTestServices({ storage: services.storage, clock: copyClock(services.clock) }),
+    createTestServices({ storage: services.storage, clock: services.clock }),
   );
   store.dispatch(settingsChanged({ isOnboardingComplete: true }));
   const petIds = pets.map((pet) => seedPet(store, pet));
@@ -74,7 +71,7 @@ export async function renderDashboard(
 
 /**
  * Kills the app without a background event, and launches it on the rows written so far. The old
- * store cannot be stopped, so the new one gets its own storage, clock and lifecycle.
+ * store cannot be stopped, so the new one gets its own storage and lifecycle.
  */
 export function restartApp({ services, petIds }: RenderedApp): Promise<RenderedApp> {
   screen.unmount();
@@ -82,7 +79,6 @@ export function restartApp({ services, petIds }: RenderedApp): Promise<RenderedA
     {
       ...services,
       storage: createMemoryStorage(services.storage.rows),
-      clock: copyClock(services.clock),
       lifecycle: createEmitter(),
     },
     petIds,
@@ -92,8 +88,11 @@ export function restartApp({ services, petIds }: RenderedApp): Promise<RenderedA
 /** The state that the next launch would load. Pass it to selectors. */
 export async function readStoredState({ services }: RenderedApp): Promise<RootState> {
   const storage = createMemoryStorage(services.storage.rows);
-  const store = await createTestStore(
-    createTestServices({ storage, clock: copyClock(services.clock) }),
-  );
+  const store = await createTestStore(createTestServices({ storage, clock: services.clock }));
   return store.getState();
+}
+
+/** The stored check-ins of the first seeded pet. */
+export async function readStoredCheckIns(app: RenderedApp): Promise<CheckIn[]> {
+  return selectCheckIns(await readStoredState(app), app.petIds[0]);
 }

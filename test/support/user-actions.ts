@@ -38,9 +38,16 @@ export function fillField(label: string, text: string): Promise<void> {
   return performAction(() => fireEvent.changeText(field, text));
 }
 
-/** The queries for a labelled container, such as an alert card or a sheet. */
+/** The queries for a labelled container, such as a sheet. */
 export function getGroup(label: string) {
   return within(screen.getByLabelText(label));
+}
+
+/** The queries for the card on the Alerts screen whose heading is `title`. */
+export function getAlertCard(title: string) {
+  let element = screen.getByRole('heading', { name: title });
+  while (element.props.role !== 'group') element = element.parent;
+  return within(element);
 }
 
 export function getSlider(name: string) {
