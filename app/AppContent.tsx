@@ -22,6 +22,7 @@ export function AppContent(): ReactNode {
   const storageStatus = useAppSelector(selectStorageStatus);
   const readFailure = useAppSelector(selectReadFailure);
   const language = useAppSelector((state) => selectSettings(state).language);
+  const weightUnit = useAppSelector((state) => selectSettings(state).weightUnit);
   const isReady = areFontsReady && storageStatus !== 'loading';
 
   useEffect(() => {
@@ -30,7 +31,7 @@ export function AppContent(): ReactNode {
 
   if (!isReady) return null;
   return (
-    <LocalizationProvider language={language}>
+    <LocalizationProvider language={language} weightUnit={weightUnit}>
       <ErrorBoundary>
         <ToastProvider>
           <SheetProvider>

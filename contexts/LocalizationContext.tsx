@@ -8,23 +8,23 @@ import {
 } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import type { Language } from '@/data/settings';
+import type { Settings } from '@/data/settings';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { getLocalization, type Localization } from '@/lib/i18n/localization';
 import { getI18nInstance } from '@/lib/i18n/translations';
 
 import { useServices } from './ServicesContext';
 
-type Props = PropsWithChildren<{ language: Language | undefined }>;
+type Props = PropsWithChildren<Pick<Settings, 'language' | 'weightUnit'>>;
 
 const LocalizationContext = createContext<Localization | null>(null);
 
-export function LocalizationProvider({ language, children }: Props): ReactNode {
+export function LocalizationProvider({ language, weightUnit, children }: Props): ReactNode {
   const { getDeviceLocale, lifecycle } = useServices();
   const [deviceLocale, setDeviceLocale] = useState(getDeviceLocale);
   const localization = useMemo(
-    () => getLocalization(language, deviceLocale),
-    [language, deviceLocale],
+    () => getLocalization(language, deviceLocale, weightUnit),
+    [language, deviceLocale, weightUnit],
   );
 
   // Android changes its locale settings without restarting the app.

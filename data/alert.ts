@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { measureSchema } from './check-in';
 import { baseRecordSchema, calendarDateSchema, timestampSchema } from './record';
+import { URGENT_SIGNS } from './symptom';
 
 /** In ascending order of urgency. */
 export const ALERT_SEVERITIES = ['info', 'warning', 'consult_vet'] as const;
@@ -65,6 +66,16 @@ const alertFindingSchema = z.union([
     rule: z.literal('consult_vet'),
     category: z.literal('appetite'),
     figures: z.object({ score: z.number() }),
+  }),
+  z.object({
+    rule: z.literal('consult_vet'),
+    category: z.enum(URGENT_SIGNS),
+    figures: z.object({ symptomId: z.string() }),
+  }),
+  z.object({
+    rule: z.literal('weight_loss'),
+    category: z.undefined().optional(),
+    figures: z.object({ weightKg: z.number(), peakWeightKg: z.number() }),
   }),
 ]);
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { timeOfDaySchema } from './record';
+import { calendarDateSchema, timeOfDaySchema } from './record';
+import { WEIGHT_UNITS } from './weight';
 
 export const LANGUAGES = ['en', 'de', 'es', 'it', 'fr'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -11,6 +12,10 @@ export const settingsSchema = z.object({
   language: z.enum(LANGUAGES).optional(),
   /** The currency of new costs. Absent while the app follows the phone's. */
   currency: z.string().optional(),
+  /** Absent for kilograms. */
+  weightUnit: z.enum(WEIGHT_UNITS).optional(),
+  isProjectionHidden: z.boolean().optional(),
+  lastBackupDate: calendarDateSchema.optional(),
   /** The time of the daily check-in reminder. Absent while that is off. */
   checkInReminder: timeOfDaySchema.optional(),
   hasOpenedExactAlarmSettings: z.boolean().optional(),

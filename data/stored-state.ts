@@ -4,8 +4,10 @@ import type { DoseLog } from './dose-log';
 import type { Pet } from './pet';
 import type { PartitionedTable, RecordTable } from './record';
 import type { Settings } from './settings';
+import type { Symptom } from './symptom';
 import type { Therapy } from './therapy';
 import type { EffectRating, SideEffect } from './therapy-effects';
+import type { WeightEntry } from './weight';
 
 /** The part of the Redux state that is written to the phone's storage. */
 export type StoredState = {
@@ -13,6 +15,10 @@ export type StoredState = {
   pets: RecordTable<Pet>;
   /** By pet id. */
   checkIns: PartitionedTable<CheckIn>;
+  /** By pet id. */
+  weights: PartitionedTable<WeightEntry>;
+  /** By pet id. */
+  symptoms: PartitionedTable<Symptom>;
   /** By pet id. */
   alerts: PartitionedTable<Alert>;
   therapies: RecordTable<Therapy>;

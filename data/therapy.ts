@@ -8,9 +8,9 @@ export type TherapyKind = (typeof THERAPY_KINDS)[number];
 export const FREQUENCY_TYPES = [
   'once_daily',
   'twice_daily',
+  'as_needed',
   'every_n_hours',
   'every_n_days',
-  'as_needed',
 ] as const;
 export type FrequencyType = (typeof FREQUENCY_TYPES)[number];
 

@@ -24,7 +24,7 @@ export function AlertCard({ alert }: { alert: Alert }): ReactNode {
   const { t } = localization;
   const dispatch = useAppDispatch();
   const today = useToday();
-  const { title, message } = formatAlert(alert, useCurrentPet(), t);
+  const { title, message } = formatAlert(alert, useCurrentPet(), localization);
   const { icon, tone } = getAlertAppearance(alert);
   const isOpen = alert.state !== 'resolved';
 

@@ -47,7 +47,7 @@ export function ActiveAlertsCard(): ReactNode {
       <Column gap={8}>
         {alerts.slice(0, MAX_ROW_COUNT).map((alert, index) => {
           const { tone } = getAlertAppearance(alert);
-          const { title, message } = formatAlert(alert, pet, t);
+          const { title, message } = formatAlert(alert, pet, localization);
           return (
             <StripedRow key={alert.id} tone={tone} onPress={openAlerts}>
               <Row wrap justify="space-between">

@@ -57,7 +57,7 @@ export function TodayDoseRow({
           <DoseStatusBadge status={status} />
         )}
       </Row>
-      <Column gap={10}>
+      <Column gap={10} style={{ paddingTop: log ? 4 : 0 }}>
         <Layout gap={8}>
           <Column grow={!isCompact}>
             <Touchable

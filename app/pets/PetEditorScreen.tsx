@@ -26,6 +26,7 @@ import {
 } from '@/lib/forms/pet-form';
 import { playSaveHaptic } from '@/lib/haptics';
 import { addMonths, getMonth } from '@/lib/rules/calendar-date';
+import { selectLatestWeight } from '@/lib/store/selectors/health';
 import { selectPet } from '@/lib/store/selectors/pets';
 import { addPet, deletePet, updatePet } from '@/lib/store/thunks/pets';
 
@@ -45,8 +46,12 @@ export function PetEditorScreen({ route, navigation }: ScreenProps<'PetEditor'>)
   const dispatch = useAppDispatch();
   const { requestConfirmation } = useConfirmation();
   const pet = useAppSelector((state) => route.params && selectPet(state, route.params.petId));
+  const latestWeight = useAppSelector((state) => pet && selectLatestWeight(state, pet.id));
   const form = useForm<PetFormValues, unknown, PetFormOutput>({
-    defaultValues: getPetFormValues(pet, localization),
+    defaultValues: getPetFormValues(
+      pet && { ...pet, weightKg: latestWeight?.weightKg },
+      localization,
+    ),
     resolver: (values, ...rest) =>
       zodResolver(createPetFormSchema(values.species, today, localization))(values, ...rest),
   });
@@ -59,8 +64,11 @@ export function PetEditorScreen({ route, navigation }: ScreenProps<'PetEditor'>)
       : photo.storedUri;
     // The form may have been discarded while `savePhoto` was pending.
     if (!navigation.isFocused()) return;
-    if (pet) dispatch(updatePet(pet.id, { ...fields, photoUri }));
-    else dispatch(addPet({ ...fields, photoUri }));
+    // An untouched weight is an earlier measurement, which must not be recorded again for today.
+    const isWeightChanged = form.getValues('weightKg') !== form.formState.defaultValues?.weightKg;
+    const input = { ...fields, photoUri, weightKg: isWeightChanged ? fields.weightKg : undefined };
+    if (pet) dispatch(updatePet(pet.id, input));
+    else dispatch(addPet(input));
     playSaveHaptic();
     disableDiscardGuard();
     navigation.goBack();
@@ -121,7 +129,7 @@ export function PetEditorScreen({ route, navigation }: ScreenProps<'PetEditor'>)
             <TextField
               control={control}
               name="weightKg"
-              label={t('petEditor.weight', { unit: 'kg' })}
+              label={t('petEditor.weight', { unit: localization.weightUnit })}
               inputMode="decimal"
             />
           </FieldRow>

@@ -8,7 +8,7 @@ export function isolateServices(services: Services): Services {
   return {
     ...services,
     storage: createMemoryStorage(),
-    notifier: createFakeNotifier(),
+    notifier: createFakeNotifier(services.clock),
     photos: createMemoryPhotoService(services.photos.pickPhoto),
   };
 }

@@ -13,11 +13,12 @@ import { downloadTextFile } from './download-text-file';
 
 /** `onOpenUrl` receives each URL that a phone would hand to another app. */
 export function createPreviewServices(onOpenUrl: (url: string) => void): Services {
+  const clock = createDeviceClock(deviceLifecycle);
   return {
-    clock: createDeviceClock(deviceLifecycle),
+    clock,
     lifecycle: deviceLifecycle,
     storage: AsyncStorage,
-    notifier: createFakeNotifier(),
+    notifier: createFakeNotifier(clock),
     photos: browserPhotoService,
     links: {
       openUrl: async (url) => onOpenUrl(url),

@@ -1,25 +1,15 @@
 import { z } from 'zod';
 
-import {
-  MAX_PET_NAME_LENGTH,
-  MAX_WEIGHT_KG,
-  type Pet,
-  type PetInput,
-  SPECIES,
-  type Species,
-} from '@/data/pet';
+import { MAX_PET_NAME_LENGTH, type PetInput, SPECIES, type Species } from '@/data/pet';
 import type { Localization } from '@/lib/i18n/localization';
 
-import {
-  convertBlankToUndefined,
-  createPositiveNumberSchema,
-  createTextSchema,
-} from './field-schemas';
+import { convertBlankToUndefined, createTextSchema } from './field-schemas';
 import {
   createVetContactFormSchema,
   getVetContactFormValues,
   type VetContactFormValues,
 } from './vet-contact-form';
+import { createWeightSchema, formatWeightInput } from './weight-form';
 
 /** At most one of the two is set. */
 export type PhotoSelection = { storedUri?: string; temporaryUri?: string };
@@ -29,6 +19,7 @@ export type PetFormValues = VetContactFormValues & {
   species: Species;
   breed: string;
   birthDate: string;
+  /** As typed, in the owner's unit. The schema converts it to kilograms. */
   weightKg: string;
   photo: PhotoSelection;
 };
@@ -38,8 +29,8 @@ export type PetFormOutput = Omit<PetInput, 'photoUri'> & { photo: PhotoSelection
 const MAX_BREED_LENGTH = 60;
 
 export function getPetFormValues(
-  pet: Pet | undefined,
-  { formatNumber }: Localization,
+  pet: PetInput | undefined,
+  localization: Localization,
 ): PetFormValues {
   return {
     ...getVetContactFormValues(pet),
@@ -47,24 +38,9 @@ export function getPetFormValues(
     species: pet?.species ?? 'dog',
     breed: pet?.breed ?? '',
     birthDate: pet?.birthDate ?? '',
-    weightKg: pet?.weightKg === undefined ? '' : formatNumber(pet.weightKg),
+    weightKg: formatWeightInput(pet?.weightKg, localization),
     photo: pet?.photoUri ? { storedUri: pet.photoUri } : {},
   };
-}
-
-function createWeightSchema(
-  species: Species,
-  localization: Localization,
-): z.ZodType<number | undefined, string> {
-  const max = MAX_WEIGHT_KG[species];
-  return z
-    .string()
-    .transform((text) => text.replace(/kg\s*$/i, ''))
-    .pipe(createPositiveNumberSchema(localization))
-    .refine(
-      (weightKg) => weightKg === undefined || weightKg <= max,
-      localization.t('petEditor.weightTooHigh', { max, unit: 'kg' }),
-    );
 }
 
 /** `species` is the form's current value, on which the weight limit depends. */

@@ -20,6 +20,7 @@ export function getVetContactFormValues(contact: VetContact | undefined): VetCon
     vetName: contact?.vetName ?? '',
     vetPhone: contact?.vetPhone ?? '',
     vetEmail: contact?.vetEmail ?? '',
+    emergencyPhone: contact?.emergencyPhone ?? '',
   };
 }
 
@@ -29,16 +30,16 @@ export function createVetContactFormSchema(
   requiredChannel?: VetChannel,
 ): z.ZodType<VetContact, VetContactFormValues> {
   const { t } = localization;
+  const phoneSchema = createTextSchema(MAX_PHONE_LENGTH, localization).refine(
+    (phone) => phone === '' || createPhoneUrl(phone) !== null,
+    t('validation.invalidPhone'),
+  );
   return z.object({
     vetName: createTextSchema(MAX_VET_NAME_LENGTH, localization).transform(convertBlankToUndefined),
-    vetPhone: createTextSchema(MAX_PHONE_LENGTH, localization)
+    vetPhone: phoneSchema
       .refine(
         (phone) => phone !== '' || requiredChannel !== 'phone',
         t('vet.channels.phone.required'),
-      )
-      .refine(
-        (phone) => phone === '' || createPhoneUrl(phone) !== null,
-        t('validation.invalidPhone'),
       )
       .transform(convertBlankToUndefined),
     vetEmail: createTextSchema(MAX_EMAIL_LENGTH, localization)
@@ -51,5 +52,6 @@ export function createVetContactFormSchema(
         t('validation.invalidEmail'),
       )
       .transform(convertBlankToUndefined),
+    emergencyPhone: phoneSchema.transform(convertBlankToUndefined),
   });
 }

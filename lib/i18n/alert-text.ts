@@ -5,6 +5,9 @@ import type { Alert } from '@/data/alert';
 import type { Pet } from '@/data/pet';
 import { DAYS_PER_WEEK } from '@/lib/rules/durations';
 
+import { formatWeight } from './health-text';
+import type { Localization } from './localization';
+
 export type AlertText = { title: string; message: string };
 
 function formatCriticalTotal(totals: number[], name: string, t: TFunction): AlertText {
@@ -39,7 +42,12 @@ function formatCategoryLow(
   };
 }
 
-function formatFinding(alert: Alert, { name, species }: Pet, t: TFunction): AlertText {
+function formatFinding(
+  alert: Alert,
+  { name, species }: Pet,
+  localization: Localization,
+): AlertText {
+  const { t } = localization;
   switch (alert.rule) {
     case 'critical_total':
       return formatCriticalTotal(alert.figures.totals, name, t);
@@ -74,7 +82,25 @@ function formatFinding(alert: Alert, { name, species }: Pet, t: TFunction): Aler
         }),
       };
     }
+    case 'weight_loss': {
+      const { weightKg, peakWeightKg } = alert.figures;
+      return {
+        title: t('alertRules.weightLoss.title'),
+        message: t('alertRules.weightLoss.message', {
+          name,
+          weight: formatWeight(weightKg, localization),
+          peak: formatWeight(peakWeightKg, localization),
+          percent: localization.formatPercent(100 * (1 - weightKg / peakWeightKg)),
+        }),
+      };
+    }
     case 'consult_vet':
+      if (alert.category !== 'total' && alert.category !== 'appetite') {
+        return {
+          title: t(`signs.${alert.category}`),
+          message: t('alertRules.urgentSign', { name }),
+        };
+      }
       if (alert.category === 'total') {
         return {
           title: t('alertRules.veryLowTotal.title'),
@@ -107,9 +133,10 @@ function formatLeadingMeasures(alert: Alert, t: TFunction): string | undefined {
     : t('alertRules.largestDrops', values);
 }
 
-/** Renders an alert's stored figures in the language of `t`. */
-export function formatAlert(alert: Alert, pet: Pet, t: TFunction): AlertText {
-  const { title, message } = formatFinding(alert, pet, t);
+/** Renders an alert's stored figures in the current language and units. */
+export function formatAlert(alert: Alert, pet: Pet, localization: Localization): AlertText {
+  const { t } = localization;
+  const { title, message } = formatFinding(alert, pet, localization);
   return { title, message: compact([message, formatLeadingMeasures(alert, t)]).join(' ') };
 }
 

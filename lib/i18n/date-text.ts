@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import lowerFirst from 'lodash/lowerFirst';
 
 import { countDaysBetween, getCalendarDate } from '@/lib/rules/calendar-date';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/rules/durations';
@@ -86,4 +87,20 @@ export function formatDuration(durationMs: number, { t }: Localization): string 
     hourCount > 0 && t('durations.hours', { hourCount }),
     minuteCount > 0 && t('durations.minutes', { minuteCount }),
   ]).join(' ');
+}
+
+/** Like `formatRecentTime`, for the middle of a sentence: "yesterday, 9:30 AM". */
+export function formatInlineTime(
+  timeMs: number,
+  time: ZonedTime,
+  localization: Localization,
+): string {
+  const text = formatRecentTime(timeMs, time, localization);
+  const { nowMs, timeZone } = time;
+  const dayName = getRelativeDayName(
+    getCalendarDate(timeMs, timeZone),
+    getCalendarDate(nowMs, timeZone),
+    localization,
+  );
+  return dayName ? lowerFirst(text) : text;
 }

@@ -3,7 +3,7 @@ import upperFirst from 'lodash/upperFirst';
 import type { DoseEntry } from '@/lib/rules/dose-entries';
 import type { ZonedTime } from '@/lib/rules/wall-clock';
 
-import { formatDuration, formatRecentTime } from './date-text';
+import { formatDuration, formatInlineTime } from './date-text';
 import type { Localization } from './localization';
 
 /** "last given: 6:05 AM". */
@@ -15,7 +15,7 @@ export function formatLastGiven(
   const { t } = localization;
   if (!lastGivenAt) return t('doses.neverGiven');
   return t('doses.lastGiven', {
-    time: formatRecentTime(Date.parse(lastGivenAt), time, localization),
+    time: formatInlineTime(Date.parse(lastGivenAt), time, localization),
   });
 }
 
@@ -28,7 +28,7 @@ export function formatGivenTime(
 ): string {
   if (!log?.givenAt) return formatLastGiven(lastGivenAt, time, localization);
   return localization.t('doses.givenAt', {
-    time: formatRecentTime(Date.parse(log.givenAt), time, localization),
+    time: formatInlineTime(Date.parse(log.givenAt), time, localization),
   });
 }
 

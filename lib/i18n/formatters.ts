@@ -25,6 +25,8 @@ export type Formatters = {
   formatWeekday: (weekday: number, width: 'short' | 'long') => string;
   /** Never groups thousands, so that `parseDecimalInput` can read the result back. */
   formatNumber: (value: number, maximumFractionDigits?: number) => string;
+  /** With a plus or a true minus sign, unless the value rounds to zero. */
+  formatSignedNumber: (value: number, maximumFractionDigits?: number) => string;
   /** `time` is `HH:mm`. */
   formatTime: (time: string) => string;
   formatPercent: (percent: number) => string;
@@ -55,7 +57,16 @@ function createFormatters(localeTag: string, uses24HourClock: boolean): Formatte
   );
 
   return {
-    formatTime: (time) => getTimeFormat().format(parseWallTime(`${REFERENCE_SUNDAY}T${time}`)),
+    // The no-break space keeps "AM" on the line of its time.
+    formatTime: (time) =>
+      getTimeFormat()
+        .format(parseWallTime(`${REFERENCE_SUNDAY}T${time}`))
+        .replace(/\s/g, '\u00a0'),
+    formatSignedNumber(value, maximumFractionDigits = 3) {
+      const magnitude = getNumberFormat(maximumFractionDigits).format(Math.abs(value));
+      if (magnitude === '0') return magnitude;
+      return `${value > 0 ? '+' : '−'}${magnitude}`;
+    },
     formatPercent: (percent) => getPercentFormat().format(percent / 100),
     formatMoney: (amountMinor, currency) =>
       getMoneyFormat(currency).format(convertToMajorUnits(amountMinor, currency)),

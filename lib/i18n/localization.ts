@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import intersection from 'lodash/intersection';
 
 import { type Language, LANGUAGES } from '@/data/settings';
+import type { WeightUnit } from '@/data/weight';
 import type { DeviceLocale } from '@/lib/services';
 
 import { type Formatters, getFormatters } from './formatters';
@@ -13,6 +14,7 @@ export type Localization = Formatters & {
   /** The app's language with the phone's region, such as `en-GB`. */
   localeTag: string;
   deviceLocale: DeviceLocale;
+  weightUnit: WeightUnit;
 };
 
 /** The first of the phone's preferred languages that the app has, or English. */
@@ -24,6 +26,7 @@ export function getDeviceLanguage({ languageCodes }: DeviceLocale): Language {
 export function getLocalization(
   selectedLanguage: Language | undefined,
   deviceLocale: DeviceLocale,
+  weightUnit: WeightUnit = 'kg',
 ): Localization {
   const language = selectedLanguage ?? getDeviceLanguage(deviceLocale);
   const localeTag = deviceLocale.regionCode ? `${language}-${deviceLocale.regionCode}` : language;
@@ -33,5 +36,6 @@ export function getLocalization(
     language,
     localeTag,
     deviceLocale,
+    weightUnit,
   };
 }

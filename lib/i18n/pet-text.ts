@@ -6,7 +6,7 @@ import type { Localization } from './localization';
 
 export function formatPetAge(pet: Pet, today: string, { t }: Localization): string | undefined {
   if (!pet.birthDate) return undefined;
-  const { unit, count } = calculateAge(pet.birthDate, today);
+  const { unit, count } = calculateAge(pet.birthDate, pet.deceasedDate ?? today);
   return t(`age.${unit}`, { count });
 }
 

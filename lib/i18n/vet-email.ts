@@ -39,7 +39,7 @@ export function createVetEmail(
     .filter((alert) => alert.severity !== 'info')
     .map((alert) =>
       t('vetEmail.concern', {
-        title: formatAlert(alert, pet, t).title,
+        title: formatAlert(alert, pet, localization).title,
         date: localization.formatDate(alert.findingDate, 'short'),
       }),
     );

@@ -1,3 +1,5 @@
+import min from 'lodash/min';
+
 import type { Regimen, Therapy } from '@/data/therapy';
 
 import { getCalendarDate } from './calendar-date';
@@ -12,12 +14,12 @@ import {
   isIntervalFrequency,
   setRegimenStart,
 } from './regimens';
-import { formatWallTime, parseWallTime } from './wall-clock';
+import { formatWallTime, getDayStartMs, parseWallTime } from './wall-clock';
 
 /** Drops the steps planned after `stopMs`, and stops the regimen that is in force then. */
 function stopRegimens(regimens: Regimen[], stopMs: number): Regimen[] {
   const index = getRegimenIndexAt(regimens, stopMs - 1);
-  const { stoppedAt = formatTimestamp(stopMs) } = regimens[index];
+  const stoppedAt = min([regimens[index].stoppedAt, formatTimestamp(stopMs)]);
   return [...regimens.slice(0, index), { ...regimens[index], stoppedAt }];
 }
 
@@ -70,4 +72,14 @@ export function removePlannedStep(
     (regimen, index) => index === 0 || getRegimenStartMs(regimen) !== startMs,
   );
   return spacePlannedSteps({ therapy: { ...therapy, regimens }, logs }, nowMs);
+}
+
+/** `therapy` as it counts once its pet has died: no dose is expected on or after `deceasedDate`. */
+export function limitToLifetime(therapy: Therapy, deceasedDate: string | undefined): Therapy {
+  if (!deceasedDate) return therapy;
+  const stopMs = getDayStartMs(
+    deceasedDate,
+    therapy.regimens[therapy.regimens.length - 1].timeZone,
+  );
+  return stopMs < getTherapyEndMs(therapy) ? stopTherapy(therapy, stopMs) : therapy;
 }

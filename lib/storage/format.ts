@@ -6,8 +6,12 @@ import { doseLogSchema } from '@/data/dose-log';
 import { petSchema } from '@/data/pet';
 import { DEFAULT_SETTINGS, settingsSchema } from '@/data/settings';
 import type { StoredState } from '@/data/stored-state';
+import { symptomSchema } from '@/data/symptom';
 import { therapySchema } from '@/data/therapy';
 import { effectRatingSchema, sideEffectSchema } from '@/data/therapy-effects';
+import { weightEntrySchema } from '@/data/weight';
+
+import { moveWeightToHistory } from './migrations';
 
 /** A table name, then the keys that lead to the row's value: `['checkIns', petId, month]`. */
 export type RowPath = readonly string[];
@@ -41,6 +45,8 @@ export const STORAGE_FORMAT: StorageFormat = {
     settings: { layout: 'single', schema: settingsSchema, initialValue: DEFAULT_SETTINGS },
     pets: { layout: 'flat', schema: petSchema },
     checkIns: { layout: 'partitioned', schema: checkInSchema, owner: { table: 'pets' } },
+    weights: { layout: 'partitioned', schema: weightEntrySchema, owner: { table: 'pets' } },
+    symptoms: { layout: 'partitioned', schema: symptomSchema, owner: { table: 'pets' } },
     alerts: { layout: 'partitioned', schema: alertSchema, owner: { table: 'pets' } },
     therapies: {
       layout: 'flat',
@@ -55,7 +61,7 @@ export const STORAGE_FORMAT: StorageFormat = {
     },
     sideEffects: { layout: 'partitioned', schema: sideEffectSchema, owner: { table: 'therapies' } },
   } satisfies Record<keyof StoredState, TableDefinition>,
-  migrations: [],
+  migrations: [moveWeightToHistory],
 };
 
 export function getFormatVersion(format: StorageFormat): number {

@@ -5,8 +5,10 @@ import type { CheckIn } from '@/data/check-in';
 import type { DoseLog } from '@/data/dose-log';
 import type { Pet } from '@/data/pet';
 import type { BaseRecord, Tombstone } from '@/data/record';
+import type { Symptom } from '@/data/symptom';
 import type { Therapy } from '@/data/therapy';
 import type { EffectRating, SideEffect } from '@/data/therapy-effects';
+import type { WeightEntry } from '@/data/weight';
 
 export type PartitionWrite<T extends BaseRecord> = {
   ownerId: string;
@@ -18,6 +20,8 @@ export type PartitionWrite<T extends BaseRecord> = {
 export type RecordWrites = {
   pets?: (Pet | Tombstone)[];
   checkIns?: PartitionWrite<CheckIn>[];
+  weights?: PartitionWrite<WeightEntry>[];
+  symptoms?: PartitionWrite<Symptom>[];
   alerts?: PartitionWrite<Alert>[];
   therapies?: (Therapy | Tombstone)[];
   doseLogs?: PartitionWrite<DoseLog>[];

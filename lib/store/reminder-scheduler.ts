@@ -19,7 +19,7 @@ import type { NotificationPermission, Services, Unsubscribe } from '@/lib/servic
 import type { AppStore } from './create-app-store';
 import { reminderStatusChanged } from './reminders-slice';
 import type { RootState } from './root-reducer';
-import { selectPets } from './selectors/pets';
+import { selectLivingPets } from './selectors/pets';
 import { selectReminderPlanInput } from './selectors/reminders';
 import { selectStorageStatus } from './storage-slice';
 
@@ -42,7 +42,7 @@ export function startReminderScheduler(store: AppStore, services: Services): Uns
   // its alarms but still lists their notifications as pending.
   const fingerprintsById = new Map<string, string>();
   let previousState = store.getState();
-  let deletedPetIds: string[] = [];
+  let removedPetIds: string[] = [];
   let shouldRequestPermission = false;
 
   async function getPermission(plan: Reminder[]): Promise<NotificationPermission> {
@@ -54,7 +54,7 @@ export function startReminderScheduler(store: AppStore, services: Services): Uns
   }
 
   async function cancelObsolete(plan: Reminder[], input: ReminderPlanInput): Promise<void> {
-    for (const petId of deletedPetIds.splice(0)) await notifier.cancelAllForPet(petId);
+    for (const petId of removedPetIds.splice(0)) await notifier.cancelAllForPet(petId);
 
     const plannedIds = new Set(plan.map(({ id }) => id));
     const notifications = await notifier.listNotifications();
@@ -126,8 +126,8 @@ export function startReminderScheduler(store: AppStore, services: Services): Uns
       state.settings.checkInReminder !== previous.settings.checkInReminder;
     if (hasReminderEdit && selectStorageStatus(previous) === 'ready')
       shouldRequestPermission = true;
-    deletedPetIds = deletedPetIds.concat(
-      differenceBy(selectPets(previous), selectPets(state), 'id').map(({ id }) => id),
+    removedPetIds = removedPetIds.concat(
+      differenceBy(selectLivingPets(previous), selectLivingPets(state), 'id').map(({ id }) => id),
     );
     void requestReconciliation();
   }

@@ -4,8 +4,10 @@ import type { Alert } from '@/data/alert';
 import type { CheckIn } from '@/data/check-in';
 import type { DoseLog } from '@/data/dose-log';
 import type { Pet } from '@/data/pet';
+import type { Symptom } from '@/data/symptom';
 import type { Therapy } from '@/data/therapy';
 import type { EffectRating, SideEffect } from '@/data/therapy-effects';
+import type { WeightEntry } from '@/data/weight';
 
 import type { RecordWrites } from './actions';
 import { remindersSlice } from './reminders-slice';
@@ -22,6 +24,8 @@ export const rootReducer = combineReducers({
   settings: settingsSlice.reducer,
   pets: createTableReducer<Pet>(getPetWrites),
   checkIns: createPartitionedTableReducer<CheckIn>((writes) => writes.checkIns, getPetWrites),
+  weights: createPartitionedTableReducer<WeightEntry>((writes) => writes.weights, getPetWrites),
+  symptoms: createPartitionedTableReducer<Symptom>((writes) => writes.symptoms, getPetWrites),
   alerts: createPartitionedTableReducer<Alert>((writes) => writes.alerts, getPetWrites),
   therapies: createTableReducer<Therapy>(getTherapyWrites),
   doseLogs: createPartitionedTableReducer<DoseLog>((writes) => writes.doseLogs, getTherapyWrites),

@@ -7,16 +7,23 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import type { TherapyFormValues } from '@/lib/forms/therapy-form-values';
 
+type Props = {
+  /** The fields that it stands below. If both changed, only the amount's instance is shown. */
+  subject: 'amount' | 'cost';
+  isEnded: boolean;
+};
+
 const DOSAGE_FIELDS = ['doseAmount', 'doseUnit', 'cost', 'costBasis'] as const;
 
 /** Appears once the amount or cost is changed, and says which doses the change reaches. */
-export function CorrectionField({ isEnded }: { isEnded: boolean }): ReactNode {
+export function CorrectionField({ subject, isEnded }: Props): ReactNode {
   const { t } = useLocalization();
   const { control } = useFormContext<TherapyFormValues>();
   const { field } = useController({ control, name: 'correctsEarlierDoses' });
   const { dirtyFields } = useFormState({ control, name: DOSAGE_FIELDS });
 
-  if (!DOSAGE_FIELDS.some((name) => dirtyFields[name])) return null;
+  const changedSubject = dirtyFields.doseAmount || dirtyFields.doseUnit ? 'amount' : 'cost';
+  if (subject !== changedSubject || !DOSAGE_FIELDS.some((name) => dirtyFields[name])) return null;
   if (isEnded)
     return <Banner icon="history" tone="info" message={t('therapyEditor.correctionOn')} />;
   return (

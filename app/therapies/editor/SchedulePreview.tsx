@@ -25,6 +25,7 @@ import { isGapShort } from '@/lib/rules/first-dose';
 import { isIntervalFrequency } from '@/lib/rules/regimens';
 import { getEarliestChangeMs } from '@/lib/rules/schedule-change';
 import { hasDoseHistory } from '@/lib/rules/therapy-edit';
+import { getDayStartMs } from '@/lib/rules/wall-clock';
 
 import { CurrentTherapyContext } from '../../navigation/CurrentTherapyContext';
 import { TransitionSummary } from '../TransitionSummary';
@@ -42,11 +43,10 @@ function PreviewDetails({ edit, therapy, transition }: EditPreview): ReactNode {
   const time = useCurrentTime();
   const history = use(CurrentTherapyContext);
   const { mode, details, dosage, schedule } = edit;
-  const nextDoses = listNextDoses(
-    therapy,
-    history ? getEarliestChangeMs(history, time.nowMs) : time.nowMs,
-    PREVIEW_DOSE_COUNT,
-  );
+  const firstUnloggedMs = history ? getEarliestChangeMs(history, time.nowMs) : time.nowMs;
+  const changeMs =
+    mode === 'step' ? getDayStartMs(edit.changeDate, time.timeZone) : firstUnloggedMs;
+  const nextDoses = listNextDoses(therapy, Math.max(firstUnloggedMs, changeMs), PREVIEW_DOSE_COUNT);
   const period = { ...details, startDate: mode === 'edit' ? details.startDate : edit.changeDate };
 
   // An every-N schedule can be shifted without changing anything else about it.

@@ -31,8 +31,8 @@ export function TherapyEditorScreen({ route }: ScreenProps<'TherapyEditor'>): Re
   const { nowMs } = useCurrentTime();
   const therapy = use(CurrentTherapyContext)?.therapy;
   const { form, currency, getPreview, submitForm } = useTherapyForm(mode);
-  const isEditingEnded =
-    mode === 'edit' && therapy !== undefined && !isTherapyActive(therapy, nowMs);
+  const isCorrectable = mode === 'edit' && therapy !== undefined;
+  const isEditingEnded = isCorrectable && !isTherapyActive(therapy, nowMs);
   const kindTiles = THERAPY_KINDS.map((value) => ({
     value,
     label: t(`therapyKinds.${value}`),
@@ -87,11 +87,12 @@ export function TherapyEditorScreen({ route }: ScreenProps<'TherapyEditor'>): Re
             </>
           )}
           <DoseFields />
+          {isCorrectable && <CorrectionField subject="amount" isEnded={isEditingEnded} />}
           {!isEditingEnded && <FrequencyFields mode={mode} />}
+          {!isEditingEnded && <SchedulePreview getPreview={getPreview} />}
           {mode === 'edit' && <PeriodFields startField="startDate" isEnded={isEditingEnded} />}
           <CostFields currency={currency} />
-          {mode === 'edit' && therapy && <CorrectionField isEnded={isEditingEnded} />}
-          {!isEditingEnded && <SchedulePreview getPreview={getPreview} />}
+          {isCorrectable && <CorrectionField subject="cost" isEnded={isEditingEnded} />}
         </ScreenBody>
       </Screen>
     </FormProvider>

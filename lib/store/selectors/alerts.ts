@@ -4,6 +4,7 @@ import orderBy from 'lodash/orderBy';
 import { type Alert, ALERT_SEVERITIES } from '@/data/alert';
 import type { MonthlyPartitions } from '@/data/record';
 
+import { selectPet } from './pets';
 import type { RootState } from '../root-reducer';
 import { createPartitionReader } from './partitions';
 
@@ -19,8 +20,21 @@ function selectPartitions(state: RootState, petId: string): MonthlyPartitions<Al
   return state.alerts[petId];
 }
 
-/** New and acknowledged alerts, most severe first, then newest first. */
-export const selectOpenAlerts = createSelector([selectPartitions], (partitions) =>
+function selectLivingPetPartitions(
+  state: RootState,
+  petId: string,
+): MonthlyPartitions<Alert> | undefined {
+  return selectPet(state, petId)?.deceasedDate ? undefined : state.alerts[petId];
+}
+
+/** Every alert in any state, for the history and reports. */
+export const selectAlerts = createSelector(
+  [selectPartitions],
+  createPartitionReader<Alert>((alerts) => alerts),
+);
+
+/** New and acknowledged alerts, most severe first, then newest first. None after a pet has died. */
+export const selectOpenAlerts = createSelector([selectLivingPetPartitions], (partitions) =>
   orderBy(
     listOpenAlerts(partitions),
     [(alert) => ALERT_SEVERITIES.indexOf(alert.severity), (alert) => alert.findingDate],

@@ -13,3 +13,11 @@ export const selectPets = createSelector([(state: RootState) => state.pets], (pe
 export function selectPet(state: RootState, petId: string): Pet | undefined {
   return findLiveRecord(state.pets, petId);
 }
+
+export const selectLivingPets = createSelector([selectPets], (pets) =>
+  pets.filter((pet) => !pet.deceasedDate),
+);
+
+export const selectDeceasedPets = createSelector([selectPets], (pets) =>
+  pets.filter((pet) => pet.deceasedDate),
+);

@@ -4,7 +4,7 @@ import type { ZonedTime } from '@/lib/rules/wall-clock';
 
 import type { RootState } from '../root-reducer';
 import { selectCheckIn } from './check-ins';
-import { selectPets } from './pets';
+import { selectLivingPets } from './pets';
 import { selectTherapyHistories } from './therapies';
 
 export function selectReminderPlanInput(
@@ -12,7 +12,7 @@ export function selectReminderPlanInput(
   time: ZonedTime,
   capacity: number,
 ): ReminderPlanInput {
-  const pets = selectPets(state);
+  const pets = selectLivingPets(state);
   const today = getCalendarDate(time.nowMs, time.timeZone);
   const { checkInReminder } = state.settings;
   const isCompleteToday = pets.every((pet) => selectCheckIn(state, pet.id, today));

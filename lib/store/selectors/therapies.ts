@@ -7,6 +7,7 @@ import type { Therapy } from '@/data/therapy';
 import type { EffectRating, SideEffect } from '@/data/therapy-effects';
 import type { TherapyHistory } from '@/lib/rules/dose-logs';
 import { findLiveRecord, listLiveRecords } from '@/lib/rules/records';
+import { limitToLifetime } from '@/lib/rules/therapy-lifecycle';
 
 import type { RootState } from '../root-reducer';
 import { createPartitionReader, sortByDate } from './partitions';
@@ -14,11 +15,26 @@ import { createPartitionReader, sortByDate } from './partitions';
 const listDoseLogs = weakMapMemoize(createPartitionReader<DoseLog>(sortByDate));
 
 const getHistory = weakMapMemoize(
-  (therapy: Therapy, partitions: MonthlyPartitions<DoseLog> | undefined): TherapyHistory => ({
-    therapy,
+  (
+    therapy: Therapy,
+    partitions: MonthlyPartitions<DoseLog> | undefined,
+    deceasedDate?: string,
+  ): TherapyHistory => ({
+    therapy: limitToLifetime(therapy, deceasedDate),
     logs: listDoseLogs(partitions),
   }),
 );
+
+function getEffectiveHistory(
+  therapy: Therapy,
+  { doseLogs, pets }: Pick<RootState, 'doseLogs' | 'pets'>,
+): TherapyHistory {
+  return getHistory(
+    therapy,
+    doseLogs[therapy.id],
+    findLiveRecord(pets, therapy.petId)?.deceasedDate,
+  );
+}
 
 const selectAllTherapies = createSelector([(state: RootState) => state.therapies], (therapies) =>
   sortBy(listLiveRecords(therapies), 'createdAt', 'name'),
@@ -26,8 +42,9 @@ const selectAllTherapies = createSelector([(state: RootState) => state.therapies
 
 /** The therapies of all pets, in the order in which they were entered. */
 export const selectAllTherapyHistories = createSelector(
-  [selectAllTherapies, (state: RootState) => state.doseLogs],
-  (therapies, doseLogs) => therapies.map((therapy) => getHistory(therapy, doseLogs[therapy.id])),
+  [selectAllTherapies, (state: RootState) => state.doseLogs, (state: RootState) => state.pets],
+  (therapies, doseLogs, pets) =>
+    therapies.map((therapy) => getEffectiveHistory(therapy, { doseLogs, pets })),
 );
 
 export const selectTherapyHistories = createSelector(
@@ -38,7 +55,17 @@ export const selectTherapyHistories = createSelector(
   (histories, petId) => histories.filter(({ therapy }) => therapy.petId === petId),
 );
 
+/** The therapy of a pet that has died counts as ended, although its record is unchanged. */
 export function selectTherapyHistory(
+  state: RootState,
+  therapyId: string,
+): TherapyHistory | undefined {
+  const therapy = findLiveRecord(state.therapies, therapyId);
+  return therapy && getEffectiveHistory(therapy, state);
+}
+
+/** The therapy exactly as it is stored, for thunks that write it back. */
+export function selectStoredTherapyHistory(
   state: RootState,
   therapyId: string,
 ): TherapyHistory | undefined {

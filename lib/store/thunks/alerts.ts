@@ -3,22 +3,30 @@ import maxBy from 'lodash/maxBy';
 import type { Alert } from '@/data/alert';
 import { getToday } from '@/lib/clock';
 import {
+  type AlertChange,
   getAlertMonth,
   markAlertAcknowledged,
   markAlertResolved,
   reconcileAlerts,
 } from '@/lib/rules/alert-lifecycle';
 import { getCreatableRange } from '@/lib/rules/check-in-history';
+import { reconcileHealthAlerts } from '@/lib/rules/health-alerts';
 
 import { recordsWritten } from '../actions';
 import { selectCheckIns, selectCheckInsInRange } from '../selectors/check-ins';
+import { selectSymptoms, selectWeights } from '../selectors/health';
 import { selectPet, selectPets } from '../selectors/pets';
 import type { AppThunk } from '../types';
 
-function writeAlert(alert: Alert): ReturnType<typeof recordsWritten> {
-  return recordsWritten({
-    alerts: [{ ownerId: alert.petId, month: getAlertMonth(alert), record: alert }],
-  });
+function writeAlertChanges(petId: string, changes: AlertChange[]): AppThunk {
+  return (dispatch) => {
+    if (changes.length === 0) return;
+    dispatch(recordsWritten({ alerts: changes.map((change) => ({ ownerId: petId, ...change })) }));
+  };
+}
+
+function writeAlert(alert: Alert): AppThunk {
+  return writeAlertChanges(alert.petId, [{ month: getAlertMonth(alert), record: alert }]);
 }
 
 /** `throughDate` is the last date that changed. Without it, every later date counts as changed. */
@@ -39,18 +47,31 @@ export function reconcilePetAlerts(
       throughDate,
       nowMs: clock.getCurrentTime(),
     });
-    if (changes.length === 0) return;
-    dispatch(recordsWritten({ alerts: changes.map((change) => ({ ownerId: petId, ...change })) }));
+    dispatch(writeAlertChanges(petId, changes));
   };
 }
 
-/** Recomputes alerts that were lost if the app was killed between a check-in's row and theirs. */
+export function reconcilePetHealthAlerts(petId: string): AppThunk {
+  return (dispatch, getState, { clock }) => {
+    const state = getState();
+    const changes = reconcileHealthAlerts({
+      weights: selectWeights(state, petId),
+      symptoms: selectSymptoms(state, petId),
+      alerts: state.alerts[petId] ?? {},
+      nowMs: clock.getCurrentTime(),
+    });
+    dispatch(writeAlertChanges(petId, changes));
+  };
+}
+
+/** Recomputes alerts that were lost if the app was killed between a record's row and theirs. */
 export function reconcileRecentAlerts(): AppThunk {
   return (dispatch, getState, { clock }) => {
     const range = getCreatableRange(getToday(clock));
     for (const pet of selectPets(getState())) {
       const lastSaved = maxBy(selectCheckInsInRange(getState(), pet.id, range), 'updatedAt');
       if (lastSaved) dispatch(reconcilePetAlerts(pet.id, lastSaved.date));
+      dispatch(reconcilePetHealthAlerts(pet.id));
     }
   };
 }

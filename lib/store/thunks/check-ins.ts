@@ -6,6 +6,7 @@ import { calculateTotal } from '@/lib/rules/scores';
 
 import { recordsWritten } from '../actions';
 import { selectCheckIn } from '../selectors/check-ins';
+import { selectPet } from '../selectors/pets';
 import type { AppThunk } from '../types';
 import { reconcilePetAlerts } from './alerts';
 
@@ -23,6 +24,7 @@ function writeCheckIn(petId: string, date: string, record: CheckIn | Tombstone):
 /** Creates the check-in of `input.date`, or replaces it if that day already has one. */
 export function saveCheckIn({ scores, ...input }: CheckInInput): AppThunk {
   return (dispatch, getState, { clock }) => {
+    if (!selectPet(getState(), input.petId)) return;
     const id = getCheckInId(input.petId, input.date);
     const previous = getState().checkIns[input.petId]?.[getMonth(input.date)]?.[id];
     const checkIn = checkInSchema.parse({

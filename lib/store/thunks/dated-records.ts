@@ -13,9 +13,11 @@ type DatedRecord = BaseRecord & { date: string };
 export type RecordInput<T extends BaseRecord> = Omit<T, keyof BaseRecord>;
 
 type DatedTable<T extends DatedRecord> = {
-  name: 'doseLogs' | 'effectRatings' | 'sideEffects';
+  name: 'doseLogs' | 'effectRatings' | 'sideEffects' | 'weights' | 'symptoms';
   schema: z.ZodType<T>;
   getOwnerId: (record: T) => string;
+  /** Updates what is derived from the owner's records, after each write. */
+  reconcileOwner?: (ownerId: string) => AppThunk;
 };
 
 type DatedRecordThunks<T extends DatedRecord> = {
@@ -29,6 +31,7 @@ export function createDatedRecordThunks<T extends DatedRecord>({
   name,
   schema,
   getOwnerId,
+  reconcileOwner,
 }: DatedTable<T>): DatedRecordThunks<T> {
   function getPartitionKey(record: T): Omit<PartitionWrite<T>, 'record'> {
     return { ownerId: getOwnerId(record), month: getMonth(record.date) };
@@ -64,15 +67,16 @@ export function createDatedRecordThunks<T extends DatedRecord>({
         dispatch(
           recordsWritten({ [name]: [{ ...getPartitionKey(record), record }, ...deletions] }),
         );
+        if (reconcileOwner) dispatch(reconcileOwner(getOwnerId(record)));
         return record;
       },
 
     deleteRecord:
       (record) =>
       (dispatch, getState, { clock }) => {
-        dispatch(
-          recordsWritten({ [name]: [createDeletion(getState(), record, clock.getCurrentTime())] }),
-        );
+        const deletion = createDeletion(getState(), record, clock.getCurrentTime());
+        dispatch(recordsWritten({ [name]: [deletion] }));
+        if (reconcileOwner) dispatch(reconcileOwner(getOwnerId(record)));
       },
   };
 }

@@ -1,6 +1,7 @@
 import { type PetInput, petSchema } from '@/data/pet';
 import { createTombstone, getNextUpdatedAt } from '@/lib/rules/records';
 
+import { setCurrentWeight } from './health';
 import { recordsWritten } from '../actions';
 import { selectCheckIns } from '../selectors/check-ins';
 import { selectPet } from '../selectors/pets';
@@ -9,22 +10,24 @@ import { reconcilePetAlerts } from './alerts';
 import { selectTherapyHistories } from '../selectors/therapies';
 
 /** Returns the new pet's id. */
-export function addPet(input: PetInput): AppThunk<string> {
+export function addPet({ weightKg, ...input }: PetInput): AppThunk<string> {
   return (dispatch, _getState, { clock, createUuid }) => {
     const createdAt = getNextUpdatedAt(undefined, clock.getCurrentTime());
     const pet = petSchema.parse({ ...input, id: createUuid(), createdAt, updatedAt: createdAt });
     dispatch(recordsWritten({ pets: [pet] }));
+    if (weightKg !== undefined) dispatch(setCurrentWeight(pet.id, weightKg));
     return pet.id;
   };
 }
 
-export function updatePet(petId: string, changes: Partial<PetInput>): AppThunk {
+export function updatePet(petId: string, { weightKg, ...changes }: Partial<PetInput>): AppThunk {
   return (dispatch, getState, { clock }) => {
     const previous = selectPet(getState(), petId);
     if (!previous) return;
     const updatedAt = getNextUpdatedAt(previous, clock.getCurrentTime());
     const pet = petSchema.parse({ ...previous, ...changes, updatedAt });
     dispatch(recordsWritten({ pets: [pet] }));
+    if (weightKg !== undefined) dispatch(setCurrentWeight(petId, weightKg));
 
     // The appetite rule depends on the species.
     const [firstCheckIn] = selectCheckIns(getState(), petId);

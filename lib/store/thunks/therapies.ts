@@ -12,7 +12,7 @@ import type { ZonedTime } from '@/lib/rules/wall-clock';
 
 import { recordsWritten } from '../actions';
 import { selectTimeZoneMoves } from '../selectors/doses';
-import { selectTherapyHistory } from '../selectors/therapies';
+import { selectStoredTherapyHistory } from '../selectors/therapies';
 import type { AppThunk } from '../types';
 
 /** The changed therapy, and the logs to add or replace with it. */
@@ -23,7 +23,7 @@ function updateTherapy(
   getUpdate: (history: TherapyHistory, time: ZonedTime) => TherapyUpdate,
 ): AppThunk {
   return (dispatch, getState, { clock }) => {
-    const history = selectTherapyHistory(getState(), therapyId);
+    const history = selectStoredTherapyHistory(getState(), therapyId);
     if (!history) return;
     const time = getZonedTime(clock);
     const { therapy, logs = [] } = getUpdate(history, time);
@@ -99,7 +99,7 @@ export function moveTherapiesToLocalTime(): AppThunk {
 
 export function deleteTherapy(therapyId: string): AppThunk {
   return (dispatch, getState, { clock }) => {
-    const history = selectTherapyHistory(getState(), therapyId);
+    const history = selectStoredTherapyHistory(getState(), therapyId);
     if (!history) return;
     dispatch(
       recordsWritten({ therapies: [createTombstone(history.therapy, clock.getCurrentTime())] }),
