@@ -80,6 +80,10 @@ export interface PhotoService {
   pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;
   /** Stores a downscaled copy in the documents directory and returns its relative URI. */
   savePhoto(temporaryUri: string): Promise<string>;
+  /** The JPEG's bytes in base64, or undefined if the file is missing. */
+  readPhoto(relativeUri: string): Promise<string | undefined>;
+  /** Stores a JPEG that `readPhoto` returned, on this phone or another. */
+  writePhoto(relativeUri: string, base64: string): void;
   resolvePhotoUri(relativeUri: string): string;
   /** The relative URIs of all stored photos. */
   listPhotos(): string[];
@@ -97,6 +101,13 @@ export type TextFile = { fileName: string; mimeType: string; content: string };
 export interface FileSharer {
   /** Writes `file` to the cache directory and opens the share sheet. */
   shareTextFile(file: TextFile): Promise<void>;
+}
+
+export type PickedFile = { sizeBytes: number; readText(): Promise<string> };
+
+export interface FilePicker {
+  /** Opens the system's document picker. Resolves to undefined if the owner cancels. */
+  pickFile(): Promise<PickedFile | undefined>;
 }
 
 export type PickerRequest = {
@@ -127,6 +138,7 @@ export type Services = {
   photos: PhotoService;
   links: LinkOpener;
   fileSharer: FileSharer;
+  filePicker: FilePicker;
   dateTimePicker: DateTimePicker;
   getDeviceLocale(): DeviceLocale;
   createUuid(): string;

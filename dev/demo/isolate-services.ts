@@ -9,6 +9,6 @@ export function isolateServices(services: Services): Services {
     ...services,
     storage: createMemoryStorage(),
     notifier: createFakeNotifier(services.clock),
-    photos: createMemoryPhotoService(services.photos.pickPhoto),
+    photos: createMemoryPhotoService(services.photos.pickPhoto, services.createUuid),
   };
 }

@@ -4,18 +4,9 @@ import { downscalePhoto } from '@/lib/device/photo-downscaler';
 import { pickPhoto } from '@/lib/device/photo-picker';
 import type { PhotoService } from '@/lib/services';
 
+import { createJpegDataUri, getDataUriBase64, readDataUri } from '../fakes/data-uri';
+
 const KEY_PREFIX = 'photos/';
-
-async function readDataUri(blobUri: string): Promise<string> {
-  const blob = await (await fetch(blobUri)).blob();
-
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result));
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
-}
 
 /** Keeps each photo in `localStorage` as a data URI, under its relative URI. */
 export const browserPhotoService: PhotoService = {
@@ -25,6 +16,11 @@ export const browserPhotoService: PhotoService = {
     localStorage.setItem(relativeUri, await readDataUri(await downscalePhoto(temporaryUri)));
     return relativeUri;
   },
+  async readPhoto(relativeUri) {
+    const dataUri = localStorage.getItem(relativeUri);
+    return dataUri ? getDataUriBase64(dataUri) : undefined;
+  },
+  writePhoto: (relativeUri, base64) => localStorage.setItem(relativeUri, createJpegDataUri(base64)),
   resolvePhotoUri: (relativeUri) => localStorage.getItem(relativeUri) ?? '',
   listPhotos: () => Object.keys(localStorage).filter((key) => key.startsWith(KEY_PREFIX)),
   deletePhoto: (relativeUri) => localStorage.removeItem(relativeUri),

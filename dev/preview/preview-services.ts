@@ -6,6 +6,7 @@ import { createDeviceClock } from '@/lib/device/clock';
 import { deviceLifecycle } from '@/lib/device/lifecycle';
 import type { Services } from '@/lib/services';
 
+import { browserFilePicker } from './browser-file-picker';
 import { getBrowserLocale } from './browser-locale';
 import { browserPhotoService } from './browser-photo-service';
 import { DateTimeInput } from './DateTimeInput';
@@ -25,6 +26,7 @@ export function createPreviewServices(onOpenUrl: (url: string) => void): Service
       openAppSettings: async () => onOpenUrl('app-settings:'),
     },
     fileSharer: { shareTextFile: downloadTextFile },
+    filePicker: browserFilePicker,
     dateTimePicker: { presentation: 'inline', InlinePicker: DateTimeInput },
     getDeviceLocale: getBrowserLocale,
     createUuid: randomUUID,

@@ -6,6 +6,7 @@ import type { Services } from '@/lib/services';
 
 import { createDeviceClock } from './clock';
 import { createDialogPicker, createInlinePicker } from './date-time-picker';
+import { deviceFilePicker } from './file-picker';
 import { deviceFileSharer } from './file-sharer';
 import { deviceLifecycle } from './lifecycle';
 import { deviceLinkOpener } from './link-opener';
@@ -24,6 +25,7 @@ export function createDeviceServices(): Services {
     photos: devicePhotoService,
     links: deviceLinkOpener,
     fileSharer: deviceFileSharer,
+    filePicker: deviceFilePicker,
     dateTimePicker:
       Platform.OS === 'android' ? createDialogPicker(clock) : createInlinePicker(clock),
     getDeviceLocale,

@@ -28,6 +28,16 @@ export const devicePhotoService: PhotoService = {
     return relativeUri;
   },
 
+  async readPhoto(relativeUri) {
+    const file = getPhotoFile(relativeUri);
+    return file.exists ? file.base64() : undefined;
+  },
+
+  writePhoto(relativeUri, base64) {
+    getPhotoDirectory().create({ idempotent: true });
+    getPhotoFile(relativeUri).write(base64, { encoding: 'base64' });
+  },
+
   resolvePhotoUri: (relativeUri) => getPhotoFile(relativeUri).uri,
 
   listPhotos() {

@@ -5,6 +5,7 @@ import { createFakeNotifier, type FakeNotifier } from '@/dev/fakes/notifier';
 import type { DeviceLocale, LifecycleEvent, Services } from '@/lib/services';
 
 import { createFakeDialogPicker, type FakeDialogPicker } from './fakes/dialog-picker';
+import { createFakeFilePicker, type FakeFilePicker } from './fakes/file-picker';
 import { createFakeFileSharer, type FakeFileSharer } from './fakes/file-sharer';
 import { createFakeLinkOpener, type FakeLinkOpener } from './fakes/link-opener';
 import { createFakePhotoService, type FakePhotoService } from './fakes/photo-service';
@@ -17,6 +18,7 @@ export type TestServices = Pick<Services, 'getDeviceLocale' | 'createUuid'> & {
   photos: FakePhotoService;
   links: FakeLinkOpener;
   fileSharer: FakeFileSharer;
+  filePicker: FakeFilePicker;
   dateTimePicker: FakeDialogPicker;
 };
 
@@ -55,6 +57,7 @@ export function createTestServices<Overrides extends Partial<Services> = object>
     photos: createFakePhotoService(),
     links: createFakeLinkOpener(),
     fileSharer: createFakeFileSharer(),
+    filePicker: createFakeFilePicker(),
     dateTimePicker: createFakeDialogPicker(),
     getDeviceLocale: () => TEST_LOCALE,
     createUuid: createSequentialUuid,

@@ -88,3 +88,19 @@ test('deletes only the given photo', async () => {
 test('ignores the deletion of a missing photo', () => {
   expect(() => devicePhotoService.deletePhoto('photos/missing.jpg')).not.toThrow();
 });
+
+test('writes the decoded bytes of a base64 photo before any other photo exists', async () => {
+  devicePhotoService.writePhoto('photos/restored.jpg', 'cGl4ZWxz');
+
+  expect(await new File(documentsDirectory, 'photos/restored.jpg').text()).toBe('pixels');
+});
+
+test('reads a stored photo as base64', async () => {
+  const relativeUri = await devicePhotoService.savePhoto(PICKED_URI);
+
+  expect(await devicePhotoService.readPhoto(relativeUri)).toBe('ZG93bnNjYWxlZCBwaXhlbHM=');
+});
+
+test('reads a missing photo as undefined', async () => {
+  expect(await devicePhotoService.readPhoto('photos/missing.jpg')).toBeUndefined();
+});

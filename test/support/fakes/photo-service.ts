@@ -6,14 +6,17 @@ export type FakePhotoService = PhotoService & {
   setPickResult(result: PhotoPickResult): void;
   /** `directoryUri` ends with a slash. */
   setDocumentsDirectory(directoryUri: string): void;
-  /** Makes `savePhoto` reject with `error`, or succeed again when it is null. */
+  /** Makes `savePhoto` and `writePhoto` fail with `error`, or succeed again when it is null. */
   setSaveError(error: Error | null): void;
 };
+
+/** The content of every photo that `savePhoto` stores: a JPEG's start and end markers. */
+export const SAVED_PHOTO_BASE64 = '/9j/2Q==';
 
 /** Saves photos as `photos/1.jpg`, `photos/2.jpg` and so on. */
 export function createFakePhotoService(): FakePhotoService {
   const requestedSources: PhotoSource[] = [];
-  const relativeUris = new Set<string>();
+  const base64ByUri = new Map<string, string>();
   let pickResult: PhotoPickResult = { status: 'picked', temporaryUri: 'file:///cache/picked.jpg' };
   let documentsDirectoryUri = 'file:///documents/';
   let saveError: Error | null = null;
@@ -29,13 +32,18 @@ export function createFakePhotoService(): FakePhotoService {
       if (saveError) throw saveError;
       saveCount += 1;
       const relativeUri = `photos/${saveCount}.jpg`;
-      relativeUris.add(relativeUri);
+      base64ByUri.set(relativeUri, SAVED_PHOTO_BASE64);
       return relativeUri;
     },
+    readPhoto: async (relativeUri) => base64ByUri.get(relativeUri),
+    writePhoto(relativeUri, base64) {
+      if (saveError) throw saveError;
+      base64ByUri.set(relativeUri, base64);
+    },
     resolvePhotoUri: (relativeUri) => documentsDirectoryUri + relativeUri,
-    listPhotos: () => [...relativeUris],
+    listPhotos: () => [...base64ByUri.keys()],
     deletePhoto(relativeUri) {
-      relativeUris.delete(relativeUri);
+      base64ByUri.delete(relativeUri);
     },
     setPickResult(result) {
       pickResult = result;
