@@ -48,6 +48,11 @@ export function isDateInRange(date: string, range: DateRange): boolean {
   return date >= range.startDate && date <= range.endDate;
 }
 
+/** Counts from Sunday, which is 0. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay();
+}
+
 /** The `YYYY-MM` month of an ISO date or date-time. */
 export function getMonth(date: string): string {
   return date.slice(0, 7);

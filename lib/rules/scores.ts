@@ -5,8 +5,8 @@ import { type Measure, MEASURES, type ScoreBand, type Scores } from '@/data/chec
 export const MIN_GOOD_TOTAL = 50;
 export const MAX_POOR_TOTAL = 35;
 
-const MIN_GOOD_SCORE = 7;
-const MAX_POOR_SCORE = 3;
+export const MIN_GOOD_SCORE = 7;
+export const MAX_POOR_SCORE = 3;
 
 export function mapMeasures<Value>(getValue: (measure: Measure) => Value): Record<Measure, Value> {
   const entries = MEASURES.map((measure) => [measure, getValue(measure)]);
