@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { timestampSchema } from './record';
+
 /** What a notification is about. The platform stores it and returns it with each response. */
 export const reminderSubjectSchema = z.discriminatedUnion('kind', [
   z.object({
@@ -8,7 +10,7 @@ export const reminderSubjectSchema = z.discriminatedUnion('kind', [
     petName: z.string(),
     therapyId: z.string(),
     therapyName: z.string(),
-    scheduledAt: z.string(),
+    scheduledAt: timestampSchema,
     doseAmount: z.number(),
     doseUnit: z.string(),
   }),

@@ -62,6 +62,7 @@ export interface Notifier {
   cancelAllForPet(petId: string): Promise<void>;
   /** All pending and displayed notifications. */
   listNotifications(): Promise<{ id: string; subject: ReminderSubject }[]>;
+  /** Creates or renames the channel and the actions. Call it before `requestPermission`. */
   setLabels(labels: NotificationLabels): Promise<void>;
   /** Also delivers the response that launched the app, once. */
   subscribeToResponses(listener: (response: NotificationResponse) => void): Unsubscribe;
@@ -110,6 +111,20 @@ export interface FilePicker {
   pickFile(): Promise<PickedFile | undefined>;
 }
 
+/** In points. */
+export type PageFormat = { width: number; height: number; margin: number };
+
+export type FontUrls = { regular: string; semibold: string };
+
+export type PdfDocument = { fileName: string; html: string; pageFormat: PageFormat };
+
+export interface PdfPrinter {
+  /** URLs of the app's typeface that `PdfDocument.html` can load. */
+  loadFontUrls(): Promise<FontUrls>;
+  /** Prints `document` to a file in the cache directory and opens the share sheet. */
+  sharePdf(document: PdfDocument): Promise<void>;
+}
+
 export type PickerRequest = {
   mode: 'date' | 'time';
   /** `YYYY-MM-DD` in date mode, `HH:mm` in time mode. */
@@ -138,6 +153,7 @@ export type Services = {
   photos: PhotoService;
   links: LinkOpener;
   fileSharer: FileSharer;
+  pdfPrinter: PdfPrinter;
   filePicker: FilePicker;
   dateTimePicker: DateTimePicker;
   getDeviceLocale(): DeviceLocale;

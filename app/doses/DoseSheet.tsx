@@ -23,9 +23,11 @@ import { formatRelativeDateTime } from '@/lib/i18n/date-text';
 import { formatDoseNotice } from '@/lib/i18n/dose-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { formatDoseQuantity, formatDoseUnit } from '@/lib/i18n/therapy-text';
-import type { DoseEntry } from '@/lib/rules/dose-entries';
+import { type DoseEntry, findDoseEntry } from '@/lib/rules/dose-entries';
+import { formatTimestamp } from '@/lib/rules/records';
 import { selectLastGivenAt } from '@/lib/store/selectors/doses';
 import { selectPet } from '@/lib/store/selectors/pets';
+import { selectTherapyHistory } from '@/lib/store/selectors/therapies';
 import { deleteDoseLog } from '@/lib/store/thunks/doses';
 
 import { DoseActionButtons } from './DoseActionButtons';
@@ -33,7 +35,7 @@ import { useDoseLogger } from './useDoseLogger';
 
 type Props = { therapy: Therapy; entry: DoseEntry };
 
-export function DoseSheet({ therapy, entry }: Props): ReactNode {
+function DoseForm({ therapy, entry }: Props): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
   const { closeSheet } = useSheet();
@@ -43,11 +45,12 @@ export function DoseSheet({ therapy, entry }: Props): ReactNode {
   const logDose = useDoseLogger(entry);
   const petName = useAppSelector((state) => selectPet(state, therapy.petId)?.name);
   const lastGivenAt = useAppSelector((state) => selectLastGivenAt(state, therapy.id));
+  const defaultValues = getDoseLogFormValues(therapy, entry, time, localization);
   const { control, formState, handleSubmit, setValue } = useForm({
-    defaultValues: getDoseLogFormValues(therapy, entry, time, localization),
+    defaultValues,
     resolver: zodResolver(createDoseLogFormSchema(time, localization)),
   });
-  const isSkipped = useWatch({ control, name: 'status' }) === 'skipped';
+  const selectedStatus = useWatch({ control, name: 'status' });
   const { log, quantity } = entry;
 
   const submitForm = handleSubmit((details) => {
@@ -57,6 +60,8 @@ export function DoseSheet({ therapy, entry }: Props): ReactNode {
 
   function submitWithStatus(status: DoseLogStatus): void {
     setValue('status', status);
+    // The amount field is hidden for a skipped dose, so its error could not be shown.
+    if (status === 'skipped') setValue('doseAmount', defaultValues.doseAmount);
     void submitForm();
   }
 
@@ -68,7 +73,7 @@ export function DoseSheet({ therapy, entry }: Props): ReactNode {
   const footer = log ? (
     <ButtonRow>
       <Button label={t('common.undo')} variant="destructive" onPress={() => undoLog(log)} />
-      <Button label={t('common.save')} onPress={submitForm} />
+      <Button label={t('common.save')} onPress={() => submitWithStatus(selectedStatus)} />
     </ButtonRow>
   ) : (
     <DoseActionButtons
@@ -108,7 +113,7 @@ export function DoseSheet({ therapy, entry }: Props): ReactNode {
           options={DOSE_LOG_STATUSES.map((value) => ({ value, label: t(`doseStatus.${value}`) }))}
         />
       )}
-      {!isSkipped && (
+      {selectedStatus !== 'skipped' && (
         <>
           <FieldRow widthRatios={[5, 4]} hasError={formState.errors.time !== undefined}>
             <DateField
@@ -130,4 +135,15 @@ export function DoseSheet({ therapy, entry }: Props): ReactNode {
       <TextField control={control} name="note" label={t('entry.note')} multiline />
     </FormSheet>
   );
+}
+
+/** Follows the dose while it is open: it can come due, or be logged from its notification. */
+export function DoseSheet({ therapy, entry: initialEntry }: Props): ReactNode {
+  const { nowMs } = useCurrentTime();
+  const history = useAppSelector((state) => selectTherapyHistory(state, therapy.id));
+  const scheduledEntry =
+    history && findDoseEntry(history, formatTimestamp(initialEntry.timeMs), nowMs);
+  const isAsNeeded = initialEntry.log && !initialEntry.log.scheduledAt;
+  const entry = scheduledEntry && !isAsNeeded ? scheduledEntry : initialEntry;
+  return <DoseForm key={entry.log?.id} therapy={therapy} entry={entry} />;
 }

@@ -6,6 +6,8 @@ type Role = Parameters<Page['getByRole']>[0];
 export type PageActions = {
   /** Presses the first visible control whose name is `label`, or `label` followed by its value. */
   pressControl: (label: string, role?: Role) => Promise<void>;
+  /** Presses the first visible button that contains `text`. */
+  pressRow: (text: string) => Promise<void>;
   fillField: (label: string, text: string) => Promise<void>;
 };
 
@@ -18,6 +20,7 @@ export function createPageActions(page: Page): PageActions {
         })
         .first()
         .click(),
+    pressRow: (text) => page.getByRole('button').filter({ hasText: text }).first().click(),
     fillField: (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
   };
 }

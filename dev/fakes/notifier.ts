@@ -33,8 +33,9 @@ export type FakeNotifier = Notifier & {
   getLabels(): NotificationLabels | undefined;
   /** Displays each pending notification whose time has come on the clock. */
   fireDueNotifications(): void;
-  /** As on Android, an action leaves the notification displayed. */
-  respond(notification: NotificationPayload, action: NotificationResponse['action']): void;
+  /** As on Android, only a tap on the body removes the notification from display. */
+  respond(notification: FakeNotification, action: NotificationResponse['action']): void;
+  dismissNotification(id: string): void;
   subscribeToDisplay(listener: () => void): Unsubscribe;
 };
 
@@ -54,9 +55,13 @@ export function createFakeNotifier(clock: Clock, capacity = 60): FakeNotifier {
     return [...pending.values(), ...displayed.values()];
   }
 
+  function dismissNotification(id: string): void {
+    if (displayed.delete(id)) displayChanges.emit();
+  }
+
   function removeNotification(id: string): void {
     pending.delete(id);
-    if (displayed.delete(id)) displayChanges.emit();
+    dismissNotification(id);
   }
 
   return {
@@ -115,10 +120,12 @@ export function createFakeNotifier(clock: Clock, capacity = 60): FakeNotifier {
         displayChanges.emit();
       }
     },
-    respond({ subject }, action) {
+    respond({ id, subject }, action) {
+      if (action === 'open') dismissNotification(id);
       if (responseListener) responseListener({ action, subject });
       else launchResponse = { action, subject };
     },
+    dismissNotification,
     subscribeToDisplay: displayChanges.subscribe,
   };
 }

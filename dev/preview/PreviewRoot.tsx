@@ -5,6 +5,7 @@ import { DemoApp } from '@/dev/demo/DemoApp';
 import { createEmitter } from '@/dev/fakes/emitter';
 
 import { LinkNotice } from './LinkNotice';
+import { NotificationTray } from './NotificationTray';
 import { createPreviewServices } from './preview-services';
 
 const openedUrls = createEmitter<string>();
@@ -15,7 +16,12 @@ const scenario =
 export function PreviewRoot(): ReactElement {
   return (
     <>
-      {scenario === 'demo' ? <DemoApp services={services} /> : <App services={services} />}
+      {scenario === 'demo' ? (
+        <DemoApp services={services} notifier={services.notifier} />
+      ) : (
+        <App services={services} />
+      )}
+      <NotificationTray notifier={services.notifier} />
       <LinkNotice openedUrls={openedUrls} />
     </>
   );

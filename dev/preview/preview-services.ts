@@ -1,25 +1,37 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-import { createFakeNotifier } from '@/dev/fakes/notifier';
+import { createFakeNotifier, type FakeNotifier } from '@/dev/fakes/notifier';
 import { createDeviceClock } from '@/lib/device/clock';
 import { deviceLifecycle } from '@/lib/device/lifecycle';
-import type { Services } from '@/lib/services';
+import type { Clock, Services } from '@/lib/services';
 
 import { browserFilePicker } from './browser-file-picker';
 import { getBrowserLocale } from './browser-locale';
+import { browserPdfPrinter } from './browser-pdf-printer';
 import { browserPhotoService } from './browser-photo-service';
 import { DateTimeInput } from './DateTimeInput';
 import { downloadTextFile } from './download-text-file';
 
+type PreviewServices = Services & { notifier: FakeNotifier };
+
+/** Fires on `clock`. Permission is granted unless the URL has `notifications=denied`. */
+function createPreviewNotifier(clock: Clock): FakeNotifier {
+  const notifier = createFakeNotifier(clock);
+  const isDenied = new URLSearchParams(window.location.search).get('notifications') === 'denied';
+  notifier.setPermission(isDenied ? 'denied' : 'granted');
+  clock.subscribe(notifier.fireDueNotifications);
+  return notifier;
+}
+
 /** `onOpenUrl` receives each URL that a phone would hand to another app. */
-export function createPreviewServices(onOpenUrl: (url: string) => void): Services {
+export function createPreviewServices(onOpenUrl: (url: string) => void): PreviewServices {
   const clock = createDeviceClock(deviceLifecycle);
   return {
     clock,
     lifecycle: deviceLifecycle,
     storage: AsyncStorage,
-    notifier: createFakeNotifier(clock),
+    notifier: createPreviewNotifier(clock),
     photos: browserPhotoService,
     links: {
       openUrl: async (url) => onOpenUrl(url),
@@ -27,6 +39,7 @@ export function createPreviewServices(onOpenUrl: (url: string) => void): Service
     },
     fileSharer: { shareTextFile: downloadTextFile },
     filePicker: browserFilePicker,
+    pdfPrinter: browserPdfPrinter,
     dateTimePicker: { presentation: 'inline', InlinePicker: DateTimeInput },
     getDeviceLocale: getBrowserLocale,
     createUuid: randomUUID,

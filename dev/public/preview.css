@@ -75,3 +75,76 @@ body {
   white-space: pre-wrap;
   overflow-wrap: anywhere;
 }
+
+.notification-tray {
+  position: fixed;
+  inset: 8px 8px auto;
+  display: grid;
+  grid-auto-rows: max-content;
+  gap: 8px;
+  max-height: 60%;
+  overflow-y: auto;
+  scrollbar-width: none;
+  filter: drop-shadow(0 10px 18px light-dark(rgb(0 0 0 / 24%), rgb(0 0 0 / 60%)));
+  color: light-dark(#1d1d1d, #ffffff);
+  font:
+    14px/20px Poppins_400Regular,
+    system-ui,
+    sans-serif;
+}
+
+.notification {
+  display: grid;
+  grid-template-columns: 1fr 44px;
+  border-radius: 24px;
+  background: light-dark(#f2f4f2, #393939);
+}
+
+.notification button {
+  min-height: 44px;
+  border: 0;
+  border-radius: 16px;
+  background: none;
+  color: inherit;
+  font: inherit;
+  cursor: pointer;
+}
+
+.notification button:active {
+  opacity: 0.65;
+}
+
+.notification-body {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 14px 0 14px 14px;
+  text-align: start;
+  overflow-wrap: anywhere;
+}
+
+.notification-body strong {
+  display: block;
+  font-family: Poppins_600SemiBold, system-ui, sans-serif;
+  font-weight: normal;
+}
+
+.notification .notification-dismiss {
+  align-self: start;
+  color: light-dark(#535353, #c4c4c4);
+  font-size: 22px;
+}
+
+.notification-actions {
+  display: flex;
+  grid-column: 1 / -1;
+  gap: 6px;
+  padding: 0 10px 10px;
+}
+
+.notification .notification-actions button {
+  flex: 1;
+  background: light-dark(#ffffff, #262626);
+  color: light-dark(#077d27, #7fd39a);
+  font-family: Poppins_600SemiBold, system-ui, sans-serif;
+}

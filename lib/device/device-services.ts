@@ -11,7 +11,8 @@ import { deviceFileSharer } from './file-sharer';
 import { deviceLifecycle } from './lifecycle';
 import { deviceLinkOpener } from './link-opener';
 import { getDeviceLocale } from './locale';
-import { deviceNotifier } from './notifier';
+import { createDeviceNotifier } from './notifier';
+import { devicePdfPrinter } from './pdf-printer';
 import { devicePhotoService } from './photo-service';
 
 export function createDeviceServices(): Services {
@@ -21,11 +22,12 @@ export function createDeviceServices(): Services {
     clock,
     lifecycle: deviceLifecycle,
     storage: AsyncStorage,
-    notifier: deviceNotifier,
+    notifier: createDeviceNotifier(),
     photos: devicePhotoService,
     links: deviceLinkOpener,
     fileSharer: deviceFileSharer,
     filePicker: deviceFilePicker,
+    pdfPrinter: devicePdfPrinter,
     dateTimePicker:
       Platform.OS === 'android' ? createDialogPicker(clock) : createInlinePicker(clock),
     getDeviceLocale,

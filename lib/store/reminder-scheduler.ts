@@ -1,143 +1,140 @@
 import differenceBy from 'lodash/differenceBy';
 
 import type { Reminder } from '@/data/reminder';
-import { getZonedTime } from '@/lib/clock';
-import { getLocalization } from '@/lib/i18n/localization';
-import {
-  createNotificationPayload,
-  getNotificationLabels,
-  type ReminderTextContext,
-} from '@/lib/i18n/reminder-text';
-import {
-  isAwaitingResponse,
-  planReminders,
-  type ReminderPlanInput,
-} from '@/lib/rules/reminder-plan';
+import { getToday, getZonedTime } from '@/lib/clock';
+import { getLocalization, type Localization } from '@/lib/i18n/localization';
+import { getNotificationLabels } from '@/lib/i18n/reminder-text';
+import { createNotificationReconciler } from '@/lib/notification-reconciler';
+import { addDays, getCalendarDate } from '@/lib/rules/calendar-date';
+import { isAwaitingResponse, planReminders } from '@/lib/rules/reminder-plan';
+import { getDayStartMs, type ZonedTime } from '@/lib/rules/wall-clock';
 import { createSerialTask } from '@/lib/serial-task';
-import type { NotificationPermission, Services, Unsubscribe } from '@/lib/services';
+import type { Services, Unsubscribe } from '@/lib/services';
 
 import type { AppStore } from './create-app-store';
 import { reminderStatusChanged } from './reminders-slice';
 import type { RootState } from './root-reducer';
 import { selectLivingPets } from './selectors/pets';
-import { selectReminderPlanInput } from './selectors/reminders';
+import { selectCheckInReminderInput, selectReminderPlanInput } from './selectors/reminders';
 import { selectStorageStatus } from './storage-slice';
 
-const PLAN_INPUT_KEYS = [
-  'storage',
-  'settings',
-  'pets',
-  'checkIns',
-  'therapies',
-  'doseLogs',
-] as const;
+/** A plan is renewed when its first dose frees a slot, and at midnight for the check-in reminder. */
+function getPlanExpiryMs(plan: Reminder[], { nowMs, timeZone }: ZonedTime): number {
+  const midnightMs = getDayStartMs(addDays(getCalendarDate(nowMs, timeZone), 1), timeZone);
+  const firstDose = plan.find(({ subject }) => subject.kind === 'dose');
+  return firstDose ? Math.min(Date.parse(firstDose.fireAt), midnightMs) : midnightMs;
+}
+
+function hasReminderEdit(previous: RootState, state: RootState): boolean {
+  return (
+    state.therapies !== previous.therapies ||
+    state.settings.checkInReminder !== previous.settings.checkInReminder
+  );
+}
+
+function hasRelevantChange(previous: RootState, state: RootState, today: string): boolean {
+  return (
+    hasReminderEdit(previous, state) ||
+    state.doseLogs !== previous.doseLogs ||
+    state.pets !== previous.pets ||
+    state.settings.language !== previous.settings.language ||
+    state.reminders.generation !== previous.reminders.generation ||
+    selectStorageStatus(state) !== selectStorageStatus(previous) ||
+    selectCheckInReminderInput(state, today)?.isCompleteToday !==
+      selectCheckInReminderInput(previous, today)?.isCompleteToday
+  );
+}
 
 /**
  * Keeps the platform's notifications equal to the reminder plan: after each relevant change, at
- * launch and on foreground, but never before the stored data is loaded.
+ * launch, on foreground and as time passes, but never before the stored data is loaded.
  */
 export function startReminderScheduler(store: AppStore, services: Services): Unsubscribe {
   const { clock, lifecycle, notifier } = services;
-  // Starts empty, so each launch schedules everything again: after a force stop, Android has lost
-  // its alarms but still lists their notifications as pending.
-  const fingerprintsById = new Map<string, string>();
-  let previousState = store.getState();
-  let removedPetIds: string[] = [];
+  const reconciler = createNotificationReconciler(notifier);
+  let observedState = store.getState();
+  let reconciledState = observedState;
+  let labelLocaleTag: string | undefined;
+  let planExpiryMs = Infinity;
   let shouldRequestPermission = false;
+  let isSuperseded = false;
 
-  async function getPermission(plan: Reminder[]): Promise<NotificationPermission> {
+  async function updateLabels(localization: Localization): Promise<void> {
+    if (labelLocaleTag === localization.localeTag) return;
+    await notifier.setLabels(getNotificationLabels(localization));
+    labelLocaleTag = localization.localeTag;
+  }
+
+  async function cancelForRemovedPets(previous: RootState, state: RootState): Promise<void> {
+    const removedPets = differenceBy(selectLivingPets(previous), selectLivingPets(state), 'id');
+    for (const { id } of removedPets) await notifier.cancelAllForPet(id);
+  }
+
+  async function updateNotifications(state: RootState, localization: Localization): Promise<void> {
     const permission = await notifier.permission();
-    if (permission !== 'undetermined' || plan.length === 0 || !shouldRequestPermission)
-      return permission;
-    shouldRequestPermission = false;
-    return notifier.requestPermission();
-  }
-
-  async function cancelObsolete(plan: Reminder[], input: ReminderPlanInput): Promise<void> {
-    for (const petId of removedPetIds.splice(0)) await notifier.cancelAllForPet(petId);
-
-    const plannedIds = new Set(plan.map(({ id }) => id));
-    const notifications = await notifier.listNotifications();
-    const existingIds = new Set(notifications.map(({ id }) => id));
-    for (const id of fingerprintsById.keys()) {
-      if (!plannedIds.has(id) || !existingIds.has(id)) fingerprintsById.delete(id);
-    }
-    for (const { id, subject } of notifications) {
-      if (!plannedIds.has(id) && !isAwaitingResponse(subject, input)) await notifier.cancel(id);
-    }
-  }
-
-  async function scheduleChanged(plan: Reminder[], context: ReminderTextContext): Promise<void> {
-    const { localization, timeZone } = context;
-    const textKey = [
-      localization.localeTag,
-      localization.deviceLocale.uses24HourClock,
-      timeZone,
-    ].join();
-    const changes = plan
-      .map((reminder) => ({ reminder, fingerprint: textKey + JSON.stringify(reminder) }))
-      .filter(({ reminder, fingerprint }) => fingerprintsById.get(reminder.id) !== fingerprint);
-    if (changes.length > 0) await notifier.setLabels(getNotificationLabels(localization));
-
-    for (const { reminder, fingerprint } of changes) {
-      const { id, fireAt, repeat, subject } = reminder;
-      const { scheduled } = await notifier.schedule(
-        id,
-        fireAt,
-        repeat,
-        createNotificationPayload(subject, context),
-      );
-      if (scheduled) fingerprintsById.set(id, fingerprint);
-    }
-  }
-
-  async function reconcileReminders(state: RootState): Promise<void> {
     const time = getZonedTime(clock);
     const input = selectReminderPlanInput(state, time, notifier.capacity);
     const plan = planReminders(input);
-    const permission = await getPermission(plan);
-    store.dispatch(reminderStatusChanged({ permission, hasPlannedReminders: plan.length > 0 }));
+    planExpiryMs = getPlanExpiryMs(plan, time);
 
-    await cancelObsolete(plan, input);
-    if (permission !== 'granted') return;
-    const localization = getLocalization(state.settings.language, services.getDeviceLocale());
-    await scheduleChanged(plan, { localization, timeZone: time.timeZone });
+    if (shouldRequestPermission && permission === 'undetermined' && plan.length > 0) {
+      shouldRequestPermission = false;
+      // The prompt can stay open for any length of time, so `plan` is out of date afterwards.
+      await notifier.requestPermission().finally(requestReconciliation);
+      return;
+    }
+    store.dispatch(reminderStatusChanged({ permission, hasPlannedReminders: plan.length > 0 }));
+    await reconciler.applyPlan({
+      plan,
+      textContext: { localization, timeZone: time.timeZone },
+      isPermissionGranted: permission === 'granted',
+      shouldKeep: (subject) => isAwaitingResponse(subject, input),
+      isSuperseded: () => isSuperseded,
+    });
   }
 
-  const requestReconciliation = createSerialTask(async () => {
-    if (selectStorageStatus(store.getState()) !== 'ready') return;
-    const hasFailure = await reconcileReminders(store.getState()).then(
-      () => false,
-      () => true,
-    );
-    store.dispatch(reminderStatusChanged({ hasFailure }));
+  const runReconciliation = createSerialTask(async () => {
+    isSuperseded = false;
+    const [previous, state] = [reconciledState, store.getState()];
+    if (selectStorageStatus(state) !== 'ready') return;
+    reconciledState = state;
+    if (state.reminders.generation !== previous.reminders.generation) reconciler.clearCache();
+
+    const localization = getLocalization(state.settings.language, services.getDeviceLocale());
+    let hasFailure = false;
+    const recordFailure = (): void => {
+      hasFailure = true;
+    };
+    // The labels come first, because Android 13+ prompts for permission only once a channel exists.
+    await updateLabels(localization).catch(recordFailure);
+    await cancelForRemovedPets(previous, state).catch(recordFailure);
+    await updateNotifications(state, localization).catch(recordFailure);
+    if (!isSuperseded) store.dispatch(reminderStatusChanged({ hasFailure }));
   });
 
-  function handleStateChange(): void {
-    const [previous, state] = [previousState, store.getState()];
-    previousState = state;
-    const isRescheduleRequested = state.reminders.generation !== previous.reminders.generation;
-    if (!isRescheduleRequested && PLAN_INPUT_KEYS.every((key) => state[key] === previous[key]))
-      return;
+  function requestReconciliation(): void {
+    isSuperseded = true;
+    void runReconciliation();
+  }
 
-    if (isRescheduleRequested) fingerprintsById.clear();
-    const hasReminderEdit =
-      state.therapies !== previous.therapies ||
-      state.settings.checkInReminder !== previous.settings.checkInReminder;
-    if (hasReminderEdit && selectStorageStatus(previous) === 'ready')
+  function handleStateChange(): void {
+    const [previous, state] = [observedState, store.getState()];
+    observedState = state;
+    if (hasReminderEdit(previous, state) && selectStorageStatus(previous) === 'ready') {
       shouldRequestPermission = true;
-    removedPetIds = removedPetIds.concat(
-      differenceBy(selectLivingPets(previous), selectLivingPets(state), 'id').map(({ id }) => id),
-    );
-    void requestReconciliation();
+    }
+    if (hasRelevantChange(previous, state, getToday(clock))) requestReconciliation();
   }
 
   const subscriptions = [
     store.subscribe(handleStateChange),
     lifecycle.subscribe((event) => {
-      if (event === 'foreground') void requestReconciliation();
+      if (event === 'foreground') requestReconciliation();
+    }),
+    clock.subscribe(() => {
+      if (clock.getCurrentTime() >= planExpiryMs) requestReconciliation();
     }),
   ];
-  void requestReconciliation();
+  requestReconciliation();
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

@@ -1,15 +1,23 @@
 import { alertsFlow } from './alerts';
+import { backupFlow } from './backup';
 import { checkInFlow } from './check-in';
 import { firstRunFlow } from './first-run';
+import { healthFlow } from './health';
 import { recoveryFlow } from './recovery';
+import { remindersFlow } from './reminders';
 import { settingsFlow } from './settings';
 import { therapiesFlow } from './therapies';
+import { therapyLifecycleFlow } from './therapy-lifecycle';
 
 export const FLOWS = [
   firstRunFlow,
   checkInFlow,
   alertsFlow,
   therapiesFlow,
+  therapyLifecycleFlow,
+  remindersFlow,
+  healthFlow,
   settingsFlow,
+  backupFlow,
   recoveryFlow,
 ];

@@ -3,10 +3,7 @@ import type { Flow } from '../flow';
 export const therapiesFlow: Flow = {
   name: 'therapies',
   pageOptions: { scenario: 'demo' },
-  async run({ page, t, pressControl, fillField, captureScreen, captureViewport }) {
-    const pressRow = (text: string): Promise<void> =>
-      page.getByRole('button').filter({ hasText: text }).first().click();
-
+  async run({ t, pressControl, pressRow, fillField, captureScreen, captureViewport }) {
     await pressControl('Biscuit');
     await pressRow('Fish oil');
     await captureViewport('01-due-dose');

@@ -7,22 +7,27 @@ import { selectCheckIn } from './check-ins';
 import { selectLivingPets } from './pets';
 import { selectTherapyHistories } from './therapies';
 
+export function selectCheckInReminderInput(
+  state: RootState,
+  today: string,
+): ReminderPlanInput['checkIn'] {
+  const pets = selectLivingPets(state);
+  const time = state.settings.checkInReminder;
+  if (!time || pets.length === 0) return undefined;
+  return { time, isCompleteToday: pets.every((pet) => selectCheckIn(state, pet.id, today)) };
+}
+
 export function selectReminderPlanInput(
   state: RootState,
   time: ZonedTime,
   capacity: number,
 ): ReminderPlanInput {
-  const pets = selectLivingPets(state);
-  const today = getCalendarDate(time.nowMs, time.timeZone);
-  const { checkInReminder } = state.settings;
-  const isCompleteToday = pets.every((pet) => selectCheckIn(state, pet.id, today));
   return {
     ...time,
     capacity,
-    therapies: pets.flatMap((pet) =>
+    therapies: selectLivingPets(state).flatMap((pet) =>
       selectTherapyHistories(state, pet.id).map((history) => ({ ...history, pet })),
     ),
-    checkIn:
-      checkInReminder && pets.length > 0 ? { time: checkInReminder, isCompleteToday } : undefined,
+    checkIn: selectCheckInReminderInput(state, getCalendarDate(time.nowMs, time.timeZone)),
   };
 }

@@ -7,7 +7,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/datetimepicker', () => ({}));
-jest.mock('expo-notifications', () => ({}));
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 
 test('writes rows to AsyncStorage', async () => {
   await createDeviceServices().storage.setItem('key', 'value');
