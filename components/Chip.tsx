@@ -15,7 +15,7 @@ type Props = {
   onPress: () => void;
   icon?: IconName;
   trailingIcon?: IconName;
-  /** Makes the chip a radio button. Omit it for a chip that performs an action. */
+  role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   accessibilityLabel?: string;
 };
@@ -25,6 +25,7 @@ export function Chip({
   onPress,
   icon,
   trailingIcon,
+  role = 'button',
   isSelected,
   accessibilityLabel = label,
 }: Props): ReactNode {
@@ -32,7 +33,7 @@ export function Chip({
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role={role}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       onPress={() => onPress()}

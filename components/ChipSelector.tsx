@@ -36,6 +36,7 @@ export function ChipSelector<Value>({
       {options.map((option) => (
         <Chip
           key={option.label}
+          role="radio"
           label={option.label}
           isSelected={option.value === selectedValue}
           onPress={() => onSelect(option.value)}

@@ -13,6 +13,8 @@ export type Confirmation = {
   confirmVariant?: ButtonVariant;
   cancelLabel?: string;
   onConfirm: () => void;
+  /** A gentler action that is offered first. */
+  alternative?: { label: string; onPress: () => void };
 };
 
 export function ConfirmationSheet({
@@ -22,13 +24,14 @@ export function ConfirmationSheet({
   confirmVariant = 'destructive',
   cancelLabel,
   onConfirm,
+  alternative,
 }: Confirmation): ReactNode {
   const { t } = useLocalization();
   const { closeSheet } = useSheet();
 
-  function handleConfirm(): void {
+  function closeAndRun(action: () => void): void {
     closeSheet();
-    onConfirm();
+    action();
   }
 
   return (
@@ -37,7 +40,18 @@ export function ConfirmationSheet({
       message={message}
       footer={
         <>
-          <Button label={confirmLabel} variant={confirmVariant} onPress={handleConfirm} />
+          {alternative && (
+            <Button
+              label={alternative.label}
+              variant="tonal"
+              onPress={() => closeAndRun(alternative.onPress)}
+            />
+          )}
+          <Button
+            label={confirmLabel}
+            variant={confirmVariant}
+            onPress={() => closeAndRun(onConfirm)}
+          />
           <Button
             label={cancelLabel ?? t('common.cancel')}
             variant="neutral"

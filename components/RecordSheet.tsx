@@ -27,7 +27,7 @@ export function RecordSheet<Values extends FieldValues, Output>({
 }: Props<Values, Output>): ReactNode {
   const { t } = useLocalization();
   const { closeSheet } = useSheet();
-  const { requestConfirmation } = useConfirmation();
+  const { confirmEntryDeletion } = useConfirmation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
 
   function saveRecord(output: Output): void {
@@ -37,14 +37,9 @@ export function RecordSheet<Values extends FieldValues, Output>({
   }
 
   function confirmDelete(): void {
-    requestConfirmation({
-      title: t('entry.deleteTitle'),
-      message: t('entry.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      onConfirm() {
-        closeSheet();
-        onDelete?.();
-      },
+    confirmEntryDeletion(() => {
+      closeSheet();
+      onDelete?.();
     });
   }
 

@@ -6,6 +6,7 @@ type ConfirmationPrompts = {
   requestConfirmation: (confirmation: Confirmation) => void;
   /** Calls `onDiscard` at once if `isDirty` is false, and otherwise only after the owner agrees. */
   confirmDiscard: (isDirty: boolean, onDiscard: () => void) => void;
+  confirmEntryDeletion: (onDelete: () => void) => void;
 };
 
 export function useConfirmation(): ConfirmationPrompts {
@@ -30,5 +31,14 @@ export function useConfirmation(): ConfirmationPrompts {
     });
   }
 
-  return { requestConfirmation, confirmDiscard };
+  function confirmEntryDeletion(onDelete: () => void): void {
+    requestConfirmation({
+      title: t('entry.deleteTitle'),
+      message: t('entry.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      onConfirm: onDelete,
+    });
+  }
+
+  return { requestConfirmation, confirmDiscard, confirmEntryDeletion };
 }

@@ -24,9 +24,10 @@ export function AlertCard({ alert }: { alert: Alert }): ReactNode {
   const { t } = localization;
   const dispatch = useAppDispatch();
   const today = useToday();
-  const { title, message } = formatAlert(alert, useCurrentPet(), localization);
+  const pet = useCurrentPet();
+  const { title, message } = formatAlert(alert, pet, localization);
   const { icon, tone } = getAlertAppearance(alert);
-  const isOpen = alert.state !== 'resolved';
+  const isOpen = alert.state !== 'resolved' && !pet.deceasedDate;
 
   // The card has no `aria-label`, because TalkBack would read that instead of the card's text.
   return (

@@ -12,11 +12,12 @@ import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { ScoreCard } from './ScoreCard';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
+import { FavoriteThingsList } from '../profile/FavoriteThingsList';
 
 export function MeasureStep({ measure }: { measure: Measure }): ReactNode {
   const { t } = useLocalization();
   const styles = useThemedStyles(createStyles);
-  const { name, species } = useCurrentPet();
+  const { name, species, favoriteThings } = useCurrentPet();
   const questions = t(`questions.${species}.${measure}`, { name, returnObjects: true });
 
   return (
@@ -40,6 +41,12 @@ export function MeasureStep({ measure }: { measure: Measure }): ReactNode {
             </Column>
           </Row>
         ))}
+        {measure === 'happiness' && favoriteThings && (
+          <>
+            <AppText variant="label">{t('favoriteThings.question', { name })}</AppText>
+            <FavoriteThingsList favoriteThings={favoriteThings} />
+          </>
+        )}
       </View>
       <ScoreCard measure={measure} />
     </>

@@ -10,14 +10,16 @@ import { RecentTotalsCard } from './RecentTotalsCard';
 import { TodayCard } from './TodayCard';
 import { BackfillCards } from '../doses/BackfillCards';
 import { TodayDosesCard } from '../doses/TodayDosesCard';
+import { MemorialDashboard } from '../memorial/MemorialDashboard';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
 import { PermissionBanner } from '../reminders/PermissionBanner';
 import { TimeZoneBanner } from '../reminders/TimeZoneBanner';
 import { VetCard } from '../vet/VetCard';
 
 export function DashboardScreen(): ReactNode {
-  const petId = useCurrentPet().id;
+  const { id: petId, deceasedDate } = useCurrentPet();
   const hasConsultVetAlert = useAppSelector((state) => selectHasConsultVetAlert(state, petId));
+  if (deceasedDate) return <MemorialDashboard />;
 
   return (
     <ScreenBody>

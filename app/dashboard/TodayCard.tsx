@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
+import { Button, ButtonRow } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { SectionCaption } from '@/components/SectionCaption';
 import { Column } from '@/components/Stack';
@@ -23,6 +23,10 @@ export function TodayCard(): ReactNode {
   const latestCheckIn = useAppSelector((state) => selectLatestCheckIn(state, pet.id));
   const params = { petId: pet.id, date: today };
 
+  function openSymptomEditor(): void {
+    navigation.navigate('SymptomEditor', { petId: pet.id });
+  }
+
   if (todayCheckIn) {
     return (
       <Card>
@@ -36,12 +40,19 @@ export function TodayCard(): ReactNode {
           }}
         />
         <CheckInSummary checkIn={todayCheckIn} />
+        <Button
+          label={t('symptoms.log')}
+          icon="plus"
+          variant="neutral"
+          size="small"
+          onPress={openSymptomEditor}
+        />
       </Card>
     );
   }
 
   return (
-    <Card style={{ paddingBottom: 10 }}>
+    <Card>
       <SectionCaption icon="clock-outline" title={t('dashboard.notCheckedIn')} />
       {latestCheckIn ? (
         <CheckInSummary checkIn={latestCheckIn} />
@@ -51,16 +62,25 @@ export function TodayCard(): ReactNode {
           <AppText color="textSecondary">{t('dashboard.firstMessage')}</AppText>
         </Column>
       )}
-      <Column gap={2}>
+      <Column gap={8}>
         <Button
           label={t('dashboard.start')}
           onPress={() => navigation.navigate('CheckIn', params)}
         />
-        <Button
-          label={t('quickCheckIn.title')}
-          variant="plain"
-          onPress={() => navigation.navigate('QuickCheckIn', params)}
-        />
+        <ButtonRow>
+          <Button
+            label={t('quickCheckIn.title')}
+            variant="tonal"
+            size="small"
+            onPress={() => navigation.navigate('QuickCheckIn', params)}
+          />
+          <Button
+            label={t('symptoms.log')}
+            variant="neutral"
+            size="small"
+            onPress={openSymptomEditor}
+          />
+        </ButtonRow>
       </Column>
     </Card>
   );

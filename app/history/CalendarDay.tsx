@@ -27,13 +27,14 @@ export function CalendarDay(props: { date?: DateData }): ReactNode {
   const { colors, tints } = useTheme();
   const navigation = useAppNavigation();
   const today = useToday();
-  const petId = useCurrentPet().id;
+  const { id: petId, deceasedDate } = useCurrentPet();
   // Calendar always passes `date`, although its types declare the prop as optional.
   const { dateString: date, day } = props.date as DateData;
   const total = useAppSelector((state) => selectCheckIn(state, petId, date)?.total);
   const hasCheckIn = total !== undefined;
+  const isCreatable = !deceasedDate && isDateInRange(date, getCreatableRange(today));
 
-  if (!hasCheckIn && !isDateInRange(date, getCreatableRange(today))) {
+  if (!hasCheckIn && !isCreatable) {
     return (
       <View style={styles.slot} aria-hidden>
         <View style={styles.cell}>

@@ -55,7 +55,7 @@ export function PetHeader(): ReactNode {
     >
       <Touchable
         aria-label={t('dashboard.openPet', { name: pet.name, summary })}
-        onPress={() => navigation.navigate('PetEditor', { petId })}
+        onPress={() => navigation.navigate('PetProfile', { petId })}
         style={styles.identity}
       >
         {!isCompact && <PetAvatar pet={pet} size={MIN_TOUCH_SIZE} />}

@@ -15,19 +15,24 @@ import { CurrentPetProvider } from './CurrentPetContext';
 import { CurrentTherapyProvider } from './CurrentTherapyContext';
 import { PetTabs } from './PetTabs';
 import type { RootStackParamList } from './routes';
+import { AlertDetailScreen } from '../alerts/AlertDetailScreen';
 import { AlertsScreen } from '../alerts/AlertsScreen';
 import { CheckInScreen } from '../check-in/CheckInScreen';
 import { QuickCheckInScreen } from '../check-in/QuickCheckInScreen';
 import { HistoryScreen } from '../history/HistoryScreen';
+import { MemorialScreen } from '../memorial/MemorialScreen';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { PetEditorScreen } from '../pets/PetEditorScreen';
 import { PetListScreen } from '../pets/PetListScreen';
+import { PetProfileScreen } from '../profile/PetProfileScreen';
 import { useNotificationResponses } from '../reminders/useNotificationResponses';
 import { useReminderFailureToast } from '../reminders/useReminderFailureToast';
 import { SettingsScreen } from '../settings/SettingsScreen';
+import { SymptomEditorScreen } from '../symptoms/SymptomEditorScreen';
 import { DoseLogScreen } from '../therapies/detail/DoseLogScreen';
 import { TherapyDetailScreen } from '../therapies/detail/TherapyDetailScreen';
 import { TherapyEditorScreen } from '../therapies/editor/TherapyEditorScreen';
+import { WeightHistoryScreen } from '../weight/WeightHistoryScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -85,6 +90,11 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="QuickCheckIn" component={QuickCheckInScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="Alerts" component={AlertsScreen} />
+            <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
+            <Stack.Screen name="PetProfile" component={PetProfileScreen} />
+            <Stack.Screen name="WeightHistory" component={WeightHistoryScreen} />
+            <Stack.Screen name="SymptomEditor" component={SymptomEditorScreen} />
+            <Stack.Screen name="Memorial" component={MemorialScreen} />
             <Stack.Screen name="TherapyEditor" component={TherapyEditorScreen} />
             <Stack.Screen name="TherapyDetail" component={TherapyDetailScreen} />
             <Stack.Screen name="DoseLog" component={DoseLogScreen} />

@@ -28,6 +28,11 @@ export type RootStackParamList = {
   QuickCheckIn: PetParams & { date: string };
   History: PetParams;
   Alerts: PetParams;
+  AlertDetail: PetParams & { alertId: string };
+  PetProfile: PetParams;
+  WeightHistory: PetParams;
+  SymptomEditor: PetParams & { symptomId?: string };
+  Memorial: PetParams;
   TherapyEditor: PetParams & { therapyId?: string; mode?: EditMode };
   TherapyDetail: TherapyParams;
   DoseLog: TherapyParams & { rangeKey: DoseRangeKey };

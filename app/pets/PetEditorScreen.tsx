@@ -74,12 +74,17 @@ export function PetEditorScreen({ route, navigation }: ScreenProps<'PetEditor'>)
     navigation.goBack();
   }
 
-  function confirmDelete({ id, name }: Pet): void {
+  function confirmDelete({ id, name, deceasedDate }: Pet): void {
+    const memorialAlternative = {
+      label: t('memorial.deleteAlternative', { name }),
+      onPress: () => navigation.navigate('Memorial', { petId: id }),
+    };
     requestConfirmation({
       title: t('petEditor.deleteTitle', { name }),
-      message: t('petEditor.deleteMessage', { name }),
+      message: t(deceasedDate ? 'petEditor.deleteMessage' : 'memorial.deleteMessage', { name }),
       confirmLabel: t('common.delete'),
       onConfirm: () => dispatch(deletePet(id)),
+      alternative: deceasedDate ? undefined : memorialAlternative,
     });
   }
 

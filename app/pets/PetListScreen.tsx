@@ -1,6 +1,6 @@
 import upperFirst from 'lodash/upperFirst';
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { AccentTitle } from '@/components/AccentTitle';
 import { AppText } from '@/components/AppText';
@@ -20,17 +20,19 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useScrollContentStyle } from '@/hooks/useScrollContentStyle';
-import { selectPets } from '@/lib/store/selectors/pets';
+import { selectLivingPets, selectPets } from '@/lib/store/selectors/pets';
 
 import { PetCard } from './PetCard';
+import { MemorialSection } from '../memorial/MemorialSection';
+import { RestoreButton } from '../backup/RestoreButton';
 import type { ScreenProps } from '../navigation/routes';
 
 export function PetListScreen({ navigation }: ScreenProps<'PetList'>): ReactNode {
   const { t, formatDate } = useLocalization();
   const today = useToday();
   const contentStyle = useScrollContentStyle();
-  const pets = useAppSelector(selectPets);
-  const hasPets = pets.length > 0;
+  const pets = useAppSelector(selectLivingPets);
+  const hasPets = useAppSelector((state) => selectPets(state).length > 0);
 
   function openPetEditor(): void {
     navigation.navigate('PetEditor');
@@ -56,7 +58,8 @@ export function PetListScreen({ navigation }: ScreenProps<'PetList'>): ReactNode
           <FlatList
             data={pets}
             renderItem={({ item }) => <PetCard pet={item} />}
-            ListFooterComponent={<View style={styles.buttonClearance} />}
+            ListFooterComponent={<MemorialSection />}
+            ListFooterComponentStyle={styles.buttonClearance}
             contentContainerStyle={contentStyle}
             showsVerticalScrollIndicator={false}
           />
@@ -64,7 +67,12 @@ export function PetListScreen({ navigation }: ScreenProps<'PetList'>): ReactNode
         </>
       ) : (
         <ScreenBody
-          footer={<Button label={t('petList.addFirstPet')} icon="plus" onPress={openPetEditor} />}
+          footer={
+            <>
+              <Button label={t('petList.addFirstPet')} icon="plus" onPress={openPetEditor} />
+              <RestoreButton />
+            </>
+          }
         >
           <EmptyState
             artwork={<Illustration />}
@@ -79,5 +87,5 @@ export function PetListScreen({ navigation }: ScreenProps<'PetList'>): ReactNode
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SCREEN_PADDING, paddingTop: 14, paddingBottom: 8 },
-  buttonClearance: { height: FLOATING_ACTION_BUTTON_SIZE },
+  buttonClearance: { paddingBottom: FLOATING_ACTION_BUTTON_SIZE },
 });

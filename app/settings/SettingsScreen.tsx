@@ -13,6 +13,7 @@ import { CurrencyRow } from './CurrencyRow';
 import { DataSection } from './DataSection';
 import { LanguageRow } from './LanguageRow';
 import { RemindersSection } from './RemindersSection';
+import { WeightUnitRow } from './WeightUnitRow';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useLocalization();
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactNode {
         <ListGroup>
           <LanguageRow />
           <CurrencyRow />
+          <WeightUnitRow />
         </ListGroup>
         <RemindersSection />
         <DataSection />

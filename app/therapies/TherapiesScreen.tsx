@@ -1,6 +1,7 @@
 import partition from 'lodash/partition';
 import type { ReactNode } from 'react';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -12,6 +13,7 @@ import { THERAPY_KIND_ICONS } from '@/constants/icons';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import type { TherapyHistory } from '@/lib/rules/dose-logs';
 import { isTherapyActive } from '@/lib/rules/regimens';
 import { selectTherapyHistories } from '@/lib/store/selectors/therapies';
 
@@ -21,6 +23,21 @@ import { useCurrentPet } from '../navigation/CurrentPetContext';
 import { useAppNavigation } from '../navigation/routes';
 import { PermissionBanner } from '../reminders/PermissionBanner';
 import { TimeZoneBanner } from '../reminders/TimeZoneBanner';
+
+function EndedTherapiesCard({ histories }: { histories: TherapyHistory[] }): ReactNode {
+  const { t } = useLocalization();
+  return (
+    <Card>
+      <SectionCaption icon="archive-outline" title={t('therapies.ended')} />
+      {histories.map(({ therapy }) => (
+        <EndedTherapyRow key={therapy.id} therapy={therapy} />
+      ))}
+      {histories.length === 0 && (
+        <AppText color="textSecondary">{t('therapies.noneRecorded')}</AppText>
+      )}
+    </Card>
+  );
+}
 
 export function TherapiesScreen(): ReactNode {
   const { t } = useLocalization();
@@ -39,6 +56,14 @@ export function TherapiesScreen(): ReactNode {
       onPress={() => navigation.navigate('TherapyEditor', { petId: pet.id })}
     />
   );
+
+  if (pet.deceasedDate) {
+    return (
+      <ScreenBody>
+        <EndedTherapiesCard histories={histories} />
+      </ScreenBody>
+    );
+  }
 
   if (histories.length === 0) {
     return (
@@ -79,14 +104,7 @@ export function TherapiesScreen(): ReactNode {
         </Card>
       )}
       {addButton}
-      {ended.length > 0 && (
-        <Card>
-          <SectionCaption icon="archive-outline" title={t('therapies.ended')} />
-          {ended.map(({ therapy }) => (
-            <EndedTherapyRow key={therapy.id} therapy={therapy} />
-          ))}
-        </Card>
-      )}
+      {ended.length > 0 && <EndedTherapiesCard histories={ended} />}
     </ScreenBody>
   );
 }

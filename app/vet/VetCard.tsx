@@ -17,9 +17,9 @@ export function VetCard(): ReactNode {
   const { t } = useLocalization();
   const { openSheet } = useSheet();
   const pet = useCurrentPet();
-  const { callVet, emailVet } = useVetContact(pet);
-  const { vetName, vetPhone, vetEmail } = pet;
-  const isReachable = Boolean(vetPhone ?? vetEmail);
+  const { callVet, emailVet, callNumber } = useVetContact(pet);
+  const { vetName, vetPhone, vetEmail, emergencyPhone } = pet;
+  const isReachable = Boolean(vetPhone ?? vetEmail ?? emergencyPhone);
 
   function openEditor(): void {
     openSheet(<VetContactSheet pet={pet} />);
@@ -43,6 +43,14 @@ export function VetCard(): ReactNode {
         <ListGroup>
           {vetPhone !== undefined && (
             <ListRow icon="phone" label={t('vet.phone')} value={vetPhone} onPress={callVet} />
+          )}
+          {emergencyPhone !== undefined && (
+            <ListRow
+              icon="phone-alert"
+              label={t('vet.emergency')}
+              value={emergencyPhone}
+              onPress={() => callNumber(emergencyPhone)}
+            />
           )}
           {vetEmail !== undefined && (
             <ListRow

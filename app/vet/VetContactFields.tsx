@@ -33,6 +33,13 @@ export function VetContactFields(): ReactNode {
         autoComplete="off"
         autoCorrect={false}
       />
+      <TextField
+        control={control}
+        name="emergencyPhone"
+        label={t('vet.emergencyPhone')}
+        inputMode="tel"
+        autoComplete="off"
+      />
     </>
   );
 }

@@ -13,7 +13,11 @@ import { selectLatestCheckIn } from '@/lib/store/selectors/check-ins';
 import { ContactFailureSheet } from './ContactFailureSheet';
 import { VetContactSheet } from './VetContactSheet';
 
-type VetActions = { callVet: () => void; emailVet: () => void };
+type VetActions = {
+  callVet: () => void;
+  emailVet: () => void;
+  callNumber: (phone: string) => void;
+};
 
 /** Each action first asks for the contact detail that it lacks, and then continues. */
 export function useVetContact(pet: Pet): VetActions {
@@ -30,8 +34,12 @@ export function useVetContact(pet: Pet): VetActions {
     else links.openUrl(url).catch(showAddress);
   }
 
+  function callNumber(phone: string): void {
+    openContactUrl('phone', phone, createPhoneUrl(phone));
+  }
+
   function callVet({ vetPhone }: VetContact): void {
-    if (vetPhone) openContactUrl('phone', vetPhone, createPhoneUrl(vetPhone));
+    if (vetPhone) callNumber(vetPhone);
     else openSheet(<VetContactSheet pet={pet} channel="phone" onSaved={callVet} />);
   }
 
@@ -49,5 +57,5 @@ export function useVetContact(pet: Pet): VetActions {
     openContactUrl('email', vetEmail, createEmailUrl(vetEmail, draft));
   }
 
-  return { callVet: () => callVet(pet), emailVet: () => emailVet(pet) };
+  return { callVet: () => callVet(pet), emailVet: () => emailVet(pet), callNumber };
 }

@@ -1,5 +1,6 @@
 import type { Scores } from '@/data/check-in';
 import type { PetInput } from '@/data/pet';
+import type { Symptom } from '@/data/symptom';
 
 import {
   BISCUIT_THERAPIES,
@@ -15,6 +16,8 @@ export type DemoPet = {
   /** Oldest first. Scores are interpolated between them. */
   keyframes: { daysAgo: number; scores: Scores }[];
   skippedDaysAgo: number[];
+  weightsByDaysAgo: Record<number, number>;
+  symptomsByDaysAgo: Record<number, Pick<Symptom, 'sign' | 'note'>>;
   notesByDaysAgo: Record<number, string>;
 };
 
@@ -31,11 +34,19 @@ const DEMO_VET = {
   vetName: 'Example Animal Clinic',
   vetPhone: '+1 202 555 0142',
   vetEmail: 'clinic@example.com',
+  emergencyPhone: '+1 202 555 0199',
 };
 
 /** An arthritic dog that is improving. */
 export const BISCUIT: DemoPet = {
-  profile: { name: 'Biscuit', species: 'dog', breed: 'Beagle', weightKg: 12.4, ...DEMO_VET },
+  profile: {
+    name: 'Biscuit',
+    species: 'dog',
+    breed: 'Beagle',
+    conditions: 'Arthritis in both hips. Mild heart murmur.',
+    favoriteThings: ['The park', 'Belly rubs', 'Carrots'],
+    ...DEMO_VET,
+  },
   ageDays: 4815,
   therapies: BISCUIT_THERAPIES,
   keyframes: [
@@ -46,6 +57,11 @@ export const BISCUIT: DemoPet = {
     createKeyframe(0, [9, 8, 8, 9, 5, 8, 7]),
   ],
   skippedDaysAgo: [12, 41, 42, 77],
+  weightsByDaysAgo: { 115: 12.9, 88: 12.8, 57: 12.9, 29: 12.7, 15: 12.5, 3: 12.4 },
+  symptomsByDaysAgo: {
+    21: { sign: 'limping', note: 'Left hind leg, after the walk' },
+    3: { sign: 'vomiting' },
+  },
   notesByDaysAgo: {
     2: 'Trotted all the way to the park gate.',
     20: 'Needed lifting into the car.',
@@ -55,7 +71,13 @@ export const BISCUIT: DemoPet = {
 
 /** A cat with kidney disease that is declining. It has no vet contact. */
 export const MISO: DemoPet = {
-  profile: { name: 'Miso', species: 'cat', breed: 'Siamese', weightKg: 3.2 },
+  profile: {
+    name: 'Miso',
+    species: 'cat',
+    breed: 'Siamese',
+    conditions: 'Chronic kidney disease, stage 3.',
+    favoriteThings: ['The sunny windowsill', 'Being brushed'],
+  },
   ageDays: 5990,
   therapies: MISO_THERAPIES,
   keyframes: [
@@ -65,15 +87,23 @@ export const MISO: DemoPet = {
     createKeyframe(0, [3, 4, 5, 5, 6, 4, 6]),
   ],
   skippedDaysAgo: [23, 58, 90],
+  weightsByDaysAgo: { 118: 3.6, 90: 3.55, 62: 3.5, 34: 3.45, 16: 3.35, 2: 3.2 },
+  symptomsByDaysAgo: {
+    64: { sign: 'increased_thirst' },
+    8: { sign: 'hiding' },
+    4: { sign: 'vomiting' },
+  },
   notesByDaysAgo: { 1: 'Only licked the gravy.', 9: 'Slept in the wardrobe most of the day.' },
 };
 
 /** A steady rabbit that has no check-in yet today. */
 export const CLOVER: DemoPet = {
-  profile: { name: 'Clover', species: 'rabbit', breed: 'Holland Lop', weightKg: 1.85, ...DEMO_VET },
+  profile: { name: 'Clover', species: 'rabbit', breed: 'Holland Lop', ...DEMO_VET },
   ageDays: 3400,
   therapies: CLOVER_THERAPIES,
   keyframes: [createKeyframe(120, [8, 7, 6, 7, 5, 7, 7]), createKeyframe(1, [8, 7, 6, 7, 5, 7, 7])],
   skippedDaysAgo: [6, 33, 34, 35],
+  weightsByDaysAgo: { 100: 1.86, 50: 1.84, 7: 1.85 },
+  symptomsByDaysAgo: {},
   notesByDaysAgo: { 4: 'Flopped in the sun after breakfast.' },
 };

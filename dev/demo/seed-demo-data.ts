@@ -6,6 +6,7 @@ import { createAppStore } from '@/lib/store/create-app-store';
 import { settingsChanged } from '@/lib/store/settings-slice';
 import { flushStorage, waitForStorageLoad } from '@/lib/store/storage-thunks';
 import { saveCheckIn } from '@/lib/store/thunks/check-ins';
+import { saveSymptom, saveWeight } from '@/lib/store/thunks/health';
 import { addPet } from '@/lib/store/thunks/pets';
 
 import { listDemoCheckIns } from './demo-check-ins';
@@ -37,6 +38,12 @@ export async function seedDemoData(services: Services): Promise<void> {
     );
     for (const checkIn of listDemoCheckIns(demoPet, petId, today)) {
       dispatch(saveCheckIn(checkIn));
+    }
+    for (const [daysAgo, weightKg] of Object.entries(demoPet.weightsByDaysAgo)) {
+      dispatch(saveWeight({ petId, date: addDays(today, -Number(daysAgo)), weightKg }));
+    }
+    for (const [daysAgo, symptom] of Object.entries(demoPet.symptomsByDaysAgo)) {
+      dispatch(saveSymptom({ petId, date: addDays(today, -Number(daysAgo)), ...symptom }));
     }
     for (const therapy of demoPet.therapies) seedDemoTherapy(context, petId, therapy);
   }

@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+
 import type { Pet } from '@/data/pet';
 import { calculateAge } from '@/lib/rules/age';
 
@@ -16,4 +18,14 @@ export function formatPetSummary(pet: Pet, today: string, localization: Localiza
     pet.breed ?? localization.t(`species.${pet.species}`),
     formatPetAge(pet, today, localization),
   ]);
+}
+
+/** "Jan 12, 2014 – Mar 19, 2027", or whichever of the two dates is known. */
+export function formatLifeSpan(
+  { birthDate, deceasedDate }: Pet,
+  { formatDate }: Localization,
+): string {
+  return compact([birthDate, deceasedDate])
+    .map((date) => formatDate(date, 'withYear'))
+    .join(' – ');
 }

@@ -22,6 +22,7 @@ import { RegimensCard } from './RegimensCard';
 import { SideEffectsCard } from './SideEffectsCard';
 import { TherapyActions } from './TherapyActions';
 import { TherapyStatTiles } from './TherapyStatTiles';
+import { useCurrentPet } from '../../navigation/CurrentPetContext';
 import { useCurrentTherapy } from '../../navigation/CurrentTherapyContext';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -34,6 +35,7 @@ export function TherapyDetailScreen({
   const today = useToday();
   const time = useCurrentTime();
   const { therapy } = useCurrentTherapy();
+  const isEditable = !useCurrentPet().deceasedDate;
   const [rangeKey, setRangeKey] = useState<DoseRangeKey>(
     therapy.endDate && therapy.endDate < today ? 'all' : 30,
   );
@@ -43,11 +45,13 @@ export function TherapyDetailScreen({
       <ScreenHeader
         title={t(`therapyKinds.${therapy.kind}`)}
         trailing={
-          <IconButton
-            icon="pencil-outline"
-            label={t('therapyEditor.titles.edit')}
-            onPress={() => navigation.navigate('TherapyEditor', route.params)}
-          />
+          isEditable && (
+            <IconButton
+              icon="pencil-outline"
+              label={t('therapyEditor.titles.edit')}
+              onPress={() => navigation.navigate('TherapyEditor', route.params)}
+            />
+          )
         }
       />
       <ScreenBody>
@@ -69,7 +73,7 @@ export function TherapyDetailScreen({
         <RegimensCard time={time} />
         <RatingsCard />
         <SideEffectsCard />
-        <TherapyActions time={time} />
+        {isEditable && <TherapyActions time={time} />}
       </ScreenBody>
     </Screen>
   );

@@ -1,6 +1,7 @@
-import { symptomSchema } from '@/data/symptom';
+import { type Symptom, symptomSchema } from '@/data/symptom';
 import { weightEntrySchema } from '@/data/weight';
 import { getToday } from '@/lib/clock';
+import type { SymptomFormOutput } from '@/lib/forms/symptom-form';
 
 import { selectLatestWeight } from '../selectors/health';
 import type { AppThunk } from '../types';
@@ -27,5 +28,18 @@ export function setCurrentWeight(petId: string, weightKg: number): AppThunk {
     const date = getToday(clock);
     const latest = selectLatestWeight(getState(), petId);
     dispatch(saveWeight({ petId, date, weightKg }, latest?.date === date ? latest : undefined));
+  };
+}
+
+/** Saves one symptom per sign. The first carries the note, and replaces `previous` if given. */
+export function saveSymptoms(
+  petId: string,
+  { signs, note, date }: SymptomFormOutput,
+  previous?: Symptom,
+): AppThunk {
+  return (dispatch) => {
+    const [firstSign, ...otherSigns] = signs;
+    dispatch(saveSymptom({ petId, date, sign: firstSign, note }, previous));
+    for (const sign of otherSigns) dispatch(saveSymptom({ petId, date, sign }));
   };
 }

@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { FlatList } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EntryRow } from '@/components/EntryRow';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { Column } from '@/components/Stack';
+import { SECTION_GAP } from '@/constants/spacing';
+import { useLocalization } from '@/contexts/LocalizationContext';
+import { useSheet } from '@/contexts/SheetContext';
+import { useToday } from '@/contexts/TodayContext';
+import { WEIGHT_UNITS, type WeightEntry } from '@/data/weight';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useScrollContentStyle } from '@/hooks/useScrollContentStyle';
+import { formatRelativeDate } from '@/lib/i18n/date-text';
+import { formatWeight, formatWeightChange } from '@/lib/i18n/health-text';
+import { selectWeights } from '@/lib/store/selectors/health';
+import { settingsChanged } from '@/lib/store/settings-slice';
+
+import { WeightSheet } from './WeightSheet';
+import { WeightSummary } from './WeightSummary';
+import { useCurrentPet } from '../navigation/CurrentPetContext';
+
+function WeightRow({
+  entry,
+  previous,
+}: {
+  entry: WeightEntry;
+  previous: WeightEntry | undefined;
+}): ReactNode {
+  const localization = useLocalization();
+  const { openSheet } = useSheet();
+  const pet = useCurrentPet();
+  return (
+    <EntryRow
+      title={formatWeight(entry.weightKg, localization)}
+      detail={formatRelativeDate(entry.date, useToday(), localization)}
+      onPress={() => openSheet(<WeightSheet pet={pet} entry={entry} />)}
+    >
+      {previous && (
+        <Badge
+          tone="neutral"
+          label={formatWeightChange(entry.weightKg - previous.weightKg, localization)}
+        />
+      )}
+    </EntryRow>
+  );
+}
+
+export function WeightHistoryScreen(): ReactNode {
+  const { t, weightUnit } = useLocalization();
+  const contentStyle = useScrollContentStyle();
+  const { openSheet } = useSheet();
+  const dispatch = useAppDispatch();
+  const pet = useCurrentPet();
+  const weights = useAppSelector((state) => selectWeights(state, pet.id));
+  const newestFirst = [...weights].reverse();
+
+  const header = (
+    <Column gap={SECTION_GAP}>
+      <SegmentedControl
+        segments={WEIGHT_UNITS.map((value) => ({ value, label: t(`weights.units.${value}`) }))}
+        selectedValue={weightUnit}
+        onSelect={(value) => dispatch(settingsChanged({ weightUnit: value }))}
+      />
+      <Card>
+        <WeightSummary weights={weights} />
+      </Card>
+      <Button
+        label={t('weights.add')}
+        icon="plus"
+        onPress={() => openSheet(<WeightSheet pet={pet} />)}
+      />
+    </Column>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('weights.history')} />
+      <FlatList
+        data={newestFirst}
+        renderItem={({ item, index }) => (
+          <WeightRow entry={item} previous={newestFirst.at(index + 1)} />
+        )}
+        ListHeaderComponent={header}
+        contentContainerStyle={contentStyle}
+        showsVerticalScrollIndicator={false}
+      />
+    </Screen>
+  );
+}
