@@ -8,6 +8,7 @@ import {
 
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
+import { RECORD_DATE_RANGE } from '@/data/record';
 import { useDateTimePicker } from '@/hooks/useDateTimePicker';
 
 import { PickerField } from './PickerField';
@@ -29,8 +30,8 @@ export function DateField<Values extends FieldValues, Output>({
   name,
   label,
   initialDate,
-  minimumDate,
-  maximumDate,
+  minimumDate = RECORD_DATE_RANGE.startDate,
+  maximumDate = RECORD_DATE_RANGE.endDate,
   isOptional = false,
 }: Props<Values, Output>): ReactNode {
   const { formatDate } = useLocalization();

@@ -1,20 +1,30 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { CONTROL_HEIGHT } from '@/constants/spacing';
+import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
 
-type Props = { icon: IconName; label: string; value?: string; onPress: () => void };
+type Props = {
+  icon: IconName;
+  label: string;
+  value?: string;
+  isBusy?: boolean;
+  onPress: () => void;
+};
 
-export function ListRow({ icon, label, value, onPress }: Props): ReactNode {
+export function ListRow({ icon, label, value, isBusy = false, onPress }: Props): ReactNode {
+  const { colors } = useTheme();
   return (
     <Touchable
       aria-label={value ? `${label}, ${value}` : label}
+      aria-busy={isBusy}
+      disabled={isBusy}
       onPress={() => onPress()}
       style={styles.row}
     >
@@ -27,7 +37,11 @@ export function ListRow({ icon, label, value, onPress }: Props): ReactNode {
           </AppText>
         )}
       </Row>
-      <Icon name="chevron-right" size={20} color="textSecondary" />
+      {isBusy ? (
+        <ActivityIndicator color={colors.accent} aria-hidden />
+      ) : (
+        <Icon name="chevron-right" size={20} color="textSecondary" />
+      )}
     </Touchable>
   );
 }

@@ -14,6 +14,11 @@ export const MAX_WEIGHT_KG: Record<Species, number> = {
   other: 1500,
 };
 
+export const MIN_BIRTH_DATE = '1900-01-01';
+
+/** A JPEG file directly inside the photo directory. */
+export const PHOTO_URI_PATTERN = /^photos\/[\w-]{1,64}\.jpg$/;
+
 export const petSchema = baseRecordSchema.extend({
   name: z.string().min(1),
   species: z.enum(SPECIES),

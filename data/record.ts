@@ -20,6 +20,9 @@ export type Tombstone = z.infer<typeof tombstoneSchema>;
 /** Both dates are inclusive. */
 export type DateRange = { startDate: string; endDate: string };
 
+/** The dates that a record can have, a pet's own aside. It bounds every loop over days or doses. */
+export const RECORD_DATE_RANGE: DateRange = { startDate: '2000-01-01', endDate: '2100-12-31' };
+
 /** Records and tombstones by id. */
 export type RecordTable<T extends BaseRecord> = Record<string, T | Tombstone>;
 

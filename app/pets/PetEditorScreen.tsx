@@ -13,7 +13,7 @@ import { TextField } from '@/components/TextField';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useToday } from '@/contexts/TodayContext';
-import type { Pet } from '@/data/pet';
+import { MIN_BIRTH_DATE, type Pet } from '@/data/pet';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useConfirmation } from '@/hooks/useConfirmation';
@@ -128,6 +128,7 @@ export function PetEditorScreen({ route, navigation }: ScreenProps<'PetEditor'>)
               name="birthDate"
               label={t('petEditor.birthDate')}
               initialDate={`${addMonths(getMonth(today), -TYPICAL_AGE_MONTHS)}-01`}
+              minimumDate={MIN_BIRTH_DATE}
               maximumDate={today}
               isOptional
             />

@@ -8,9 +8,12 @@ import { SectionCaption } from '@/components/SectionCaption';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useConfirmation } from '@/hooks/useConfirmation';
+import { selectPets } from '@/lib/store/selectors/pets';
 import { selectHasQuarantinedRows } from '@/lib/store/storage-slice';
 import { deleteAllData } from '@/lib/store/storage-thunks';
 
+import { RestoreBackupRow } from '../backup/RestoreBackupRow';
+import { SaveBackupRow } from '../backup/SaveBackupRow';
 import { useAppNavigation } from '../navigation/routes';
 import { useRawExport } from '../recovery/useRawExport';
 
@@ -20,6 +23,7 @@ export function DataSection(): ReactNode {
   const dispatch = useAppDispatch();
   const { requestConfirmation } = useConfirmation();
   const rawExport = useRawExport();
+  const hasPets = useAppSelector(selectPets).length > 0;
   const hasQuarantinedRows = useAppSelector(selectHasQuarantinedRows);
 
   function confirmDeleteAll(): void {
@@ -37,15 +41,17 @@ export function DataSection(): ReactNode {
   return (
     <>
       <SectionCaption icon="lock-outline" title={t('settings.yourData')} />
-      {hasQuarantinedRows && (
-        <ListGroup>
+      <ListGroup>
+        {hasPets && <SaveBackupRow />}
+        <RestoreBackupRow />
+        {hasQuarantinedRows && (
           <ListRow
             icon="file-alert-outline"
             label={t('settings.exportDamaged')}
             onPress={rawExport.runAction}
           />
-        </ListGroup>
-      )}
+        )}
+      </ListGroup>
       <AppText variant="secondary" color="textSecondary">
         {t('settings.privacy')}
       </AppText>

@@ -20,13 +20,19 @@ export type Row = { path: RowPath; value: unknown };
 /** The stored state, or a branch of it, without its record types. */
 export type StateTree = Record<string, unknown>;
 
+/** A live record's `idField` holds the id of its owner in `table`. */
+type Owner = { table: 'pets' | 'therapies'; idField: string };
+
+const PET_OWNER: Owner = { table: 'pets', idField: 'petId' };
+const THERAPY_OWNER: Owner = { table: 'therapies', idField: 'therapyId' };
+
 export type TableDefinition =
   /** One row holds the whole value. */
   | { layout: 'single'; schema: z.ZodType; initialValue: object }
-  /** One row per record. The record's `owner.idField` holds the id of its owner. */
-  | { layout: 'flat'; schema: z.ZodType; owner?: { table: keyof StoredState; idField: string } }
+  /** One row per record. */
+  | { layout: 'flat'; schema: z.ZodType; owner?: Owner }
   /** One row per owner and month. */
-  | { layout: 'partitioned'; schema: z.ZodType; owner: { table: keyof StoredState } };
+  | { layout: 'partitioned'; schema: z.ZodType; owner: Owner };
 
 export const ROW_PATH_LENGTHS = { single: 1, flat: 2, partitioned: 3 } as const;
 
@@ -44,26 +50,25 @@ export const STORAGE_FORMAT: StorageFormat = {
   tables: {
     settings: { layout: 'single', schema: settingsSchema, initialValue: DEFAULT_SETTINGS },
     pets: { layout: 'flat', schema: petSchema },
-    checkIns: { layout: 'partitioned', schema: checkInSchema, owner: { table: 'pets' } },
-    weights: { layout: 'partitioned', schema: weightEntrySchema, owner: { table: 'pets' } },
-    symptoms: { layout: 'partitioned', schema: symptomSchema, owner: { table: 'pets' } },
-    alerts: { layout: 'partitioned', schema: alertSchema, owner: { table: 'pets' } },
-    therapies: {
-      layout: 'flat',
-      schema: therapySchema,
-      owner: { table: 'pets', idField: 'petId' },
-    },
-    doseLogs: { layout: 'partitioned', schema: doseLogSchema, owner: { table: 'therapies' } },
-    effectRatings: {
-      layout: 'partitioned',
-      schema: effectRatingSchema,
-      owner: { table: 'therapies' },
-    },
-    sideEffects: { layout: 'partitioned', schema: sideEffectSchema, owner: { table: 'therapies' } },
+    checkIns: { layout: 'partitioned', schema: checkInSchema, owner: PET_OWNER },
+    weights: { layout: 'partitioned', schema: weightEntrySchema, owner: PET_OWNER },
+    symptoms: { layout: 'partitioned', schema: symptomSchema, owner: PET_OWNER },
+    alerts: { layout: 'partitioned', schema: alertSchema, owner: PET_OWNER },
+    therapies: { layout: 'flat', schema: therapySchema, owner: PET_OWNER },
+    doseLogs: { layout: 'partitioned', schema: doseLogSchema, owner: THERAPY_OWNER },
+    effectRatings: { layout: 'partitioned', schema: effectRatingSchema, owner: THERAPY_OWNER },
+    sideEffects: { layout: 'partitioned', schema: sideEffectSchema, owner: THERAPY_OWNER },
   } satisfies Record<keyof StoredState, TableDefinition>,
   migrations: [moveWeightToHistory],
 };
 
 export function getFormatVersion(format: StorageFormat): number {
   return format.migrations.length + 1;
+}
+
+/** The rows that replace `row`, which was written in `version`, in the current version. */
+export function migrateRow(format: StorageFormat, row: Row, version: number): Row[] {
+  return format.migrations
+    .slice(version - 1)
+    .reduce((olderRows, migrate) => olderRows.flatMap(migrate), [row]);
 }

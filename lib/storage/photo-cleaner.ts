@@ -13,7 +13,7 @@ export type PhotoCleaner = {
   deleteUnreferencedPhotos(writtenPets: PetTable, currentPets: PetTable): void;
 };
 
-function listPhotoUris(pets: PetTable): string[] {
+export function listPhotoUris(pets: PetTable): string[] {
   return listLiveRecords(pets).flatMap((pet) => pet.photoUri ?? []);
 }
 

@@ -5,6 +5,7 @@ import { type BaseRecord, tombstoneSchema } from '@/data/record';
 
 import {
   getFormatVersion,
+  migrateRow,
   type Row,
   ROW_PATH_LENGTHS,
   type RowPath,
@@ -75,9 +76,7 @@ export function createRowDecoder(format: StorageFormat): RowDecoder {
     if (version > currentVersion) return { status: 'newer_version' };
 
     const storedRow: Row = { path, value };
-    const rows = format.migrations
-      .slice(version - 1)
-      .reduce((olderRows, migrate) => olderRows.flatMap(migrate), [storedRow]);
+    const rows = migrateRow(format, storedRow, version);
     if (!rows.every(isValidRow)) return { status: 'damaged' };
     return { status: rows.length === 1 && rows[0] === storedRow ? 'valid' : 'migrated', rows };
   }

@@ -11,7 +11,7 @@ import { selectReadFailure } from './storage-slice';
 
 export type StoreServices = Services & { storageController: StorageController };
 
-type StorageThunk = ThunkAction<Promise<void>, RootState, StoreServices, UnknownAction>;
+export type StorageThunk = ThunkAction<Promise<void>, RootState, StoreServices, UnknownAction>;
 
 /** Resolves when the status is `ready` or `read_failed` and no retry is running. */
 export function waitForStorageLoad(): StorageThunk {

@@ -2,6 +2,7 @@ import { alertsFlow } from './alerts';
 import { backupFlow } from './backup';
 import { checkInFlow } from './check-in';
 import { firstRunFlow } from './first-run';
+import { insightsFlow } from './insights';
 import { healthFlow } from './health';
 import { recoveryFlow } from './recovery';
 import { remindersFlow } from './reminders';
@@ -13,6 +14,7 @@ export const FLOWS = [
   firstRunFlow,
   checkInFlow,
   alertsFlow,
+  insightsFlow,
   therapiesFlow,
   therapyLifecycleFlow,
   remindersFlow,

@@ -1,0 +1,27 @@
+import isPlainObject from 'lodash/isPlainObject';
+import sortBy from 'lodash/sortBy';
+
+import type { BaseRecord } from '@/data/record';
+
+import { isLiveRecord } from './records';
+
+function stringifyWithSortedKeys(record: BaseRecord): string {
+  return JSON.stringify(record, (_key, value) =>
+    isPlainObject(value)
+      ? Object.fromEntries(sortBy(Object.entries(value), ([key]) => key))
+      : value,
+  );
+}
+
+/**
+ * Whether `incoming` replaces `stored`: the later `updatedAt` wins. In a tie, a tombstone wins,
+ * then the greater JSON text, so every phone picks the same version. False for equal versions.
+ */
+export function isNewerRecord(incoming: BaseRecord, stored: BaseRecord | undefined): boolean {
+  if (!stored) return true;
+  if (incoming.updatedAt !== stored.updatedAt) return incoming.updatedAt > stored.updatedAt;
+  if (isLiveRecord(incoming) !== isLiveRecord(stored)) return isLiveRecord(stored);
+  // Almost every tie is between two copies of one version, and sorting keys is slow.
+  if (JSON.stringify(incoming) === JSON.stringify(stored)) return false;
+  return stringifyWithSortedKeys(incoming) > stringifyWithSortedKeys(stored);
+}
