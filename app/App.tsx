@@ -1,5 +1,6 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -14,8 +15,11 @@ import { startReminderScheduler } from '@/lib/store/reminder-scheduler';
 
 import { AppContent } from './AppContent';
 
+/** Android can remount the root in the same process. Two stores must never write to one storage. */
+const getAppStore = weakMapMemoize(createAppStore);
+
 export function App({ services }: { services: Services }): ReactNode {
-  const [store] = useState(() => createAppStore(services));
+  const store = getAppStore(services);
 
   useEffect(() => startReminderScheduler(store, services), [store, services]);
 

@@ -40,16 +40,18 @@ export function PetHeader(): ReactNode {
             label={t('history.title', { name: pet.name })}
             onPress={() => navigation.navigate('History', { petId })}
           />
-          <IconButton
-            icon="bell-outline"
-            label={
-              unreadCount > 0
-                ? `${t('alerts.open')}, ${t('alerts.unread', { count: unreadCount })}`
-                : t('alerts.open')
-            }
-            badgeCount={unreadCount}
-            onPress={() => navigation.navigate('Alerts', { petId })}
-          />
+          {!pet.deceasedDate && (
+            <IconButton
+              icon="bell-outline"
+              label={
+                unreadCount > 0
+                  ? `${t('alerts.open')}, ${t('alerts.unread', { count: unreadCount })}`
+                  : t('alerts.open')
+              }
+              badgeCount={unreadCount}
+              onPress={() => navigation.navigate('Alerts', { petId })}
+            />
+          )}
         </>
       }
     >

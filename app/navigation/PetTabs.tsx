@@ -6,16 +6,21 @@ import { Screen } from '@/components/Screen';
 import type { IconName } from '@/constants/icons';
 import { useLocalization } from '@/contexts/LocalizationContext';
 
+import { useCurrentPet } from './CurrentPetContext';
 import { PetHeader } from './PetHeader';
 import type { PetTabParamList } from './routes';
 import { DashboardScreen } from '../dashboard/DashboardScreen';
+import { InsightsScreen } from '../insights/InsightsScreen';
+import { ReportsScreen } from '../reports/ReportsScreen';
 import { TherapiesScreen } from '../therapies/TherapiesScreen';
 
 const Tabs = createBottomTabNavigator<PetTabParamList>();
 
 const TAB_ICONS: Record<keyof PetTabParamList, IconName> = {
   Dashboard: 'paw',
+  Insights: 'chart-line',
   Therapies: 'pill',
+  Reports: 'file-document-outline',
 };
 
 function renderTabBar(props: BottomTabBarProps): ReactNode {
@@ -24,6 +29,7 @@ function renderTabBar(props: BottomTabBarProps): ReactNode {
 
 export function PetTabs(): ReactNode {
   const { t } = useLocalization();
+  const { deceasedDate } = useCurrentPet();
   return (
     <Screen>
       <PetHeader />
@@ -31,12 +37,22 @@ export function PetTabs(): ReactNode {
         <Tabs.Screen
           name="Dashboard"
           component={DashboardScreen}
-          options={{ title: t('dashboard.tab') }}
+          options={{ title: deceasedDate ? t('memorial.tab') : t('dashboard.tab') }}
+        />
+        <Tabs.Screen
+          name="Insights"
+          component={InsightsScreen}
+          options={{ title: t('insights.tab') }}
         />
         <Tabs.Screen
           name="Therapies"
           component={TherapiesScreen}
           options={{ title: t('therapies.tab') }}
+        />
+        <Tabs.Screen
+          name="Reports"
+          component={ReportsScreen}
+          options={{ title: t('reports.tab') }}
         />
       </Tabs.Navigator>
     </Screen>

@@ -20,6 +20,7 @@ import { AlertsScreen } from '../alerts/AlertsScreen';
 import { CheckInScreen } from '../check-in/CheckInScreen';
 import { QuickCheckInScreen } from '../check-in/QuickCheckInScreen';
 import { HistoryScreen } from '../history/HistoryScreen';
+import { MeasureChartScreen } from '../insights/MeasureChartScreen';
 import { MemorialScreen } from '../memorial/MemorialScreen';
 import { OnboardingScreen } from '../onboarding/OnboardingScreen';
 import { PetEditorScreen } from '../pets/PetEditorScreen';
@@ -89,6 +90,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="CheckIn" component={CheckInScreen} />
             <Stack.Screen name="QuickCheckIn" component={QuickCheckInScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
+            <Stack.Screen name="MeasureChart" component={MeasureChartScreen} />
             <Stack.Screen name="Alerts" component={AlertsScreen} />
             <Stack.Screen name="AlertDetail" component={AlertDetailScreen} />
             <Stack.Screen name="PetProfile" component={PetProfileScreen} />

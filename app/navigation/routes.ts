@@ -11,7 +11,9 @@ import type { DoseRangeKey } from '../therapies/detail/DoseRangeSelector';
 
 export type PetTabParamList = {
   Dashboard: undefined;
+  Insights: undefined;
   Therapies: undefined;
+  Reports: undefined;
 };
 
 type PetParams = { petId: string };
@@ -27,6 +29,7 @@ export type RootStackParamList = {
   CheckIn: PetParams & { date: string; measure?: Measure };
   QuickCheckIn: PetParams & { date: string };
   History: PetParams;
+  MeasureChart: PetParams & { measure: Measure; dayCount: number };
   Alerts: PetParams;
   AlertDetail: PetParams & { alertId: string };
   PetProfile: PetParams;

@@ -29,7 +29,7 @@ import { isUrgentSign } from '@/lib/rules/health-alerts';
 import { selectSymptoms } from '@/lib/store/selectors/health';
 import { deleteSymptom, saveSymptoms } from '@/lib/store/thunks/health';
 
-import { SignChips } from './SignChips';
+import { SignChips, UrgentSignList } from './SignSelectors';
 import { UrgentSignPanel } from './UrgentSignPanel';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
 import { type ScreenProps, useAppNavigation } from '../navigation/routes';
@@ -86,7 +86,7 @@ function SymptomForm({ symptom }: { symptom: Symptom | undefined }): ReactNode {
   return (
     <ScreenBody footer={footer}>
       <SectionCaption icon="alert-outline" color="poor" title={t('symptoms.urgentCaption')} />
-      <SignChips signs={urgentSigns} selectedSigns={field.value} onChange={selectSigns} />
+      <UrgentSignList signs={urgentSigns} selectedSigns={field.value} onChange={selectSigns} />
       <SectionCaption icon="eye-outline" title={t('symptoms.routineCaption')} />
       <SignChips signs={routineSigns} selectedSigns={field.value} onChange={selectSigns} />
       <SectionCaption icon="pencil-outline" title={t('symptoms.noteCaption')} />

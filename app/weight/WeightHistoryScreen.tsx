@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { EntryRow } from '@/components/EntryRow';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { Column } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
+import { StripedRow } from '@/components/StripedRow';
 import { SECTION_GAP } from '@/constants/spacing';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useSheet } from '@/contexts/SheetContext';
@@ -34,20 +35,25 @@ function WeightRow({
 }): ReactNode {
   const localization = useLocalization();
   const { openSheet } = useSheet();
+  const today = useToday();
   const pet = useCurrentPet();
   return (
-    <EntryRow
-      title={formatWeight(entry.weightKg, localization)}
-      detail={formatRelativeDate(entry.date, useToday(), localization)}
-      onPress={() => openSheet(<WeightSheet pet={pet} entry={entry} />)}
-    >
-      {previous && (
-        <Badge
-          tone="neutral"
-          label={formatWeightChange(entry.weightKg - previous.weightKg, localization)}
-        />
-      )}
-    </EntryRow>
+    <StripedRow tone="info" onPress={() => openSheet(<WeightSheet pet={pet} entry={entry} />)}>
+      <Row wrap justify="space-between">
+        <Column>
+          <AppText variant="secondary" color="textSecondary">
+            {formatRelativeDate(entry.date, today, localization)}
+          </AppText>
+          <AppText variant="button">{formatWeight(entry.weightKg, localization)}</AppText>
+        </Column>
+        {previous && (
+          <Badge
+            tone="info"
+            label={formatWeightChange(entry.weightKg - previous.weightKg, localization)}
+          />
+        )}
+      </Row>
+    </StripedRow>
   );
 }
 

@@ -1,21 +1,35 @@
-import { Circle, Group, RoundedRect } from '@shopify/react-native-skia';
+import { Circle, DashPathEffect, Group, Path, RoundedRect } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { CartesianChart, Line, Scatter } from 'victory-native';
 
 import { useTheme } from '@/hooks/useTheme';
 import { getEpochDay } from '@/lib/rules/calendar-date';
 import type { ChartPoint } from '@/lib/rules/chart-axis';
+import type { ProjectedPoint } from '@/lib/rules/projection';
 
-import { type ChartGeometry, PLOT_HEIGHT, PLOT_INSET } from './chart-geometry';
+import { type ChartGeometry, HIDDEN_AXIS, PLOT_HEIGHT, PLOT_INSET } from './chart-geometry';
+import { ProjectionPlot } from './ProjectionPlot';
 
-type Props = { geometry: ChartGeometry; points: ChartPoint[]; highlightedPoint?: ChartPoint };
+type Props = {
+  geometry: ChartGeometry;
+  points: ChartPoint[];
+  markerDates: string[];
+  projectedPoints?: ProjectedPoint[];
+  highlightedPoint?: ChartPoint;
+};
 
 /** With more points than this, only the line is drawn. */
 const MAX_DOT_COUNT = 14;
 const ZONE_GAP = 2;
 
-/** The canvas of a `LineChart`: band zones, the line and the highlighted point. */
-export function LinePlot({ geometry, points, highlightedPoint }: Props): ReactNode {
+/** The canvas of a `LineChart`: band zones, marker lines, the projection and the data. */
+export function LinePlot({
+  geometry,
+  points,
+  markerDates,
+  projectedPoints,
+  highlightedPoint,
+}: Props): ReactNode {
   const { colors, tints } = useTheme();
   const { width, range, axis, getX, getY } = geometry;
 
@@ -47,12 +61,37 @@ export function LinePlot({ geometry, points, highlightedPoint }: Props): ReactNo
         y: [axis.min, axis.max],
       }}
       padding={PLOT_INSET}
-      xAxis={{ lineWidth: 0, tickCount: 0, labelOffset: 0 }}
-      yAxis={[{ lineWidth: 0, tickCount: 0, labelOffset: 0 }]}
+      xAxis={HIDDEN_AXIS}
+      yAxis={[HIDDEN_AXIS]}
       // Unlike `children`, `renderOutside` is not clipped to the area inside the padding.
       renderOutside={(chart) => (
         <>
-          {zones}
+          {zones.length > 0 ? (
+            zones
+          ) : (
+            <RoundedRect
+              x={0}
+              y={0}
+              width={width}
+              height={PLOT_HEIGHT}
+              r={8}
+              color={tints.neutral}
+            />
+          )}
+          {markerDates.map((date) => (
+            <Path
+              key={date}
+              path={`M${getX(date)},0V${PLOT_HEIGHT}`}
+              color={colors.medication}
+              style="stroke"
+              strokeWidth={1}
+            >
+              <DashPathEffect intervals={[3, 3]} />
+            </Path>
+          ))}
+          {projectedPoints && (
+            <ProjectionPlot geometry={geometry} points={projectedPoints} color={colors.accent} />
+          )}
           <Line
             points={chart.points.value}
             color={colors.accent}
