@@ -3,8 +3,10 @@ import type { Localization } from '@/lib/i18n/localization';
 import { DOSE_FRACTION_DIGITS, formatDoseUnit } from '@/lib/i18n/therapy-text';
 import { addDays, getCalendarDate } from '@/lib/rules/calendar-date';
 import type { TherapyHistory } from '@/lib/rules/dose-logs';
+import { getEditedRegimen } from '@/lib/rules/edited-regimen';
 import { convertToMajorUnits } from '@/lib/rules/money';
-import { type EditMode, getEditedRegimen } from '@/lib/rules/therapy-edit';
+import { getCurrentRegimen } from '@/lib/rules/regimens';
+import type { EditMode } from '@/lib/rules/therapy-edit';
 import { splitDateTime, type ZonedTime } from '@/lib/rules/wall-clock';
 
 export type TherapyFormValues = {
@@ -80,11 +82,13 @@ export function getTherapyFormValues(
   { nowMs, timeZone }: ZonedTime,
   localization: Localization,
 ): TherapyFormValues {
-  const { name, kind, startDate, endDate = '', regimens, currency } = history.therapy;
+  const { name, kind, startDate, endDate = '', currency } = history.therapy;
   const today = getCalendarDate(nowMs, timeZone);
   // A new taper step follows the last planned one.
   const regimen =
-    mode === 'step' ? regimens[regimens.length - 1] : getEditedRegimen(history, nowMs);
+    mode === 'step'
+      ? getCurrentRegimen(history.therapy, Infinity)
+      : getEditedRegimen(history, nowMs);
   return {
     ...getNewTherapyFormValues(today),
     ...getRegimenValues(regimen, currency, localization),

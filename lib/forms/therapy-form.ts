@@ -21,6 +21,8 @@ export type TherapyFormContext = {
   currency: string;
   /** The date of the earliest dose log, which the start date cannot pass. */
   firstLogDate: string | undefined;
+  /** The date of the next planned step, which the start date must precede. */
+  nextStepDate?: string;
   localization: Localization;
 };
 
@@ -35,21 +37,22 @@ const MAX_UNIT_LENGTH = 20;
 const MAX_DOSE_AMOUNT = 1_000_000;
 const MAX_COST = 100_000_000;
 
+/** A third is stored as 0.333, so that it reads the same when the form is opened again. */
+function roundLongDecimal(amount: number): number {
+  if (round(amount, DOSE_FRACTION_DIGITS) === amount) return amount;
+  return amount < 1 ? round(Number(amount.toPrecision(3)), DOSE_FRACTION_DIGITS) : round(amount, 3);
+}
+
 export function createDoseAmountSchema(localization: Localization): z.ZodType<number, string> {
   const { t } = localization;
-  return (
-    createPositiveNumberSchema(localization)
-      .pipe(
-        z
-          .number(t('therapyEditor.amountRequired'))
-          .max(MAX_DOSE_AMOUNT, t('validation.tooHigh', { max: MAX_DOSE_AMOUNT })),
-      )
-      // A third is stored as 0.333, so that it reads the same when the form is opened again.
-      .transform((amount) =>
-        round(amount, DOSE_FRACTION_DIGITS) === amount ? amount : round(amount, 3),
-      )
-      .refine((amount) => amount > 0, t('validation.notPositive'))
-  );
+  return createPositiveNumberSchema(localization)
+    .pipe(
+      z
+        .number(t('therapyEditor.amountRequired'))
+        .max(MAX_DOSE_AMOUNT, t('validation.tooHigh', { max: MAX_DOSE_AMOUNT })),
+    )
+    .transform(roundLongDecimal)
+    .refine((amount) => amount > 0, t('validation.notPositive'));
 }
 
 function createDosageSchema({
@@ -64,12 +67,19 @@ function createDosageSchema({
         1,
         t('therapyEditor.unitRequired'),
       ),
-      cost: createNumberSchema(localization).refine(
-        (cost = 0) => cost <= MAX_COST,
-        t('validation.tooHigh', { max: MAX_COST }),
-      ),
+      cost: createNumberSchema(localization)
+        .transform((cost) => cost && round(cost, DOSE_FRACTION_DIGITS))
+        .refine((cost = 0) => cost <= MAX_COST, t('validation.tooHigh', { max: MAX_COST })),
       costBasis: z.enum(['dose', 'unit']),
     })
+    .refine(
+      ({ doseAmount, cost = 0, costBasis }) =>
+        costBasis === 'dose' || cost * doseAmount <= MAX_COST,
+      {
+        path: ['cost'],
+        message: t('therapyEditor.doseCostTooHigh', { max: MAX_COST }),
+      },
+    )
     .transform(({ doseAmount, doseUnit, cost, costBasis }) => {
       const isPerUnit = costBasis === 'unit';
       const dosage = {
@@ -139,25 +149,33 @@ function createScheduleSchema({
 function createDetailsSchema(
   context: TherapyFormContext,
 ): EditPartSchema<'mode' | 'details' | 'changeDate' | 'correctsEarlierDoses'> {
-  const { mode, currency, firstLogDate, localization } = context;
+  const { mode, currency, firstLogDate, nextStepDate, localization } = context;
   const { t, formatDate } = localization;
   return z
     .object({
       name: createTextSchema(MAX_NAME_LENGTH, localization).min(1, t('therapyEditor.nameRequired')),
       kind: z.enum(THERAPY_KINDS),
-      startDate: z.string().refine(
-        (startDate) => !firstLogDate || startDate <= firstLogDate,
-        t('therapyEditor.startAfterLog', {
-          date: firstLogDate && formatDate(firstLogDate, 'withYear'),
-        }),
-      ),
+      startDate: z
+        .string()
+        .refine(
+          (startDate) => !firstLogDate || startDate <= firstLogDate,
+          t('therapyEditor.startAfterLog', {
+            date: firstLogDate && formatDate(firstLogDate, 'withYear'),
+          }),
+        )
+        .refine(
+          (startDate) => !nextStepDate || startDate < nextStepDate,
+          t('therapyEditor.startAfterStep', {
+            date: nextStepDate && formatDate(nextStepDate, 'withYear'),
+          }),
+        ),
       endDate: z.string().transform(convertBlankToUndefined),
       changeDate: z.string(),
       correctsEarlierDoses: z.boolean(),
     })
     .refine(
       ({ startDate, changeDate, endDate }) =>
-        !endDate || endDate >= (mode === 'edit' ? startDate : changeDate),
+        !endDate || (endDate >= startDate && (mode === 'edit' || endDate >= changeDate)),
       {
         path: ['endDate'],
         message: t('therapyEditor.endBeforeStart'),

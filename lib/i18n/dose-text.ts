@@ -1,6 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 
 import type { DoseEntry } from '@/lib/rules/dose-entries';
+import { isGapShort } from '@/lib/rules/first-dose';
 import type { ZonedTime } from '@/lib/rules/wall-clock';
 
 import { formatDuration, formatInlineTime } from './date-text';
@@ -41,6 +42,16 @@ export function formatTimeUntil(
   return localization.t('doses.dueIn', { duration: formatDuration(timeMs - nowMs, localization) });
 }
 
+/** True when `entry` is due less than half an interval after the last dose was given. */
+function isDueSoonAfterLastDose(
+  { status, regimen }: DoseEntry,
+  lastGivenAt: string,
+  nowMs: number,
+): boolean {
+  if (status !== 'due' || !regimen) return false;
+  return isGapShort({ previousDoseMs: Date.parse(lastGivenAt), firstDoseMs: nowMs }, regimen);
+}
+
 /** What the owner must know before acting on a dose. */
 export function formatDoseNotice(
   entry: DoseEntry,
@@ -48,6 +59,14 @@ export function formatDoseNotice(
   time: ZonedTime,
   localization: Localization,
 ): { title: string; message: string } {
+  if (lastGivenAt && isDueSoonAfterLastDose(entry, lastGivenAt, time.nowMs)) {
+    return {
+      title: localization.t('transition.shortTitle'),
+      message: localization.t('doseSheet.recentDose', {
+        time: formatInlineTime(Date.parse(lastGivenAt), time, localization),
+      }),
+    };
+  }
   const duration = formatDuration(entry.timeMs - time.nowMs, localization);
   return {
     title: localization.t(`doseSheet.notices.${entry.status}`, { duration }),

@@ -1,10 +1,11 @@
+import inRange from 'lodash/inRange';
 import takeRightWhile from 'lodash/takeRightWhile';
 import takeWhile from 'lodash/takeWhile';
 
 import type { DoseLog } from '@/data/dose-log';
 import type { Dosage, Therapy } from '@/data/therapy';
 
-import { listUnloggedDoses, MISSED_DOSE_THRESHOLD_MS } from './dose-entries';
+import { scaleCost } from './dose-log-drafts';
 import { getLogTimestamp, type TherapyHistory } from './dose-logs';
 import {
   getDosage,
@@ -12,18 +13,15 @@ import {
   getRegimenIndexAt,
   getRegimenStartMs,
   isSameDosage,
+  isSameFrequency,
+  isTimeShift,
+  joinRegimens,
   splitRegimens,
 } from './regimens';
 
-/** A new amount applies from the next unlogged dose, which may be one that is due already. */
-export function getDosageChangeMs(history: TherapyHistory, nowMs: number): number {
-  const dueSpan = { startMs: nowMs - MISSED_DOSE_THRESHOLD_MS + 1, endMs: nowMs };
-  return listUnloggedDoses(history, dueSpan).at(0)?.timeMs ?? nowMs;
-}
-
 /**
- * Applies `dosage` from `startMs` on. It replaces the dosage in force at `referenceMs`, up to the
- * next taper step that has another one.
+ * Applies `dosage` from `startMs` up to the first taper step after `referenceMs`. It never reaches
+ * a regimen whose frequency differs from that in force at `referenceMs`.
  */
 export function changeDosage(
   therapy: Therapy,
@@ -35,36 +33,51 @@ export function changeDosage(
   if (isSameDosage(reference, dosage)) return therapy;
 
   const { earlier, later } = splitRegimens(therapy.regimens, startMs);
-  const replaced = takeWhile(
+  const changed = takeWhile(
     later,
-    (regimen) => getRegimenStartMs(regimen) <= referenceMs || isSameDosage(regimen, reference),
-  ).map((regimen) => ({ ...regimen, ...getDosage(dosage) }));
-  return { ...therapy, regimens: [...earlier, ...replaced, ...later.slice(replaced.length)] };
+    (regimen) => getRegimenStartMs(regimen) <= referenceMs || isTimeShift(regimen, reference),
+  ).map((regimen) =>
+    isSameFrequency(regimen, reference) ? { ...regimen, ...getDosage(dosage) } : regimen,
+  );
+  const regimens = joinRegimens(earlier, [...changed, ...later.slice(changed.length)]);
+  return { ...therapy, regimens };
 }
 
-/** Replaces a mistyped amount or cost back to when it first applied, in regimens and logs. */
+/** A log whose amount the owner set individually keeps it, at a proportional cost. */
+function correctLog(log: DoseLog, mistyped: Dosage, dosage: Dosage): DoseLog {
+  const { doseAmount, doseUnit, costPerDoseMinor } = dosage;
+  if (log.doseAmount === mistyped.doseAmount && log.doseUnit === mistyped.doseUnit) {
+    return { ...log, doseAmount, doseUnit, costMinor: costPerDoseMinor };
+  }
+  if (log.doseUnit !== doseUnit) return log;
+  return { ...log, costMinor: scaleCost(costPerDoseMinor, doseAmount, log.doseAmount) };
+}
+
+/**
+ * Replaces the mistyped dosage in force at `referenceMs`, in regimens and logs. It reaches back to
+ * the last change of dosage or frequency, or the last restart.
+ */
 export function correctDosage(
   { therapy, logs }: TherapyHistory,
   dosage: Dosage,
-  nowMs: number,
+  referenceMs: number,
 ): { therapy: Therapy; correctedLogs: DoseLog[] } {
-  const index = getRegimenIndexAt(therapy.regimens, nowMs);
-  const reference = therapy.regimens[index];
-  if (isSameDosage(reference, dosage)) return { therapy, correctedLogs: [] };
+  const index = getRegimenIndexAt(therapy.regimens, referenceMs);
+  const mistyped = therapy.regimens[index];
+  if (isSameDosage(mistyped, dosage)) return { therapy, correctedLogs: [] };
 
-  const [firstRegimen] = takeRightWhile(therapy.regimens.slice(0, index + 1), (regimen) =>
-    isSameDosage(regimen, reference),
+  const [firstRegimen = mistyped] = takeRightWhile(
+    therapy.regimens.slice(0, index),
+    (regimen) =>
+      !regimen.stoppedAt && isSameDosage(regimen, mistyped) && isSameFrequency(regimen, mistyped),
   );
+  const nextStep = therapy.regimens.slice(index + 1).find((step) => !isTimeShift(step, mistyped));
   const startMs = getRegimenStartMs(firstRegimen);
-  const { doseAmount, doseUnit, costPerDoseMinor: costMinor } = dosage;
+  const endMs = nextStep ? getRegimenStartMs(nextStep) : Infinity;
   return {
-    therapy: changeDosage(therapy, dosage, startMs, nowMs),
-    // A log whose amount the owner set individually keeps it.
+    therapy: changeDosage(therapy, dosage, startMs, getRegimenStartMs(mistyped)),
     correctedLogs: logs
-      .filter(
-        (log) => log.doseAmount === reference.doseAmount && log.doseUnit === reference.doseUnit,
-      )
-      .filter((log) => Date.parse(getLogTimestamp(log)) >= startMs)
-      .map((log) => ({ ...log, doseAmount, doseUnit, costMinor })),
+      .filter((log) => inRange(Date.parse(getLogTimestamp(log)), startMs, endMs))
+      .map((log) => correctLog(log, mistyped, dosage)),
   };
 }

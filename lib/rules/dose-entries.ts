@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import { DOSE_LOG_STATUSES, type DoseLog, type DoseLogStatus } from '@/data/dose-log';
 import type { DateRange } from '@/data/record';
-import type { DoseQuantity } from '@/data/therapy';
+import type { DoseQuantity, Regimen } from '@/data/therapy';
 
 import { addDays, getCalendarDate } from './calendar-date';
 import { sliceByDateRange } from './dated-records';
@@ -35,6 +35,8 @@ export type DoseEntry = {
   status: DoseStatus;
   quantity: DoseQuantity;
   log?: DoseLog;
+  /** Present while the dose is unlogged. */
+  regimen?: Regimen;
   /** True when two phones each logged this dose as given. */
   isLoggedTwice?: boolean;
 };
@@ -71,35 +73,51 @@ function getUnloggedStatus(timeMs: number, nowMs: number): DoseStatus {
   return nowMs < timeMs + MISSED_DOSE_THRESHOLD_MS ? 'due' : 'missed';
 }
 
+function createUnloggedEntry(dose: ScheduledDose, nowMs: number): DoseEntry {
+  const { therapyId, date, timeMs, regimen } = dose;
+  const status = getUnloggedStatus(timeMs, nowMs);
+  return { therapyId, date, timeMs, status, quantity: regimen, regimen };
+}
+
+function compareByTime(left: DoseEntry, right: DoseEntry): number {
+  return left.timeMs - right.timeMs;
+}
+
+/** One entry per scheduled dose that `logs` answer, ascending. */
+function listScheduledLogEntries(logs: DoseLog[]): DoseEntry[] {
+  const entries: DoseEntry[] = [];
+  for (const entry of logs.map(createLoggedEntry).sort(compareByTime)) {
+    const lastIndex = entries.length - 1;
+    if (lastIndex >= 0 && entries[lastIndex].timeMs === entry.timeMs) {
+      entries[lastIndex] = mergeDuplicateEntries(entries[lastIndex], entry);
+    } else {
+      entries.push(entry);
+    }
+  }
+  return entries;
+}
+
 /** The doses of `range`, ascending. A log is listed even if its dose is no longer scheduled. */
 export function listDoseEntries(
   { therapy, logs }: TherapyHistory,
   range: DateRange,
   nowMs: number,
 ): DoseEntry[] {
-  const scheduledEntries = new Map<number, DoseEntry>();
-  const asNeededEntries: DoseEntry[] = [];
-  for (const log of sliceByDateRange(logs, range)) {
-    const entry = createLoggedEntry(log);
-    if (log.scheduledAt === undefined) {
-      asNeededEntries.push(entry);
-      continue;
-    }
-    const duplicate = scheduledEntries.get(entry.timeMs);
-    scheduledEntries.set(entry.timeMs, duplicate ? mergeDuplicateEntries(duplicate, entry) : entry);
-  }
+  const rangeLogs = sliceByDateRange(logs, range);
+  const asNeeded = rangeLogs.filter((log) => !log.scheduledAt).map(createLoggedEntry);
+  const logged = listScheduledLogEntries(rangeLogs.filter((log) => log.scheduledAt));
 
   // A dose more than a day before the therapy was entered counts only if it is logged.
   const trackingStartMs = Date.parse(therapy.createdAt) - DAY_MS;
-  for (const { therapyId, date, timeMs, regimen } of listScheduledDoses(therapy, range)) {
-    if (timeMs < trackingStartMs || scheduledEntries.has(timeMs)) continue;
-    const status = getUnloggedStatus(timeMs, nowMs);
-    scheduledEntries.set(timeMs, { therapyId, date, timeMs, status, quantity: regimen });
+  const unlogged: DoseEntry[] = [];
+  let index = 0;
+  for (const dose of listScheduledDoses(therapy, range)) {
+    const { timeMs } = dose;
+    while (index < logged.length && logged[index].timeMs < timeMs) index += 1;
+    if (timeMs < trackingStartMs || logged[index]?.timeMs === timeMs) continue;
+    unlogged.push(createUnloggedEntry(dose, nowMs));
   }
-
-  return Array.from(scheduledEntries.values())
-    .concat(asNeededEntries)
-    .sort((left, right) => left.timeMs - right.timeMs);
+  return logged.concat(unlogged, asNeeded).sort(compareByTime);
 }
 
 /** The entry of the dose that is, or was, scheduled at `scheduledAt`. */

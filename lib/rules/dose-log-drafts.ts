@@ -7,11 +7,12 @@ import { getDoseTimestamp, listDosesInSpan, type ScheduledDose } from './dose-sc
 import { DAY_MS } from './durations';
 import { formatTimestamp } from './records';
 import { getRegimenAt } from './regimens';
+import { getImmediateChangeMs } from './schedule-change';
 import type { ZonedTime } from './wall-clock';
 
 export type DoseLogDraft = Omit<DoseLog, keyof BaseRecord>;
 
-/** What the owner states about a dose. An omitted amount or time keeps its value. */
+/** What the owner states about a dose. An omitted field keeps its value. */
 export type DoseDetails = { status: DoseLogStatus } & Partial<
   Pick<DoseLog, 'givenAt' | 'doseAmount' | 'note'>
 >;
@@ -56,13 +57,22 @@ export function createAsNeededDraft(
   { nowMs, timeZone }: ZonedTime,
 ): DoseLogDraft {
   return {
-    ...getDosageFields(getRegimenAt(therapy, nowMs)),
+    ...getDosageFields(getRegimenAt(therapy, getImmediateChangeMs(therapy, nowMs))),
     therapyId: therapy.id,
     date: getCalendarDate(nowMs, timeZone),
     status: 'given',
     loggedAt: formatTimestamp(nowMs),
     givenAt: formatTimestamp(nowMs),
   };
+}
+
+/** The cost of `newAmount`, given that `doseAmount` costs `costMinor`. */
+export function scaleCost(
+  costMinor: number | undefined,
+  doseAmount: number,
+  newAmount: number,
+): number | undefined {
+  return costMinor && Math.round((costMinor * newAmount) / doseAmount);
 }
 
 /** The cost follows the amount, and an as-needed dose's date follows the time given. */
@@ -73,18 +83,16 @@ export function applyDoseDetails(
 ): DoseLogDraft {
   const {
     status,
-    note,
     doseAmount = draft.doseAmount,
     givenAt = draft.givenAt ?? draft.loggedAt,
   } = details;
   const isDateFixed = draft.scheduledAt !== undefined || givenAt === draft.givenAt;
   return {
     ...draft,
-    status,
-    note,
+    ...details,
     doseAmount,
     date: isDateFixed ? draft.date : getCalendarDate(Date.parse(givenAt), timeZone),
     givenAt: status === 'skipped' ? undefined : givenAt,
-    costMinor: draft.costMinor && Math.round((draft.costMinor * doseAmount) / draft.doseAmount),
+    costMinor: scaleCost(draft.costMinor, draft.doseAmount, doseAmount),
   };
 }

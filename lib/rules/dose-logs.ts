@@ -1,4 +1,5 @@
 import findLast from 'lodash/findLast';
+import max from 'lodash/max';
 import maxBy from 'lodash/maxBy';
 import takeRightWhile from 'lodash/takeRightWhile';
 
@@ -24,4 +25,14 @@ export function findLastGivenAt(logs: DoseLog[]): string | undefined {
     takeRightWhile(logs, (log) => log.date >= startDate),
     'givenAt',
   )?.givenAt;
+}
+
+/** The latest `getLogTimestamp` of `logs`. It is in the future after a dose was logged early. */
+export function findLastLogMs(logs: DoseLog[]): number | undefined {
+  const lastLog = logs.at(-1);
+  if (!lastLog) return undefined;
+  // After a move westwards, a later dose can have an earlier date.
+  const startDate = addDays(lastLog.date, -1);
+  const recentLogs = takeRightWhile(logs, (log) => log.date >= startDate);
+  return max(recentLogs.map((log) => Date.parse(getLogTimestamp(log))));
 }

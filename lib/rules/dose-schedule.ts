@@ -1,7 +1,7 @@
 import type { DateRange } from '@/data/record';
 import type { Regimen, Therapy } from '@/data/therapy';
 
-import { formatEpochDay } from './calendar-date';
+import { addDays, formatEpochDay } from './calendar-date';
 import { DAY_MS } from './durations';
 import { formatTimestamp } from './records';
 import { getDoseIntervalMs, getRegimenStartMs, isIntervalFrequency } from './regimens';
@@ -12,6 +12,8 @@ export type ScheduledDose = {
   /** The dose's date in `regimen.timeZone`. */
   date: string;
   timeMs: number;
+  /** The scheduled clock reading, before daylight saving moved it. */
+  wallTimeMs: number;
   regimen: Regimen;
 };
 
@@ -20,6 +22,8 @@ export type TimeSpan = { startMs: number; endMs: number };
 
 /** Growing search windows. The last exceeds the longest interval between two doses. */
 export const SEARCH_DURATIONS_MS = [4, 20, 100, 500].map((dayCount) => dayCount * DAY_MS);
+
+const MAX_ZONE_DIFFERENCE_DAYS = 2;
 
 export function getDoseTimestamp(dose: ScheduledDose): string {
   return formatTimestamp(dose.timeMs);
@@ -55,6 +59,13 @@ function listWallTimes(regimen: Regimen, wallSpan: TimeSpan): number[] {
   return wallTimes;
 }
 
+/** The number of wall times on `date`, a whole day of `regimen` after its first dose. */
+export function countDailyDoses(regimen: Regimen, date: string): number {
+  if (!isIntervalFrequency(regimen.frequencyType)) return regimen.reminderTimes.length;
+  const startMs = Date.parse(date);
+  return listWallTimes(regimen, { startMs, endMs: startMs + DAY_MS }).length;
+}
+
 /** Keeps `doses` ascending and unique when daylight saving moves a dose past or onto another. */
 function insertDose(doses: ScheduledDose[], dose: ScheduledDose): void {
   let index = doses.length;
@@ -78,15 +89,15 @@ function listRegimenDoses(
 
   const doses: ScheduledDose[] = [];
   for (const wallTimeMs of listWallTimes(regimen, wallSpan)) {
+    const timeMs = resolveWallTime(wallTimeMs);
+    if (timeMs < span.startMs || timeMs >= span.endMs) continue;
     const date = formatEpochDay(Math.floor(wallTimeMs / DAY_MS));
-    insertDose(doses, { therapyId, date, timeMs: resolveWallTime(wallTimeMs), regimen });
+    insertDose(doses, { therapyId, date, timeMs, wallTimeMs, regimen });
   }
-  return doses.filter(
-    ({ date, timeMs }) => date <= range.endDate && timeMs >= span.startMs && timeMs < span.endMs,
-  );
+  return doses.filter(({ date }) => date <= range.endDate);
 }
 
-function getRegimenSpan(regimen: Regimen, nextRegimen: Regimen | undefined): TimeSpan {
+export function getRegimenSpan(regimen: Regimen, nextRegimen: Regimen | undefined): TimeSpan {
   return {
     startMs: getRegimenStartMs(regimen),
     endMs: Math.min(
@@ -106,9 +117,13 @@ export function listScheduledDoses(therapy: Therapy, range: DateRange): Schedule
     startDate: startDate > range.startDate ? startDate : range.startDate,
     endDate: endDate < range.endDate ? endDate : range.endDate,
   };
-  const dosesByRegimen = regimens.map((regimen, index) =>
-    listRegimenDoses(id, regimen, getRegimenSpan(regimen, regimens[index + 1]), therapyRange),
-  );
+  // Resolving a regimen's start is slow, so those that ended before the range are skipped by date.
+  const earliestDate = addDays(therapyRange.startDate, -MAX_ZONE_DIFFERENCE_DAYS);
+  const dosesByRegimen = regimens.map((regimen, index) => {
+    const nextRegimen = regimens.at(index + 1);
+    if (nextRegimen && nextRegimen.effectiveDate < earliestDate) return [];
+    return listRegimenDoses(id, regimen, getRegimenSpan(regimen, nextRegimen), therapyRange);
+  });
   return ([] as ScheduledDose[]).concat(...dosesByRegimen);
 }
 

@@ -4,11 +4,11 @@ import min from 'lodash/min';
 import type { Regimen, Schedule, Therapy } from '@/data/therapy';
 
 import { addDays, getCalendarDate } from './calendar-date';
-import { findLastGivenAt, type TherapyHistory } from './dose-logs';
+import { findLastGivenAt, findLastLogMs, type TherapyHistory } from './dose-logs';
 import { findDoseBefore, listNextDoses } from './dose-schedule';
 import { HOUR_MS, MINUTE_MS } from './durations';
-import { getDoseIntervalMs, getRegimenStartMs, isSameSchedule } from './regimens';
-import { getDayStartMs, getLocalDateTime, resolveDateTime } from './wall-clock';
+import { getDoseIntervalMs, getRegimenStartMs, isContinuation } from './regimens';
+import { formatWallTime, getDayStartMs, getLocalDateTime, resolveDateTime } from './wall-clock';
 
 /** The doses on both sides of a schedule change. */
 export type DoseTransition = { previousDoseMs?: number; firstDoseMs?: number };
@@ -21,6 +21,7 @@ export function findPreviousDoseMs(
   const lastGivenAt = findLastGivenAt(logs);
   return max([
     findDoseBefore(therapy, startMs)?.timeMs,
+    findLastLogMs(logs),
     lastGivenAt ? Date.parse(lastGivenAt) : undefined,
   ]);
 }
@@ -82,26 +83,31 @@ export function getDefaultFirstDoseDateTime(history: TherapyHistory, regimen: Re
   return getLocalDateTime(getDefaultFirstDoseMs(regimen, previousDoseMs), regimen.timeZone);
 }
 
-/** True when `regimen` schedules the same dose times as `previous`, as a step in amount does. */
-export function isContinuation(regimen: Regimen, previous: Regimen): boolean {
-  return (
-    isSameSchedule(regimen, previous) &&
-    regimen.firstDoseDateTime === previous.firstDoseDateTime &&
-    regimen.timeZone === previous.timeZone
-  );
+/** The `firstDoseDateTime` that keeps `step` half an interval away from the dose before it. */
+function getSpacedFirstDoseDateTime(history: TherapyHistory, step: Regimen): string {
+  const startMs = getRegimenStartMs(step);
+  const previousDoseMs = findPreviousDoseMs(history, startMs) ?? -Infinity;
+  const earliestMs = Math.max(startMs, previousDoseMs + getDoseIntervalMs(step) / 2);
+  const stepTherapy = { ...history.therapy, regimens: [step] };
+  const firstDose = listNextDoses(stepTherapy, startMs, 1).at(0);
+  if (!firstDose || firstDose.timeMs >= earliestMs) return step.firstDoseDateTime;
+  const [spacedDose] = listNextDoses(stepTherapy, earliestMs, 1);
+  return formatWallTime(spacedDose.wallTimeMs);
 }
 
-/** Delays the first dose of each step after `afterMs` that an edit brought too close to its previous dose. */
+/**
+ * Makes each regimen that starts after `afterMs` omit its doses that come less than half an
+ * interval after the dose before it.
+ */
 export function spacePlannedSteps({ therapy, logs }: TherapyHistory, afterMs: number): Therapy {
   let { regimens } = therapy;
   for (let index = 1; index < regimens.length; index += 1) {
     const step = regimens[index];
-    const history = { therapy: { ...therapy, regimens }, logs };
-    const startMs = getRegimenStartMs(step);
-    if (startMs <= afterMs || isContinuation(step, regimens[index - 1])) continue;
-    if (!isGapShort(getDoseTransition(history, startMs), step)) continue;
+    if (getRegimenStartMs(step) <= afterMs || isContinuation(step, regimens[index - 1])) continue;
 
-    const firstDoseDateTime = getDefaultFirstDoseDateTime(history, step);
+    // Steps beyond the end date are spaced too, because the owner can extend it.
+    const history = { therapy: { ...therapy, regimens, endDate: undefined }, logs };
+    const firstDoseDateTime = getSpacedFirstDoseDateTime(history, step);
     regimens = regimens.map((regimen, otherIndex) =>
       otherIndex >= index && isContinuation(regimen, step)
         ? { ...regimen, firstDoseDateTime }

@@ -50,6 +50,28 @@ export function getDoseIntervalMs({
   }
 }
 
+export function isSameFrequency(left: Schedule, right: Schedule): boolean {
+  return getDoseIntervalMs(left) === getDoseIntervalMs(right);
+}
+
+/** True when `regimen` schedules the same dose times as `previous`, as a step in amount does. */
+export function isContinuation(regimen: Regimen, previous: Regimen): boolean {
+  return (
+    isSameSchedule(regimen, previous) &&
+    regimen.firstDoseDateTime === previous.firstDoseDateTime &&
+    regimen.timeZone === previous.timeZone
+  );
+}
+
+/** True when `regimen` only moves the dose times of `previous`, so it is not a taper step. */
+export function isTimeShift(regimen: Regimen, previous: Regimen): boolean {
+  return (
+    isSameDosage(regimen, previous) &&
+    isSameFrequency(regimen, previous) &&
+    !isContinuation(regimen, previous)
+  );
+}
+
 export function getRegimenStartMs({ effectiveAt, effectiveDate, timeZone }: Regimen): number {
   return effectiveAt ? Date.parse(effectiveAt) : getDayStartMs(effectiveDate, timeZone);
 }
@@ -89,6 +111,18 @@ export function splitRegimens(
     earlier: regimens.slice(0, index + 1),
     later: [setRegimenStart(regimens[index], timeMs), ...regimens.slice(index + 1)],
   };
+}
+
+/** The inverse of `splitRegimens`: it drops `later[0]` if that only repeats its predecessor. */
+export function joinRegimens(earlier: Regimen[], later: Regimen[]): Regimen[] {
+  const previous = earlier.at(-1);
+  const isRedundant =
+    previous &&
+    !previous.stoppedAt &&
+    isSameDosage(later[0], previous) &&
+    isContinuation(later[0], previous) &&
+    !later[0].stoppedAt;
+  return [...earlier, ...later.slice(isRedundant ? 1 : 0)];
 }
 
 /** The instant from which `therapy` has no more doses, or Infinity. */

@@ -1,42 +1,33 @@
 import type { DoseLog } from '@/data/dose-log';
-import type { Dosage, Regimen, Schedule, Therapy } from '@/data/therapy';
+import type { Regimen, Therapy } from '@/data/therapy';
 
-import { changeDosage, correctDosage, getDosageChangeMs } from './dosage-change';
+import { correctDosage } from './dosage-change';
 import type { TherapyHistory } from './dose-logs';
-import { findDoseBefore } from './dose-schedule';
-import {
-  type DoseTransition,
-  getDoseTransition,
-  isContinuation,
-  spacePlannedSteps,
-} from './first-dose';
+import { getEditedRegimen, getEditReferenceMs, hasDoseHistory } from './edited-regimen';
+import { type DoseTransition, getDoseTransition } from './first-dose';
 import { formatTimestamp } from './records';
+import { changeRegimens, type ChangeTarget, type RegimenChange } from './regimen-change';
 import {
-  getCurrentRegimen,
-  getDoseIntervalMs,
+  getDosage,
   getRegimenAt,
   getRegimenStartMs,
-  getSchedule,
   isSameSchedule,
   isTherapyActive,
+  setRegimenStart,
 } from './regimens';
-import { changeSchedule, getEarliestChangeMs, getScheduleChangeMs } from './schedule-change';
+import { changeSchedule, getImmediateChangeMs, getUnloggedStartMs } from './schedule-change';
 import { moveStartDate, resumeTherapy } from './therapy-lifecycle';
-import { getDayStartMs, resolveDateTime, type ZonedTime } from './wall-clock';
+import { getDayStartMs, splitDateTime, type ZonedTime } from './wall-clock';
 
 /** `step` plans a change from `changeDate`; `restart` continues an ended therapy from it. */
 export type EditMode = 'edit' | 'step' | 'restart';
 
-export type TherapyEdit = {
+export type TherapyEdit = RegimenChange & {
   mode: EditMode;
   details: Pick<Therapy, 'name' | 'kind' | 'startDate' | 'endDate' | 'currency'>;
-  dosage: Dosage;
-  schedule: Schedule;
   /** The `HH:mm` of the first dose on the start date. */
   startTime: string;
   changeDate: string;
-  /** The owner's choice for the first dose after a schedule change. */
-  firstDoseDateTime?: string;
   /** Treats the new dosage as the correction of a typo. */
   correctsEarlierDoses: boolean;
 };
@@ -77,114 +68,62 @@ export function createTherapy(
   };
 }
 
-/** False while there is no past to protect: nothing is logged, and no dose has come due or the start is being moved. */
-export function hasDoseHistory(
-  { therapy, logs }: TherapyHistory,
-  startDate: string,
-  nowMs: number,
-): boolean {
+function changesTiming(history: TherapyHistory, edit: TherapyEdit, nowMs: number): boolean {
+  const edited = getEditedRegimen(history, nowMs);
+  const startTime = edited.reminderTimes[0] ?? splitDateTime(edited.firstDoseDateTime).time;
   return (
-    logs.length > 0 ||
-    (startDate === therapy.startDate && findDoseBefore(therapy, nowMs + 1) !== undefined)
+    edit.details.startDate !== history.therapy.startDate ||
+    edit.startTime !== startTime ||
+    !isSameSchedule(edit.schedule, edited)
   );
 }
 
-/** Replaces the first regimen of a therapy without history, and keeps its planned steps. */
-function replaceFirstRegimen(
-  therapy: Therapy,
-  edit: TherapyEdit,
-  { nowMs, timeZone }: ZonedTime,
-): Therapy {
-  const previous = getRegimenAt(therapy, nowMs);
-  const first = createFirstRegimen(edit, timeZone);
-  const timing = { ...getSchedule(first), timeZone, firstDoseDateTime: first.firstDoseDateTime };
-  const plannedSteps = therapy.regimens
-    .slice(1)
-    .filter((step) => getRegimenStartMs(step) > Math.max(nowMs + 1, getRegimenStartMs(first)))
-    .map((step) => (isContinuation(step, previous) ? { ...step, ...timing } : step));
-  const regimens = [first, ...plannedSteps];
-  return spacePlannedSteps({ therapy: { ...therapy, ...edit.details, regimens }, logs: [] }, nowMs);
-}
-
-/** What the editor starts from: today's dosage, with the times that a new schedule would replace. */
-export function getEditedRegimen(history: TherapyHistory, nowMs: number): Regimen {
-  const current = getCurrentRegimen(history.therapy, nowMs);
-  const upcoming = getCurrentRegimen(history.therapy, getScheduleChangeMs(history, nowMs));
-  const hasSameFrequency = getDoseIntervalMs(current) === getDoseIntervalMs(upcoming);
-  // Today's amount at tomorrow's frequency would be a regimen that nobody prescribed.
-  return hasSameFrequency ? { ...current, ...getSchedule(upcoming) } : current;
-}
-
-function getScheduleStartMs(
-  history: TherapyHistory,
-  edit: TherapyEdit,
-  fromMs: number,
-  nowMs: number,
-): number {
-  const earliestMs = Math.max(fromMs, getEarliestChangeMs(history, nowMs));
-  const defaultMs = Math.max(fromMs, getScheduleChangeMs(history, nowMs));
-  if (edit.schedule.frequencyType === 'as_needed') return earliestMs;
-  if (edit.firstDoseDateTime === undefined) return defaultMs;
-  const { timeZone } = getRegimenAt(history.therapy, earliestMs);
-  return resolveDateTime(edit.firstDoseDateTime, timeZone) < defaultMs ? earliestMs : defaultMs;
-}
-
-function isReduction(current: Dosage, next: Dosage): boolean {
-  return next.doseUnit === current.doseUnit && next.doseAmount <= current.doseAmount;
-}
-
-function changeRegimens(
-  history: TherapyHistory,
-  edit: TherapyEdit,
-  nowMs: number,
-): Omit<EditResult, 'correctedLogs'> {
-  const { logs } = history;
-  const { timeZone } = getRegimenAt(history.therapy, nowMs);
-  const fromMs = edit.mode === 'step' ? getDayStartMs(edit.changeDate, timeZone) : -Infinity;
-  const referenceMs = Math.max(fromMs, nowMs);
-  const reference =
-    fromMs > nowMs ? getRegimenAt(history.therapy, fromMs) : getEditedRegimen(history, nowMs);
-  const dosageStartMs = Math.max(fromMs, getDosageChangeMs(history, nowMs));
-  const scheduleStartMs = getScheduleStartMs(history, edit, fromMs, nowMs);
-  const changesFrequency = getDoseIntervalMs(reference) !== getDoseIntervalMs(edit.schedule);
-
-  // When the frequency changes, only a smaller amount may reach the old schedule's remaining doses.
-  // From 5 mg twice daily to 10 mg once daily, tonight's dose must stay 5 mg.
-  let { therapy } = history;
-  if (!changesFrequency || isReduction(reference, edit.dosage)) {
-    therapy = changeDosage(therapy, edit.dosage, dosageStartMs, referenceMs);
-  }
-  if (changesFrequency) therapy = changeDosage(therapy, edit.dosage, scheduleStartMs);
-  if (!edit.firstDoseDateTime && isSameSchedule(reference, edit.schedule)) return { therapy };
-
-  therapy = changeSchedule(
-    { therapy, logs },
-    edit.schedule,
-    scheduleStartMs,
-    edit.firstDoseDateTime,
+/** Rewrites a therapy without history from its start date, and keeps its planned steps. */
+function replaceFirstRegimen(therapy: Therapy, edit: TherapyEdit, nowMs: number): Therapy {
+  const { details, dosage, schedule, startTime } = edit;
+  const immediateMs = getImmediateChangeMs(therapy, nowMs);
+  const current = getRegimenAt(therapy, immediateMs);
+  const startMs = getDayStartMs(details.startDate, current.timeZone);
+  const steps = therapy.regimens.filter(
+    (step) => getRegimenStartMs(step) > Math.max(immediateMs, startMs),
   );
-  return { therapy, transition: getDoseTransition({ therapy, logs }, scheduleStartMs) };
+  const regimens = [setRegimenStart(current, startMs), ...steps];
+  return changeSchedule(
+    { therapy: { ...therapy, ...details, regimens }, logs: [] },
+    { ...schedule, ...getDosage(dosage) },
+    startMs,
+    `${details.startDate}T${startTime}`,
+  );
 }
 
 function restartTherapy(
-  history: TherapyHistory,
-  edit: TherapyEdit,
+  { therapy, logs }: TherapyHistory,
+  { details, dosage, schedule, changeDate, firstDoseDateTime }: TherapyEdit,
   { nowMs, timeZone }: ZonedTime,
 ): EditResult {
-  const { logs } = history;
-  const startMs = Math.max(
-    getDayStartMs(edit.changeDate, timeZone),
-    getEarliestChangeMs(history, nowMs),
-  );
-  const resumed = { ...resumeTherapy(history.therapy, startMs, timeZone), ...edit.details };
-  const dosed = changeDosage(resumed, edit.dosage, startMs);
-  const therapy = changeSchedule(
-    { therapy: dosed, logs },
-    edit.schedule,
+  const startMs = Math.max(getDayStartMs(changeDate, timeZone), getUnloggedStartMs(logs, nowMs));
+  const { regimens, startDate } = resumeTherapy(therapy, startMs, timeZone);
+  const restarted = changeSchedule(
+    { therapy: { ...therapy, ...details, regimens, startDate }, logs },
+    { ...schedule, ...getDosage(dosage) },
     startMs,
-    edit.firstDoseDateTime,
+    firstDoseDateTime,
   );
-  return { therapy, correctedLogs: [], transition: getDoseTransition({ therapy, logs }, startMs) };
+  const transition = getDoseTransition({ therapy: restarted, logs }, startMs);
+  return { therapy: restarted, correctedLogs: [], transition };
+}
+
+/** A future step replaces the regimen of its date. Any other edit replaces what the editor shows. */
+function getChangeTarget(history: TherapyHistory, edit: TherapyEdit, nowMs: number): ChangeTarget {
+  const { therapy } = history;
+  const { timeZone } = getRegimenAt(therapy, Infinity);
+  const fromMs = edit.mode === 'step' ? getDayStartMs(edit.changeDate, timeZone) : -Infinity;
+  if (fromMs <= nowMs) {
+    const referenceMs = getEditReferenceMs(history, nowMs);
+    return { fromMs, referenceMs, schedule: getEditedRegimen(history, nowMs) };
+  }
+  const referenceMs = Math.max(fromMs, getImmediateChangeMs(therapy, nowMs));
+  return { fromMs, referenceMs, schedule: getRegimenAt(therapy, referenceMs) };
 }
 
 /** Computes both the editor's preview and the saved therapy. No past dose changes its time. */
@@ -198,16 +137,21 @@ export function applyTherapyEdit(
   const { logs } = history;
   const { nowMs } = time;
   const isActive = isTherapyActive(history.therapy, nowMs);
-  if (edit.mode === 'edit' && isActive && !hasDoseHistory(history, edit.details.startDate, nowMs)) {
-    return { therapy: replaceFirstRegimen(history.therapy, edit, time), correctedLogs: [] };
+  const isRewritable =
+    edit.mode === 'edit' && isActive && !hasDoseHistory(history, edit.details.startDate, nowMs);
+  if (isRewritable && changesTiming(history, edit, nowMs)) {
+    return { therapy: replaceFirstRegimen(history.therapy, edit, nowMs), correctedLogs: [] };
   }
 
+  const target = getChangeTarget(history, edit, nowMs);
   const detailed = { ...moveStartDate(history.therapy, edit.details.startDate), ...edit.details };
-  // An ended therapy has no next dose, so a new dosage can only be a correction.
-  if (!isActive) return correctDosage({ therapy: detailed, logs }, edit.dosage, nowMs);
+  // Without a next dose or without a past, a new dosage can only be a correction.
+  if (!isActive || isRewritable) {
+    return correctDosage({ therapy: detailed, logs }, edit.dosage, target.referenceMs);
+  }
 
   const { therapy, correctedLogs } = edit.correctsEarlierDoses
-    ? correctDosage({ therapy: detailed, logs }, edit.dosage, nowMs)
+    ? correctDosage({ therapy: detailed, logs }, edit.dosage, target.referenceMs)
     : { therapy: detailed, correctedLogs: [] };
-  return { ...changeRegimens({ therapy, logs }, edit, nowMs), correctedLogs };
+  return { ...changeRegimens({ therapy, logs }, edit, target, nowMs), correctedLogs };
 }

@@ -1,9 +1,11 @@
+import max from 'lodash/max';
 import min from 'lodash/min';
 
 import type { Regimen, Therapy } from '@/data/therapy';
 
 import { getCalendarDate } from './calendar-date';
 import type { TherapyHistory } from './dose-logs';
+import { findDoseBefore } from './dose-schedule';
 import { spacePlannedSteps } from './first-dose';
 import { formatTimestamp } from './records';
 import {
@@ -28,18 +30,27 @@ export function stopTherapy(therapy: Therapy, nowMs: number): Therapy {
   const regimens = stopRegimens(therapy.regimens, nowMs);
   const today = getCalendarDate(nowMs, regimens[regimens.length - 1].timeZone);
   const startDate = therapy.startDate > today ? today : therapy.startDate;
-  return { ...therapy, regimens, startDate, endDate: today };
+  // After a move westwards, a past dose can carry tomorrow's date.
+  const lastDoseDate = findDoseBefore(therapy, nowMs)?.date ?? today;
+  return { ...therapy, regimens, startDate, endDate: max([today, lastDoseDate]) };
 }
 
-/** Continues an ended therapy from `startMs`. The pause before it has no doses. */
+/**
+ * Continues an ended therapy from `startMs`. The pause before it has no doses. A therapy that was
+ * ended before it started gets a new start date instead.
+ */
 export function resumeTherapy(therapy: Therapy, startMs: number, timeZone: string): Therapy {
-  const stopped = stopRegimens(therapy.regimens, getTherapyEndMs(therapy));
+  const endMs = getTherapyEndMs(therapy);
+  const stopped = stopRegimens(therapy.regimens, endMs);
   const resumed = setRegimenStart(
     { ...stopped[stopped.length - 1], stoppedAt: undefined, timeZone },
     startMs,
   );
-  const started = stopped.filter((regimen) => getRegimenStartMs(regimen) < startMs);
-  return { ...therapy, regimens: [...started, resumed], endDate: undefined };
+  const started = stopped.filter(
+    (regimen) => getRegimenStartMs(regimen) < Math.min(startMs, endMs),
+  );
+  const startDate = started.length > 0 ? therapy.startDate : resumed.effectiveDate;
+  return { ...therapy, regimens: [...started, resumed], startDate, endDate: undefined };
 }
 
 /** An earlier `startDate` extends the first regimen backwards. No remaining dose changes its time. */
@@ -71,7 +82,12 @@ export function removePlannedStep(
   const regimens = therapy.regimens.filter(
     (regimen, index) => index === 0 || getRegimenStartMs(regimen) !== startMs,
   );
-  return spacePlannedSteps({ therapy: { ...therapy, regimens }, logs }, nowMs);
+  // Without its planned restart, the therapy is ended again.
+  const { stoppedAt, timeZone } = regimens[regimens.length - 1];
+  const endDate = stoppedAt
+    ? getCalendarDate(Date.parse(stoppedAt) - 1, timeZone)
+    : therapy.endDate;
+  return spacePlannedSteps({ therapy: { ...therapy, regimens, endDate }, logs }, startMs);
 }
 
 /** `therapy` as it counts once its pet has died: no dose is expected on or after `deceasedDate`. */

@@ -17,6 +17,7 @@ import { useConfirmation } from '@/hooks/useConfirmation';
 import { formatShortDate } from '@/lib/i18n/date-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { formatDoseCost, formatRegimenSentence, formatTimeZoneNote } from '@/lib/i18n/therapy-text';
+import { listRegimenHistory } from '@/lib/rules/regimen-history';
 import {
   getRegimenPhase,
   getRegimenStartMs,
@@ -88,13 +89,13 @@ function RegimenRow({ regimen, time }: { regimen: Regimen; time: ZonedTime }): R
 export function RegimensCard({ time }: { time: ZonedTime }): ReactNode {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
-  const { therapy } = useCurrentTherapy();
+  const { therapy, logs } = useCurrentTherapy();
 
   return (
     <Card>
       <SectionCaption icon="calendar-clock-outline" title={t('regimens.caption')} />
       <ExpandableList
-        items={[...therapy.regimens].reverse()}
+        items={listRegimenHistory({ therapy, logs }, time.nowMs).reverse()}
         collapsedCount={COLLAPSED_ROW_COUNT}
         renderItem={(regimen, index) => <RegimenRow key={index} regimen={regimen} time={time} />}
       />

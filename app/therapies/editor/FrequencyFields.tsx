@@ -12,8 +12,9 @@ import { FREQUENCY_TYPES, type FrequencyType } from '@/data/therapy';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { TherapyFormValues } from '@/lib/forms/therapy-form-values';
 import { formatTimeZoneNote } from '@/lib/i18n/therapy-text';
+import { hasDoseHistory } from '@/lib/rules/edited-regimen';
 import { getRegimenAt } from '@/lib/rules/regimens';
-import { type EditMode, hasDoseHistory } from '@/lib/rules/therapy-edit';
+import type { EditMode } from '@/lib/rules/therapy-edit';
 
 import { CurrentTherapyContext } from '../../navigation/CurrentTherapyContext';
 
@@ -29,7 +30,7 @@ export function FrequencyFields({ mode }: { mode: EditMode }): ReactNode {
   const isRunning =
     history !== null && (mode !== 'edit' || hasDoseHistory(history, startDate, time.nowMs));
   const timeZoneNote =
-    isRunning &&
+    history &&
     mode !== 'restart' &&
     formatTimeZoneNote(getRegimenAt(history.therapy, time.nowMs), time, t);
 

@@ -21,10 +21,10 @@ import {
   formatTherapyPeriod,
 } from '@/lib/i18n/therapy-text';
 import { listNextDoses } from '@/lib/rules/dose-schedule';
+import { hasDoseHistory } from '@/lib/rules/edited-regimen';
 import { isGapShort } from '@/lib/rules/first-dose';
 import { isIntervalFrequency } from '@/lib/rules/regimens';
 import { getEarliestChangeMs } from '@/lib/rules/schedule-change';
-import { hasDoseHistory } from '@/lib/rules/therapy-edit';
 import { getDayStartMs } from '@/lib/rules/wall-clock';
 
 import { CurrentTherapyContext } from '../../navigation/CurrentTherapyContext';

@@ -17,6 +17,7 @@ import {
 } from '@/lib/forms/therapy-form-values';
 import { playSaveHaptic } from '@/lib/haptics';
 import { isGapShort } from '@/lib/rules/first-dose';
+import { findNextStepDate } from '@/lib/rules/regimen-history';
 import { hasCost } from '@/lib/rules/regimens';
 import {
   applyTherapyEdit,
@@ -54,10 +55,11 @@ export function useTherapyForm(mode: EditMode): TherapyForm {
   const defaultCurrency = useCurrency();
   const currency = history && hasCost(history.therapy) ? history.therapy.currency : defaultCurrency;
   const firstLogDate = history?.logs.at(0)?.date;
+  const nextStepDate = history ? findNextStepDate(history.therapy, time.nowMs) : undefined;
 
   const schema = useMemo(
-    () => createTherapyFormSchema({ mode, currency, firstLogDate, localization }),
-    [mode, currency, firstLogDate, localization],
+    () => createTherapyFormSchema({ mode, currency, firstLogDate, nextStepDate, localization }),
+    [mode, currency, firstLogDate, nextStepDate, localization],
   );
   const form = useForm({
     defaultValues: history

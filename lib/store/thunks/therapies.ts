@@ -8,6 +8,7 @@ import type { TherapyHistory } from '@/lib/rules/dose-logs';
 import { createTombstone, formatTimestamp, getNextUpdatedAt } from '@/lib/rules/records';
 import { applyTherapyEdit, createTherapy, type TherapyEdit } from '@/lib/rules/therapy-edit';
 import { removePlannedStep, stopTherapy } from '@/lib/rules/therapy-lifecycle';
+import { moveToTimeZone } from '@/lib/rules/time-zone-change';
 import type { ZonedTime } from '@/lib/rules/wall-clock';
 
 import { recordsWritten } from '../actions';
@@ -92,7 +93,11 @@ export function answerBackfillPrompt(therapyId: string, wereGiven: boolean): App
 export function moveTherapiesToLocalTime(): AppThunk {
   return (dispatch, getState, { clock }) => {
     for (const { therapy } of selectTimeZoneMoves(getState(), getZonedTime(clock))) {
-      dispatch(updateTherapy(therapy.id, () => ({ therapy })));
+      dispatch(
+        updateTherapy(therapy.id, (history, { nowMs, timeZone }) =>
+          moveToTimeZone(history, timeZone, nowMs),
+        ),
+      );
     }
   };
 }
