@@ -13,9 +13,9 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import type { Backup } from '@/lib/storage/backup-file';
 import type { BackupSummary } from '@/lib/storage/backup-summary';
 import { restoreBackup } from '@/lib/store/thunks/backup';
+import { waitForPaint } from '@/lib/wait-for-paint';
 
 import { BackupContents } from './BackupContents';
-import { waitForPaint } from './wait-for-paint';
 
 type Props = { backup: Backup; summary: BackupSummary };
 

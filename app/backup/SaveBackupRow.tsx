@@ -13,8 +13,7 @@ import { formatRelativeDate } from '@/lib/i18n/date-text';
 import { MAX_BACKUP_MEGABYTES } from '@/lib/storage/backup-file';
 import { selectSettings } from '@/lib/store/settings-slice';
 import { shareBackup } from '@/lib/store/thunks/backup';
-
-import { waitForPaint } from './wait-for-paint';
+import { waitForPaint } from '@/lib/wait-for-paint';
 
 export function SaveBackupRow(): ReactNode {
   const localization = useLocalization();

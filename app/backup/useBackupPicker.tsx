@@ -5,10 +5,10 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
 import { readBackupFile } from '@/lib/storage/backup-file';
 import { previewRestore } from '@/lib/store/thunks/backup';
+import { waitForPaint } from '@/lib/wait-for-paint';
 
 import { RefusalSheet } from './RefusalSheet';
 import { RestoreSheet } from './RestoreSheet';
-import { waitForPaint } from './wait-for-paint';
 
 /** Lets the owner pick a file, then shows what it holds or why it is refused. */
 export function useBackupPicker(): AsyncAction {

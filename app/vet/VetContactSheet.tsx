@@ -19,19 +19,23 @@ import { VetContactFields } from './VetContactFields';
 
 type Props = {
   pet: Pet;
-  /** The channel that the owner tried to use. Its field is required. */
-  channel?: VetChannel;
+  /** The channel that the owner tried to use. Its field is required; `report` has none. */
+  channel?: VetChannel | 'report';
   onSaved?: (contact: VetContact) => void;
+  /** Lets the owner export the report without saving a contact. */
+  onSkip?: () => void;
 };
 
-export function VetContactSheet({ pet, channel, onSaved }: Props): ReactNode {
+export function VetContactSheet({ pet, channel, onSaved, onSkip }: Props): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
   const dispatch = useAppDispatch();
   const { closeSheet } = useSheet();
   const form = useForm({
     defaultValues: getVetContactFormValues(pet),
-    resolver: zodResolver(createVetContactFormSchema(localization, channel)),
+    resolver: zodResolver(
+      createVetContactFormSchema(localization, channel === 'report' ? undefined : channel),
+    ),
   });
 
   function saveContact(contact: VetContact): void {
@@ -40,16 +44,26 @@ export function VetContactSheet({ pet, channel, onSaved }: Props): ReactNode {
     onSaved?.(contact);
   }
 
+  function skipContact(): void {
+    closeSheet();
+    onSkip?.();
+  }
+
   return (
     <FormSheet
       title={channel ? t('vet.promptTitle') : t('vet.caption')}
       message={channel && t(`vet.channels.${channel}.promptMessage`)}
       isDirty={form.formState.isDirty}
       footer={
-        <Button
-          label={channel ? t(`vet.channels.${channel}.submit`) : t('common.save')}
-          onPress={form.handleSubmit(saveContact)}
-        />
+        <>
+          <Button
+            label={channel ? t(`vet.channels.${channel}.submit`) : t('common.save')}
+            onPress={form.handleSubmit(saveContact)}
+          />
+          {onSkip && (
+            <Button label={t('vet.channels.report.skip')} variant="tonal" onPress={skipContact} />
+          )}
+        </>
       }
     >
       <FormProvider {...form}>

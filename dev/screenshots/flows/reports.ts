@@ -1,0 +1,37 @@
+import type { Flow } from '../flow';
+
+export const reportsFlow: Flow = {
+  name: 'reports',
+  pageOptions: { scenario: 'demo' },
+  async run({ page, t, pressControl, captureScreen, captureViewport }) {
+    async function pickDate(label: string, date: string): Promise<void> {
+      await pressControl(label);
+      await page.locator('input[type=date]').fill(date);
+      await pressControl(t('common.done'));
+    }
+
+    await pressControl('Biscuit');
+    await pressControl(t('reports.tab'), 'tab');
+    await captureScreen('01-30-days');
+    await pressControl(t('reports.allTime'), 'radio');
+    await captureScreen('02-all-time');
+    await pressControl(t('reports.custom'), 'radio');
+    await pickDate(t('reports.startDate'), '2027-03-19');
+    await captureScreen('03-single-day');
+
+    // A blocked pop-up is how the preview's PDF printer fails.
+    await page.evaluate('window.open = () => null');
+    await pressControl(t('reports.makePdf'));
+    await captureViewport('04-failure');
+    await pickDate(t('reports.endDate'), '2026-01-31');
+    await pressControl(t('reports.exportCsv'));
+    await captureScreen('05-empty-range');
+
+    await page.reload();
+    await pressControl('Miso');
+    await pressControl(t('alerts.open'));
+    await captureViewport('06-alert');
+    await pressControl(t('vet.channels.report.action'));
+    await captureViewport('07-no-vet');
+  },
+};

@@ -1,0 +1,50 @@
+import { renderAlertSummary } from './alerts';
+import type { PdfContext } from './context';
+import { renderConditions, renderIdentity, renderUrgentSigns } from './header';
+import { type Content, markup } from './markup';
+import { renderMeasureTable, renderTotalChart } from './scores';
+import { SUMMARY_ROW_HEIGHT } from './summary-table';
+import { renderHeading } from './table';
+import { renderTherapySummary } from './therapy-summary';
+import { renderTiles } from './tiles';
+import type { Report } from '../report';
+
+// Heights are upper bounds in CSS pixels, which the line limits in styles.ts guarantee.
+
+/** The identity, tiles, chart at its smallest, measure table, headings, header rows and footer. */
+const FIXED_HEIGHT = 650;
+const CONDITIONS_HEIGHT = 34;
+const URGENT_SIGNS_HEIGHT = 60;
+
+/** Alerts are entitled to this share of the rows, and get more where therapies need less. */
+const ALERT_SHARE = 1 / 3;
+
+function getAlertRowsHeight(rowsHeight: number, { alerts, therapies }: Report): number {
+  const heightAfterTherapies = rowsHeight - therapies.length * SUMMARY_ROW_HEIGHT;
+  return Math.min(
+    alerts.length * SUMMARY_ROW_HEIGHT,
+    Math.max(rowsHeight * ALERT_SHARE, heightAfterTherapies),
+  );
+}
+
+/** The content of page 1, which never exceeds one page. The chart takes the height left over. */
+export function renderSummaryPage(context: PdfContext): Content {
+  const { t, report, contentSize } = context;
+  const conditions = renderConditions(context);
+  const urgentSigns = renderUrgentSigns(context);
+  const usedHeight =
+    FIXED_HEIGHT + (conditions ? CONDITIONS_HEIGHT : 0) + (urgentSigns ? URGENT_SIGNS_HEIGHT : 0);
+  const rowsHeight = contentSize.height - usedHeight;
+  const alertRowsHeight = getAlertRowsHeight(rowsHeight, report);
+
+  return [
+    renderIdentity(context),
+    conditions,
+    urgentSigns,
+    report.checkIns.length > 0
+      ? [renderTiles(context), renderTotalChart(context), renderMeasureTable(context)]
+      : [renderHeading(t('pdf.totalScore')), markup`<p>${t('reports.noCheckIns')}</p>`],
+    renderTherapySummary(rowsHeight - alertRowsHeight, context),
+    renderAlertSummary(alertRowsHeight, context),
+  ];
+}

@@ -1,0 +1,135 @@
+import findLast from 'lodash/findLast';
+import orderBy from 'lodash/orderBy';
+import sortBy from 'lodash/sortBy';
+
+import { type Alert, ALERT_SEVERITIES } from '@/data/alert';
+import type { CheckIn } from '@/data/check-in';
+import type { Pet } from '@/data/pet';
+import type { DateRange } from '@/data/record';
+import type { Symptom } from '@/data/symptom';
+import { type Regimen, type Therapy, THERAPY_KINDS } from '@/data/therapy';
+import { type EffectRating, SIDE_EFFECT_SEVERITIES, type SideEffect } from '@/data/therapy-effects';
+import type { WeightEntry } from '@/data/weight';
+import { type DoseSummary, summarizeDoses } from '@/lib/rules/adherence';
+import { addDays } from '@/lib/rules/calendar-date';
+import { sliceByDateRange } from '@/lib/rules/dated-records';
+import { listDoseEntries } from '@/lib/rules/dose-entries';
+import type { TherapyHistory } from '@/lib/rules/dose-logs';
+import { getCurrentRegimen, isTherapyActive } from '@/lib/rules/regimens';
+import {
+  calculateTherapyCorrelation,
+  listConcurrentTherapies,
+  type TherapyCorrelation,
+} from '@/lib/rules/therapy-correlation';
+import { getDayStartMs, type ZonedTime } from '@/lib/rules/wall-clock';
+import { calculateWeightChangeKg } from '@/lib/rules/weights';
+
+type TherapyEffects = { ratings: EffectRating[]; sideEffects: SideEffect[] };
+
+/** A pet's whole history. Dated records ascend by date. */
+export type PetRecords = {
+  pet: Pet;
+  checkIns: CheckIn[];
+  weights: WeightEntry[];
+  symptoms: Symptom[];
+  alerts: Alert[];
+  therapies: (TherapyHistory & TherapyEffects)[];
+};
+
+/** `regimen` and `isActive` describe the end of the report's range. */
+export type TherapyReport = TherapyEffects & {
+  therapy: Therapy;
+  regimen: Regimen;
+  isActive: boolean;
+  doses: DoseSummary;
+  correlation: TherapyCorrelation;
+  concurrentTherapies: Therapy[];
+  /** May precede the range. */
+  latestRating: EffectRating | undefined;
+  /** The latest of the most severe side effects. */
+  worstSideEffect: SideEffect | undefined;
+};
+
+/** The records and figures of `range`. Therapies and alerts are ordered by relevance to a vet. */
+export type Report = Omit<PetRecords, 'therapies'> & {
+  range: DateRange;
+  therapies: TherapyReport[];
+  /** May precede the range. */
+  latestWeight: WeightEntry | undefined;
+  weightChangeKg: number | null;
+};
+
+export function isTherapyInRange({ startDate, endDate }: Therapy, range: DateRange): boolean {
+  return startDate <= range.endDate && (!endDate || endDate >= range.startDate);
+}
+
+/** True if `alert` was open on any day of `range`. */
+export function isAlertInRange({ raisedDate, resolvedDate }: Alert, range: DateRange): boolean {
+  return raisedDate <= range.endDate && (!resolvedDate || resolvedDate >= range.startDate);
+}
+
+function findLatest<T extends { date: string }>(records: T[], endDate: string): T | undefined {
+  return findLast(records, ({ date }) => date <= endDate);
+}
+
+function getSeverityRank(sideEffect: SideEffect | undefined): number {
+  return sideEffect ? SIDE_EFFECT_SEVERITIES.indexOf(sideEffect.severity) : -1;
+}
+
+function listTherapyReports(
+  { therapies, checkIns }: PetRecords,
+  range: DateRange,
+  { nowMs, timeZone }: ZonedTime,
+): TherapyReport[] {
+  const endMs = Math.min(nowMs, getDayStartMs(addDays(range.endDate, 1), timeZone) - 1);
+  const startedTherapies = therapies
+    .map(({ therapy }) => therapy)
+    .filter(({ startDate }) => startDate <= range.endDate);
+
+  return therapies
+    .filter(({ therapy }) => isTherapyInRange(therapy, range))
+    .map((history) => {
+      const { therapy, ratings } = history;
+      const sideEffects = sliceByDateRange(history.sideEffects, range);
+      return {
+        therapy,
+        regimen: getCurrentRegimen(therapy, endMs),
+        isActive: isTherapyActive(therapy, endMs),
+        doses: summarizeDoses(listDoseEntries(history, range, nowMs)),
+        correlation: calculateTherapyCorrelation(history, checkIns, range, nowMs),
+        concurrentTherapies: listConcurrentTherapies(therapy, startedTherapies),
+        ratings: sliceByDateRange(ratings, range),
+        latestRating: findLatest(ratings, range.endDate),
+        sideEffects,
+        worstSideEffect: sortBy(sideEffects, getSeverityRank).at(-1),
+      };
+    });
+}
+
+export function createReport(records: PetRecords, range: DateRange, time: ZonedTime): Report {
+  const therapies = sortBy(listTherapyReports(records, range, time), [
+    ({ isActive }) => !isActive,
+    ({ worstSideEffect }) => -getSeverityRank(worstSideEffect),
+    ({ therapy }) => THERAPY_KINDS.indexOf(therapy.kind),
+  ]);
+  const alerts = orderBy(
+    records.alerts.filter((alert) => isAlertInRange(alert, range)),
+    [
+      ({ state }) => state !== 'resolved',
+      ({ severity }) => ALERT_SEVERITIES.indexOf(severity),
+      ({ findingDate }) => findingDate,
+    ],
+    ['desc', 'desc', 'desc'],
+  );
+  return {
+    pet: records.pet,
+    range,
+    checkIns: sliceByDateRange(records.checkIns, range),
+    symptoms: sliceByDateRange(records.symptoms, range),
+    weights: sliceByDateRange(records.weights, range),
+    latestWeight: findLatest(records.weights, range.endDate),
+    weightChangeKg: calculateWeightChangeKg(records.weights, range),
+    therapies,
+    alerts,
+  };
+}

@@ -1,0 +1,67 @@
+import { createSelector } from '@reduxjs/toolkit';
+import min from 'lodash/min';
+
+import type { Pet } from '@/data/pet';
+import type { DateRange } from '@/data/record';
+import { isAlertInRange, isTherapyInRange, type PetRecords } from '@/lib/reports/report';
+import type { RangePreset } from '@/lib/reports/report-range';
+import { getTrailingRange } from '@/lib/rules/calendar-date';
+import { limitToLifetime } from '@/lib/rules/therapy-lifecycle';
+
+import type { RootState } from '../root-reducer';
+import { selectAlerts } from './alerts';
+import { selectCheckIns } from './check-ins';
+import { selectSymptoms, selectWeights } from './health';
+import { selectPetTherapies } from './insights';
+import { selectEffectRatings, selectSideEffects, selectTherapyHistories } from './therapies';
+
+/** Ends today, or on the day that the pet died. */
+export function selectPresetRange(
+  state: RootState,
+  pet: Pet,
+  preset: RangePreset,
+  today: string,
+): DateRange {
+  const endDate = pet.deceasedDate ?? today;
+  if (preset !== 'all') return getTrailingRange(endDate, preset);
+
+  const firstDates = [
+    selectCheckIns(state, pet.id).at(0)?.date,
+    selectWeights(state, pet.id).at(0)?.date,
+    selectSymptoms(state, pet.id).at(0)?.date,
+    ...selectPetTherapies(state, pet.id).map(({ startDate }) => startDate),
+  ];
+  return { startDate: min([endDate, ...firstDates]) ?? endDate, endDate };
+}
+
+/** Depends on neither the clock nor the dose logs. */
+export const selectReportCounts = createSelector(
+  [
+    (state: RootState, pet: Pet) => selectPetTherapies(state, pet.id),
+    (state: RootState, pet: Pet) => selectAlerts(state, pet.id),
+    (_state: RootState, pet: Pet) => pet.deceasedDate,
+    (_state: RootState, _pet: Pet, range: DateRange) => range,
+  ],
+  (therapies, alerts, deceasedDate, range) => ({
+    therapyCount: therapies.filter((therapy) =>
+      isTherapyInRange(limitToLifetime(therapy, deceasedDate), range),
+    ).length,
+    alertCount: alerts.filter((alert) => isAlertInRange(alert, range)).length,
+  }),
+);
+
+/** Not memoized: it is read once per export. */
+export function selectPetRecords(state: RootState, pet: Pet): PetRecords {
+  return {
+    pet,
+    checkIns: selectCheckIns(state, pet.id),
+    weights: selectWeights(state, pet.id),
+    symptoms: selectSymptoms(state, pet.id),
+    alerts: selectAlerts(state, pet.id),
+    therapies: selectTherapyHistories(state, pet.id).map((history) => ({
+      ...history,
+      ratings: selectEffectRatings(state, history.therapy.id),
+      sideEffects: selectSideEffects(state, history.therapy.id),
+    })),
+  };
+}
