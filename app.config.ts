@@ -10,30 +10,40 @@ const PERMISSION_TEXTS = {
       'Sunpatch uses the camera so that you can take a profile photo of your pet.',
     NSPhotoLibraryUsageDescription:
       'Sunpatch opens your photos so that you can choose a profile photo for your pet.',
+    NSLocalNetworkUsageDescription:
+      'Sunpatch uses your local network only to reach a sync server that you run at home.',
   },
   de: {
     NSCameraUsageDescription:
       'Sunpatch nutzt die Kamera, damit du ein Profilfoto von deinem Tier aufnehmen kannst.',
     NSPhotoLibraryUsageDescription:
       'Sunpatch öffnet deine Fotos, damit du ein Profilfoto für dein Tier auswählen kannst.',
+    NSLocalNetworkUsageDescription:
+      'Sunpatch nutzt dein lokales Netzwerk nur, um deinen eigenen Sync-Server zu Hause zu erreichen.',
   },
   es: {
     NSCameraUsageDescription:
       'Sunpatch usa la cámara para que puedas hacerle una foto de perfil a tu mascota.',
     NSPhotoLibraryUsageDescription:
       'Sunpatch abre tus fotos para que puedas elegir una foto de perfil para tu mascota.',
+    NSLocalNetworkUsageDescription:
+      'Sunpatch usa tu red local solo para conectarse al servidor de sincronización que tienes en casa.',
   },
   it: {
     NSCameraUsageDescription:
       'Sunpatch usa la fotocamera per farti scattare la foto del profilo del tuo animale.',
     NSPhotoLibraryUsageDescription:
       'Sunpatch apre le tue foto per farti scegliere la foto del profilo del tuo animale.',
+    NSLocalNetworkUsageDescription:
+      'Sunpatch usa la tua rete locale solo per raggiungere il server di sincronizzazione che hai a casa.',
   },
   fr: {
     NSCameraUsageDescription:
       'Sunpatch utilise l’appareil photo pour vous permettre de prendre une photo de profil de votre animal.',
     NSPhotoLibraryUsageDescription:
       'Sunpatch ouvre vos photos pour vous permettre de choisir la photo de profil de votre animal.',
+    NSLocalNetworkUsageDescription:
+      'Sunpatch utilise votre réseau local uniquement pour joindre le serveur de synchronisation installé chez vous.',
   },
 };
 
@@ -90,6 +100,9 @@ const config: ExpoConfig = {
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
+    // Android cannot allow HTTP by IP range, so parseServerAddress limits it to private networks.
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     ['expo-image-picker', { microphonePermission: false }],
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS), supportsRTL: false }],
     './plugins/without-push-entitlement.ts',

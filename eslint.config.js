@@ -6,7 +6,8 @@ const globals = require('globals');
 const LAYERS = [
   ['./test', './benchmarks'],
   ['./dev'],
-  ['./index.ts', './plugins', './server'],
+  ['./server'],
+  ['./index.ts', './plugins'],
   ['./app'],
   ['./components', './hooks', './contexts', './constants'],
   ['./lib'],
@@ -39,6 +40,17 @@ const IMPORT_ZONES = [
     from: './lib',
     except: ['./rules'],
     message: 'Rules are pure, so they import only lib/rules and data.',
+  },
+  {
+    target: './lib/sync/protocol.ts',
+    from: '.',
+    except: ['./node_modules/zod'],
+    message: 'The server loads the sync protocol too, so it imports only zod.',
+  },
+  {
+    target: './{app,components,hooks,contexts,constants,lib,data}/**',
+    from: ['fastify', '@fastify', 'pg', 'node-pg-migrate'].map((name) => `./node_modules/${name}`),
+    message: 'The app must not import the packages of the server.',
   },
   {
     target: './server',
@@ -98,7 +110,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['lib/{rules,reports}/**'],
+    files: ['lib/{rules,reports,sync}/**'],
     rules: {
       'no-restricted-imports': [
         'error',

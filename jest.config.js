@@ -1,9 +1,11 @@
 /** Name prefixes of the packages that ship ES modules, JSX or Flow, which Babel must transform. */
 const UNTRANSPILED_PACKAGES = [
   '@expo',
+  '@noble',
   '@react-native',
   '@react-navigation',
   '@reduxjs',
+  '@scure',
   '@shopify',
   'd3-',
   'expo',
@@ -61,7 +63,8 @@ module.exports = {
       testPathIgnorePatterns: ['<rootDir>/test/lib/device/'],
     },
     createNativeProject('ios', ['acceptance', 'lib/device', 'app', 'components', 'hooks']),
-    createNativeProject('android', ['acceptance', 'lib/device']),
+    createNativeProject('android', ['acceptance', 'lib/device', 'android']),
+    { ...nodeConfig, displayName: 'server', testMatch: ['<rootDir>/test/server/**/*.test.ts'] },
     {
       ...nodeConfig,
       displayName: 'browser',

@@ -2,6 +2,12 @@ import type { ComponentType } from 'react';
 
 import type { DoseLogStatus } from '@/data/dose-log';
 import type { ReminderRepeat, ReminderSubject } from '@/data/reminder';
+import type {
+  EncryptedRecord,
+  PullResponse,
+  PushResponse,
+  Registration,
+} from '@/lib/sync/protocol';
 
 export type Unsubscribe = () => void;
 
@@ -144,6 +150,34 @@ export type DateTimePicker =
   | { presentation: 'dialog'; openDialog(request: PickerRequest): Promise<string | null> }
   | { presentation: 'inline'; InlinePicker: ComponentType<InlinePickerProps> };
 
+/** Returns cryptographically secure random bytes. */
+export type RandomByteSource = (byteCount: number) => Uint8Array;
+
+/** Short values in the keychain. A key may contain letters, digits, `.`, `-` and `_`. */
+export interface SecretStore {
+  getSecret(key: string): Promise<string | null>;
+  setSecret(key: string, value: string): Promise<void>;
+  deleteSecret(key: string): Promise<void>;
+}
+
+/** `serverUrl` comes from `parseServerAddress`, and `deviceToken` from `createDeviceToken`. */
+export type SyncConnection = { serverUrl: string; deviceToken: string };
+
+/**
+ * Every method is safe to repeat, and rejects only with a `SyncError`. `sinceToken` is the
+ * `nextToken` of the latest push or pull, or null at first. See docs/sync.md.
+ */
+export interface SyncTransport {
+  /** Adds this device to a group. Only `create` makes a missing one, and never a deleted one. */
+  register(registration: Registration): Promise<void>;
+  /** Stores those `records` that pass `isNewerVersion`. `records` must fit `takeBatch`. */
+  push(records: EncryptedRecord[], sinceToken: string | null): Promise<PushResponse>;
+  /** One page of the records that changed after `sinceToken`. */
+  pull(sinceToken: string | null): Promise<PullResponse>;
+  /** Deletes the group's records from the server. Its secret can never be used again. */
+  deleteGroup(): Promise<void>;
+}
+
 /** What the app needs from the phone. An entry point passes it to `App`. */
 export type Services = {
   clock: Clock;
@@ -158,4 +192,10 @@ export type Services = {
   dateTimePicker: DateTimePicker;
   getDeviceLocale(): DeviceLocale;
   createUuid(): string;
+  getRandomBytes: RandomByteSource;
+  secrets: SecretStore;
+  /** The build's server address, not yet parsed. When it is null, the owner enters one. */
+  defaultSyncAddress: string | null;
+  /** Sends no request by itself. */
+  createSyncTransport(connection: SyncConnection): SyncTransport;
 };

@@ -1,15 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import { createMemorySyncServer, MEMORY_SYNC_ADDRESS } from '@/dev/fakes/memory-sync-server';
 import { createFakeNotifier, type FakeNotifier } from '@/dev/fakes/notifier';
 import { createDeviceClock } from '@/lib/device/clock';
 import { deviceLifecycle } from '@/lib/device/lifecycle';
+import { getRandomBytes } from '@/lib/device/random-bytes';
+import { createHttpSyncTransport } from '@/lib/device/sync-transport';
 import type { Clock, Services } from '@/lib/services';
 
 import { browserFilePicker } from './browser-file-picker';
 import { getBrowserLocale } from './browser-locale';
 import { browserPdfPrinter } from './browser-pdf-printer';
 import { browserPhotoService } from './browser-photo-service';
+import { browserSecretStore } from './browser-secret-store';
 import { DateTimeInput } from './DateTimeInput';
 import { downloadTextFile } from './download-text-file';
 
@@ -27,6 +31,7 @@ function createPreviewNotifier(clock: Clock): FakeNotifier {
 /** `onOpenUrl` receives each URL that a phone would hand to another app. */
 export function createPreviewServices(onOpenUrl: (url: string) => void): PreviewServices {
   const clock = createDeviceClock(deviceLifecycle);
+  const syncAddress = process.env.EXPO_PUBLIC_SYNC_URL;
   return {
     clock,
     lifecycle: deviceLifecycle,
@@ -43,5 +48,11 @@ export function createPreviewServices(onOpenUrl: (url: string) => void): Preview
     dateTimePicker: { presentation: 'inline', InlinePicker: DateTimeInput },
     getDeviceLocale: getBrowserLocale,
     createUuid: randomUUID,
+    getRandomBytes,
+    secrets: browserSecretStore,
+    defaultSyncAddress: syncAddress || MEMORY_SYNC_ADDRESS,
+    createSyncTransport: syncAddress
+      ? createHttpSyncTransport
+      : createMemorySyncServer().createTransport,
   };
 }

@@ -14,6 +14,9 @@ import { getDeviceLocale } from './locale';
 import { createDeviceNotifier } from './notifier';
 import { devicePdfPrinter } from './pdf-printer';
 import { devicePhotoService } from './photo-service';
+import { getRandomBytes } from './random-bytes';
+import { deviceSecretStore } from './secret-store';
+import { createHttpSyncTransport } from './sync-transport';
 
 export function createDeviceServices(): Services {
   const clock = createDeviceClock(deviceLifecycle);
@@ -32,5 +35,9 @@ export function createDeviceServices(): Services {
       Platform.OS === 'android' ? createDialogPicker(clock) : createInlinePicker(clock),
     getDeviceLocale,
     createUuid: randomUUID,
+    getRandomBytes,
+    secrets: deviceSecretStore,
+    defaultSyncAddress: process.env.EXPO_PUBLIC_SYNC_URL || null,
+    createSyncTransport: createHttpSyncTransport,
   };
 }

@@ -44,3 +44,20 @@ test('does not request the real notification permission', async () => {
 
   expect(await services.notifier.permission()).toBe('undetermined');
 });
+
+test('reads no real secret', async () => {
+  const services = createTestServices();
+  await services.secrets.setSecret('sync', 'real');
+
+  expect(await isolateServices(services).secrets.getSecret('sync')).toBeNull();
+});
+
+test('sends no request to the real sync server', async () => {
+  const services = createTestServices();
+  const connection = { serverUrl: 'https://sync.example', deviceToken: 'a'.repeat(64) };
+  const transport = isolateServices(services).createSyncTransport(connection);
+
+  await transport.register({ mode: 'create', groupKey: 'b'.repeat(64) });
+
+  expect(services.syncNetwork.requests).toEqual([]);
+});

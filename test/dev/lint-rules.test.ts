@@ -22,6 +22,10 @@ test.each([
   ['components/Example.tsx', 'react-redux'],
   ['data/example.ts', '@/lib/services'],
   ['server/example.ts', '@/data/pet'],
+  ['server/example.ts', '@/lib/sync/encryption'],
+  ['index.ts', '@/server/config'],
+  ['lib/sync/protocol.ts', '@/data/pet'],
+  ['lib/sync/example.ts', 'pg'],
 ])('rejects an import from %s to %s', (filePath, specifier) => {
   const ruleIds = listViolatedRules(filePath, `import '${specifier}';`);
 

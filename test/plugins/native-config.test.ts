@@ -42,6 +42,10 @@ describe('Android', () => {
     });
   });
 
+  test('allows HTTP, for a sync server on a private network', () => {
+    expect(android.manifest.manifest.application[0].$['android:usesCleartextTraffic']).toBe('true');
+  });
+
   test('declares the exact alarm permission and no unused one', () => {
     const permissionNames = android.manifest.manifest['uses-permission']
       .filter((permission) => permission.$['tools:node'] !== 'remove')
@@ -69,10 +73,14 @@ describe('iOS', () => {
     expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
   });
 
-  test('declares only the camera and photo library permissions', () => {
+  test('declares only the camera, local network and photo library permissions', () => {
     const keys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
-    expect(keys.sort()).toEqual(['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+    expect(keys.sort()).toEqual([
+      'NSCameraUsageDescription',
+      'NSLocalNetworkUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]);
   });
 
   test('lists each language of the app', () => {

@@ -1,0 +1,14 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { SecretStore } from '@/lib/services';
+
+/** Readable while the phone is locked, and never restored onto another phone. */
+const OPTIONS: SecureStore.SecureStoreOptions = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
+export const deviceSecretStore: SecretStore = {
+  getSecret: (key) => SecureStore.getItemAsync(key, OPTIONS),
+  setSecret: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  deleteSecret: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+};
