@@ -5,11 +5,8 @@ import { Card } from '@/components/Card';
 import { TotalChart } from '@/components/charts/TotalChart';
 import { SectionCaption } from '@/components/SectionCaption';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { useToday } from '@/contexts/TodayContext';
-import { useAppSelector } from '@/hooks/useAppStore';
-import { getTrailingRange } from '@/lib/rules/calendar-date';
-import { selectCheckInsInRange } from '@/lib/store/selectors/check-ins';
 
+import { useChartWindow } from '../insights/useChartWindow';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
 import { useAppNavigation } from '../navigation/routes';
 
@@ -18,9 +15,8 @@ const CHART_DAYS = 30;
 export function RecentTotalsCard(): ReactNode {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
-  const petId = useCurrentPet().id;
-  const range = getTrailingRange(useToday(), CHART_DAYS);
-  const checkIns = useAppSelector((state) => selectCheckInsInRange(state, petId, range));
+  const { id: petId, deceasedDate } = useCurrentPet();
+  const { range, checkIns, markers } = useChartWindow(CHART_DAYS);
 
   return (
     <Card>
@@ -32,8 +28,8 @@ export function RecentTotalsCard(): ReactNode {
           onPress: () => navigation.navigate('History', { petId }),
         }}
       />
-      <TotalChart checkIns={checkIns} range={range} />
-      {checkIns.length < 2 && (
+      <TotalChart checkIns={checkIns} range={range} markers={markers} />
+      {checkIns.length < 2 && !deceasedDate && (
         <AppText variant="secondary" color="textSecondary" align="center">
           {checkIns.length === 0 ? t('dashboard.chartEmpty') : t('dashboard.chartSinglePoint')}
         </AppText>

@@ -12,6 +12,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { CurrencyRow } from './CurrencyRow';
 import { DataSection } from './DataSection';
 import { LanguageRow } from './LanguageRow';
+import { ProjectionRow } from './ProjectionRow';
 import { RemindersSection } from './RemindersSection';
 import { WeightUnitRow } from './WeightUnitRow';
 
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactNode {
           <LanguageRow />
           <CurrencyRow />
           <WeightUnitRow />
+          <ProjectionRow />
         </ListGroup>
         <RemindersSection />
         <DataSection />

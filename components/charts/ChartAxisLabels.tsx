@@ -12,7 +12,14 @@ import { type ChartGeometry, PLOT_HEIGHT } from './chart-geometry';
 export const Y_AXIS_WIDTH = 26;
 export const X_AXIS_HEIGHT = 22;
 
+type Props = {
+  geometry: ChartGeometry;
+  /** The last date with data. A projection extends the geometry's range past it. */
+  endDate: string;
+};
+
 const LABEL_WIDTH = 100;
+const MIN_MIDDLE_LABEL_X = 84;
 const DAYS_PER_YEAR = 365;
 
 function AxisLabel({ style, ...textProps }: ComponentProps<typeof AppText>): ReactNode {
@@ -29,16 +36,24 @@ function AxisLabel({ style, ...textProps }: ComponentProps<typeof AppText>): Rea
 }
 
 /** Native text around the plot, which shares the app's fonts and text scaling. */
-export function ChartAxisLabels({ geometry }: { geometry: ChartGeometry }): ReactNode {
+export function ChartAxisLabels({ geometry, endDate }: Props): ReactNode {
   const { t, formatDate, formatNumber } = useLocalization();
   const today = useToday();
   const { axis, range, getX, getY } = geometry;
-  const dayCount = countDaysBetween(range.startDate, range.endDate);
+  const dayCount = countDaysBetween(range.startDate, endDate);
   const middleDate = addDays(range.startDate, Math.round(dayCount / 2));
   const needsYear = dayCount >= DAYS_PER_YEAR;
 
   function formatAxisDate(date: string): string {
     return date === today ? t('dates.today') : formatDate(date, needsYear ? 'withYear' : 'short');
+  }
+
+  function renderCenteredLabel(date: string): ReactNode {
+    return (
+      <AxisLabel align="center" style={{ left: getX(date) - LABEL_WIDTH / 2 }}>
+        {formatAxisDate(date)}
+      </AxisLabel>
+    );
   }
 
   return (
@@ -53,14 +68,17 @@ export function ChartAxisLabels({ geometry }: { geometry: ChartGeometry }): Reac
         </AxisLabel>
       ))}
       <AxisLabel style={{ left: 0 }}>{formatAxisDate(range.startDate)}</AxisLabel>
-      {dayCount > 3 && !needsYear && (
-        <AxisLabel align="center" style={{ left: getX(middleDate) - LABEL_WIDTH / 2 }}>
-          {formatAxisDate(middleDate)}
+      {dayCount > 3 &&
+        !needsYear &&
+        getX(middleDate) >= MIN_MIDDLE_LABEL_X &&
+        renderCenteredLabel(middleDate)}
+      {endDate === range.endDate ? (
+        <AxisLabel align="right" style={{ right: 0 }}>
+          {formatAxisDate(endDate)}
         </AxisLabel>
+      ) : (
+        renderCenteredLabel(endDate)
       )}
-      <AxisLabel align="right" style={{ right: 0 }}>
-        {formatAxisDate(range.endDate)}
-      </AxisLabel>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import minBy from 'lodash/minBy';
+import uniq from 'lodash/uniq';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -7,14 +8,19 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
 import type { DateRange } from '@/data/record';
 import { formatRelativeDate } from '@/lib/i18n/date-text';
+import { formatTherapyMarker } from '@/lib/i18n/insight-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import type { Localization } from '@/lib/i18n/localization';
 import type { ChartPoint, ValueAxis } from '@/lib/rules/chart-axis';
+import type { ProjectedPoint } from '@/lib/rules/projection';
+import type { TherapyMarker } from '@/lib/rules/therapy-markers';
 
 import { createChartGeometry, PLOT_HEIGHT } from './chart-geometry';
 import { ChartAxisLabels, X_AXIS_HEIGHT, Y_AXIS_WIDTH } from './ChartAxisLabels';
+import { ChartMarkerLabels, ChartMarkerLegend } from './ChartMarkers';
 import { ChartTooltip } from './ChartTooltip';
 import { LinePlot } from './LinePlot';
+import { groupMarkers } from './marker-groups';
 
 export type LineChartProps = {
   /** Ascending by date. A day without a point is bridged, never drawn as zero. */
@@ -22,11 +28,15 @@ export type LineChartProps = {
   range: DateRange;
   axis: ValueAxis;
   formatValue: (value: number) => string;
+  /** Ascending by date, within `range`. */
+  markers?: TherapyMarker[];
+  /** Extends the date axis past `range`. */
+  projectedPoints?: ProjectedPoint[];
 };
 
 const PAN_ACTIVATION_DISTANCE = 8;
 
-function formatSummary(
+function formatPointSummary(
   { points, formatValue }: LineChartProps,
   { t, formatDate }: Localization,
 ): string {
@@ -42,14 +52,26 @@ function formatSummary(
   });
 }
 
+function formatSummary(props: LineChartProps, localization: Localization): string {
+  const markerSummaries = (props.markers ?? []).map((marker) =>
+    localization.t('chart.markerSummary', {
+      date: localization.formatDate(marker.date, 'long'),
+      event: formatTherapyMarker(marker, localization),
+    }),
+  );
+  return [formatPointSummary(props, localization), ...markerSummaries].join(' ');
+}
+
 /** A line over a date axis. A tap or a horizontal drag shows the nearest day's value. */
 export function LineChart(props: LineChartProps): ReactNode {
-  const { points, range, axis, formatValue } = props;
+  const { points, range, axis, formatValue, markers = [], projectedPoints } = props;
   const localization = useLocalization();
   const today = useToday();
   const [width, setWidth] = useState(0);
   const [selectedDate, setSelectedDate] = useState<string>();
-  const geometry = createChartGeometry(width, range, axis);
+  const plotEndDate = projectedPoints?.at(-1)?.date ?? range.endDate;
+  const geometry = createChartGeometry(width, { ...range, endDate: plotEndDate }, axis);
+  const markerGroups = width > 0 ? groupMarkers(markers, geometry.getX) : [];
   const selectedPoint = points.find((point) => point.date === selectedDate);
 
   function findNearestDate(x: number): string | undefined {
@@ -71,41 +93,42 @@ export function LineChart(props: LineChartProps): ReactNode {
   );
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={formatSummary(props, localization)}
-      style={styles.chart}
-    >
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          testID="chart-plot"
-          collapsable={false}
-          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-          style={styles.plot}
-        >
-          {width > 0 && (
-            <>
-              <LinePlot
+    <View accessible role="img" aria-label={formatSummary(props, localization)}>
+      <View style={styles.chart}>
+        <ChartMarkerLabels groups={markerGroups} width={width} />
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View
+            testID="chart-plot"
+            collapsable={false}
+            onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+            style={styles.plot}
+          >
+            {width > 0 && (
+              <>
+                <LinePlot
+                  geometry={geometry}
+                  points={points}
+                  markerDates={uniq(markers.map(({ date }) => date))}
+                  projectedPoints={projectedPoints}
+                  highlightedPoint={selectedPoint ?? points.at(-1)}
+                />
+                <ChartAxisLabels geometry={geometry} endDate={range.endDate} />
+              </>
+            )}
+            {width > 0 && selectedPoint && (
+              <ChartTooltip
                 geometry={geometry}
-                points={points}
-                highlightedPoint={selectedPoint ?? points.at(-1)}
+                point={selectedPoint}
+                text={joinDetails([
+                  formatRelativeDate(selectedPoint.date, today, localization),
+                  formatValue(selectedPoint.value),
+                ])}
               />
-              <ChartAxisLabels geometry={geometry} />
-            </>
-          )}
-          {width > 0 && selectedPoint && (
-            <ChartTooltip
-              geometry={geometry}
-              point={selectedPoint}
-              text={joinDetails([
-                formatRelativeDate(selectedPoint.date, today, localization),
-                formatValue(selectedPoint.value),
-              ])}
-            />
-          )}
-        </View>
-      </GestureDetector>
+            )}
+          </View>
+        </GestureDetector>
+      </View>
+      <ChartMarkerLegend groups={markerGroups} />
     </View>
   );
 }

@@ -2,22 +2,26 @@ import type { ReactNode } from 'react';
 
 import { useLocalization } from '@/contexts/LocalizationContext';
 import type { CheckIn } from '@/data/check-in';
-import type { DateRange } from '@/data/record';
 import { formatTotal } from '@/lib/i18n/score-text';
-import { getTotalAxis } from '@/lib/rules/chart-axis';
+import { getTotalAxis, listChartPoints } from '@/lib/rules/chart-axis';
 
-import { LineChart } from './LineChart';
+import { LineChart, type LineChartProps } from './LineChart';
 
-type Props = { checkIns: CheckIn[]; range: DateRange };
+type Props = { checkIns: CheckIn[] } & Pick<
+  LineChartProps,
+  'range' | 'markers' | 'projectedPoints'
+>;
 
-export function TotalChart({ checkIns, range }: Props): ReactNode {
+export function TotalChart({ checkIns, ...chartProps }: Props): ReactNode {
   const { t } = useLocalization();
+  const totals = checkIns.map(({ total }) => total);
+  const projectedMinimums = chartProps.projectedPoints?.map(({ min }) => min) ?? [];
   return (
     <LineChart
-      points={checkIns.map(({ date, total }) => ({ date, value: total }))}
-      range={range}
-      axis={getTotalAxis(checkIns.map(({ total }) => total))}
+      points={listChartPoints(checkIns, 'total')}
+      axis={getTotalAxis([...totals, ...projectedMinimums])}
       formatValue={(total) => formatTotal(total, t)}
+      {...chartProps}
     />
   );
 }

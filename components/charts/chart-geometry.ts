@@ -7,6 +7,9 @@ export const PLOT_HEIGHT = 150;
 /** Keeps a point at the edge of an axis from being clipped. */
 export const PLOT_INSET = 8;
 
+/** Turns off an axis of victory-native, because labels are native text. */
+export const HIDDEN_AXIS = { lineWidth: 0, tickCount: 0, labelOffset: 0 };
+
 export type ChartGeometry = {
   width: number;
   range: DateRange;

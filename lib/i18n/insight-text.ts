@@ -1,3 +1,5 @@
+import round from 'lodash/round';
+
 import type { Therapy } from '@/data/therapy';
 import type { MeanChange } from '@/lib/rules/measure-changes';
 import {
@@ -38,6 +40,27 @@ export function formatTrendSentence(
     : t(`insights.trend.${direction}`, { count: Math.round(weeklyChange), checkInCount });
 }
 
+/** "+7.2 points", "Not enough data", "2 doses" or "Not started yet". */
+export function formatCorrelationResult(
+  correlation: TherapyCorrelation,
+  localization: Localization,
+): string {
+  const { t } = localization;
+  switch (correlation.status) {
+    case 'available':
+      return t('correlation.points', {
+        count: round(Math.abs(correlation.total.difference), 1),
+        difference: formatDifference(correlation.total, localization),
+      });
+    case 'insufficient':
+      return t('correlation.notEnoughData');
+    case 'as_needed':
+      return t('correlation.doseCount', { count: correlation.doseCount });
+    case 'not_started':
+      return t('correlation.planned');
+  }
+}
+
 /** "42.7 before (12 days), 49.9 with it (17 days)", or why there is no such comparison. */
 export function formatCorrelationDetail(
   correlation: TherapyCorrelation,
@@ -60,7 +83,7 @@ export function formatCorrelationDetail(
   if (baselineDayCount < MIN_CORRELATION_DAY_COUNT) {
     return t('correlation.shortBaseline', { count: baselineDayCount });
   }
-  return correlation.isActive
+  return correlation.canGainTreatmentDays
     ? t('correlation.missingDays', { count: MIN_CORRELATION_DAY_COUNT - treatmentDayCount })
     : t('correlation.shortTreatment', { treatmentDayCount });
 }

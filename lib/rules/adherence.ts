@@ -13,6 +13,8 @@ export type DoseSummary = {
   costMinor: number | undefined;
 };
 
+export type AdherenceCounts = Pick<DoseSummary, 'adherentCount' | 'expectedCount'>;
+
 export function summarizeDoses(entries: DoseEntry[]): DoseSummary {
   const summary: DoseSummary = {
     givenCount: 0,
@@ -38,6 +40,6 @@ export function getAdherencePercent({ adherentCount, expectedCount }: DoseSummar
   return adherentCount < expectedCount ? Math.min(percent, 99) : percent;
 }
 
-export function isAdherent({ adherentCount, expectedCount }: DoseSummary): boolean {
+export function isAdherent({ adherentCount, expectedCount }: AdherenceCounts): boolean {
   return expectedCount > 0 && 100 * adherentCount >= MIN_ADHERENT_PERCENT * expectedCount;
 }

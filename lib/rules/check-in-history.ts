@@ -8,6 +8,7 @@ import { sliceByDateRange } from './dated-records';
 import { getScoreBand } from './scores';
 
 export const MAX_BACKDATE_DAYS = 30;
+export const MIN_INSIGHT_CHECK_IN_COUNT = 7;
 
 /** The dates for which a check-in can be created. An existing one can always be edited. */
 export function getCreatableRange(today: string): DateRange {

@@ -1,4 +1,6 @@
-import type { CheckIn, Measure } from '@/data/check-in';
+import maxBy from 'lodash/maxBy';
+
+import { type CheckIn, type Measure, MEASURES } from '@/data/check-in';
 
 import { mapMeasures } from './scores';
 import { calculateMean, convertToNumber, subtractFractions } from './statistics';
@@ -12,7 +14,10 @@ export type MeasureChanges = {
   measures: Record<Measure, MeanChange>;
 };
 
+export type ChangeDirection = 'higher' | 'lower' | 'unchanged';
+
 const MAX_SAMPLE_SIZE = 7;
+const MIN_NOTABLE_DIFFERENCE = 0.5;
 
 /** `earlier` and `later` each hold at least one check-in. */
 export function compareMeans(
@@ -40,4 +45,17 @@ export function calculateMeasureChanges(checkIns: CheckIn[]): MeasureChanges | n
   const earlier = checkIns.slice(0, sampleSize);
   const later = checkIns.slice(-sampleSize);
   return { sampleSize, measures: mapMeasures((measure) => compareMeans(earlier, later, measure)) };
+}
+
+export function getChangeDirection({ difference }: MeanChange): ChangeDirection {
+  if (Math.abs(difference) < MIN_NOTABLE_DIFFERENCE) return 'unchanged';
+  return difference > 0 ? 'higher' : 'lower';
+}
+
+/** The measure that moved furthest, or undefined if all are unchanged. */
+export function findMostChangedMeasure(changes: Record<Measure, MeanChange>): Measure | undefined {
+  return maxBy(
+    MEASURES.filter((measure) => getChangeDirection(changes[measure]) !== 'unchanged'),
+    (measure) => Math.abs(changes[measure].difference),
+  );
 }

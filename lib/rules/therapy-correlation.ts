@@ -1,19 +1,17 @@
-import findLast from 'lodash/findLast';
-import groupBy from 'lodash/groupBy';
-
 import type { CheckIn, Measure } from '@/data/check-in';
 import type { DateRange } from '@/data/record';
 import type { Therapy } from '@/data/therapy';
 
-import { isAdherent, summarizeDoses } from './adherence';
+import { summarizeDoses } from './adherence';
+import { listAdherentDates } from './adherent-dates';
 import { addDays, countDaysBetween, getCalendarDate, getTrailingRange } from './calendar-date';
 import { sliceByDateRange } from './dated-records';
-import { listDoseEntries } from './dose-entries';
+import { listDoseEntries, listUnloggedDoses, MISSED_DOSE_THRESHOLD_MS } from './dose-entries';
 import type { TherapyHistory } from './dose-logs';
-import { DAY_MS } from './durations';
 import { compareMeans, type MeanChange } from './measure-changes';
-import { getDoseIntervalMs, isTherapyActive } from './regimens';
+import { getTherapyEndMs, isTherapyActive } from './regimens';
 import { mapMeasures } from './scores';
+import { getDayStartMs } from './wall-clock';
 
 export const MIN_CORRELATION_DAY_COUNT = 5;
 
@@ -32,42 +30,31 @@ export type AvailableCorrelation = SampleSizes & {
 
 export type TherapyCorrelation =
   | AvailableCorrelation
-  | (SampleSizes & { status: 'insufficient'; isActive: boolean })
+  | (SampleSizes & { status: 'insufficient'; canGainTreatmentDays: boolean })
   | { status: 'as_needed'; doseCount: number }
   | { status: 'not_started' };
 
-/** True if `date` lies within one dose interval of `doseDate`, and the therapy has not stopped. */
-function isCoveredByDose(therapy: Therapy, doseDate: string, date: string): boolean {
-  if (date === doseDate) return true;
-  if (therapy.endDate && date > therapy.endDate) return false;
-  const regimen = findLast(therapy.regimens, ({ effectiveDate }) => effectiveDate <= doseDate);
-  if (!regimen) return false;
-  if (countDaysBetween(doseDate, date) * DAY_MS >= getDoseIntervalMs(regimen)) return false;
-  const { stoppedAt, timeZone } = regimen;
-  return !stoppedAt || date <= getCalendarDate(Date.parse(stoppedAt), timeZone);
+function getTimeZone({ regimens }: Therapy): string {
+  return regimens[regimens.length - 1].timeZone;
 }
 
-/** The check-ins of `range` on adherent days. A day between doses follows the latest dose day. */
-function listTreatmentCheckIns(
-  history: TherapyHistory,
-  checkIns: CheckIn[],
+/** False if `range` is over or too short, or the therapy ends before it can have 5 such days. */
+function canCompleteTreatmentSample(
+  therapy: Therapy,
+  treatment: CheckIn[],
   range: DateRange,
   nowMs: number,
-): CheckIn[] {
-  const maxIntervalMs = Math.max(...history.therapy.regimens.map(getDoseIntervalMs));
-  const startDate = addDays(range.startDate, -Math.ceil(maxIntervalMs / DAY_MS));
-  const entriesByDate = groupBy(listDoseEntries(history, { ...range, startDate }, nowMs), 'date');
-  const doseDates = Object.keys(entriesByDate).sort();
-
-  let index = -1;
-  return sliceByDateRange(checkIns, range).filter(({ date }) => {
-    while (index + 1 < doseDates.length && doseDates[index + 1] <= date) index += 1;
-    return (
-      index >= 0 &&
-      isCoveredByDose(history.therapy, doseDates[index], date) &&
-      isAdherent(summarizeDoses(entriesByDate[doseDates[index]]))
-    );
-  });
+): boolean {
+  const today = getCalendarDate(nowMs, getTimeZone(therapy));
+  if (!isTherapyActive(therapy, nowMs) || range.endDate < today) return false;
+  const pastDayCount = treatment.filter(({ date }) => date < today).length;
+  const remainingDayCount = therapy.endDate
+    ? countDaysBetween(today, therapy.endDate) + 1
+    : Infinity;
+  const rangeDayCount = countDaysBetween(range.startDate, range.endDate) + 1;
+  // A range that includes the start date can still grow; a later one only moves.
+  const maxDayCount = range.startDate > therapy.startDate ? rangeDayCount : Infinity;
+  return Math.min(pastDayCount + remainingDayCount, maxDayCount) >= MIN_CORRELATION_DAY_COUNT;
 }
 
 /**
@@ -89,10 +76,12 @@ export function calculateTherapyCorrelation(
 
   const baselineRange = getTrailingRange(addDays(therapy.startDate, -1), BASELINE_DAY_COUNT);
   const baseline = sliceByDateRange(checkIns, baselineRange);
-  const treatment = listTreatmentCheckIns(history, checkIns, range, nowMs);
+  const adherentDates = new Set(listAdherentDates(history, range, nowMs));
+  const treatment = sliceByDateRange(checkIns, range).filter(({ date }) => adherentDates.has(date));
   const sampleSizes = { baselineDayCount: baseline.length, treatmentDayCount: treatment.length };
   if (Math.min(baseline.length, treatment.length) < MIN_CORRELATION_DAY_COUNT) {
-    return { status: 'insufficient', ...sampleSizes, isActive: isTherapyActive(therapy, nowMs) };
+    const canGainTreatmentDays = canCompleteTreatmentSample(therapy, treatment, range, nowMs);
+    return { status: 'insufficient', ...sampleSizes, canGainTreatmentDays };
   }
   return {
     status: 'available',
@@ -100,6 +89,22 @@ export function calculateTherapyCorrelation(
     total: compareMeans(baseline, treatment, 'total'),
     measures: mapMeasures((measure) => compareMeans(baseline, treatment, measure)),
   };
+}
+
+/**
+ * The latest instant up to `nowMs` at which the clock alone could change a correlation: the start
+ * of the day, a dose becoming missed or the therapy's end. Both instants give the same result.
+ */
+export function getCorrelationChangeMs(history: TherapyHistory, nowMs: number): number {
+  const timeZone = getTimeZone(history.therapy);
+  const dayStartMs = getDayStartMs(getCalendarDate(nowMs, timeZone), timeZone);
+  const span = { startMs: dayStartMs - MISSED_DOSE_THRESHOLD_MS, endMs: nowMs };
+  const changeTimes = [
+    dayStartMs,
+    getTherapyEndMs(history.therapy),
+    ...listUnloggedDoses(history, span).map(({ timeMs }) => timeMs + MISSED_DOSE_THRESHOLD_MS),
+  ];
+  return Math.max(...changeTimes.filter((timeMs) => timeMs <= nowMs));
 }
 
 /** The other elements of `therapies` that started within 14 days of `therapy`. */

@@ -10,11 +10,14 @@ import { Column } from '@/components/Stack';
 import { THERAPY_KIND_ICONS } from '@/constants/icons';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { formatRegimen, formatTherapyPeriod } from '@/lib/i18n/therapy-text';
 import { getCurrentRegimen } from '@/lib/rules/regimens';
+import { selectTherapyCorrelation } from '@/lib/store/selectors/insights';
 
+import { CorrelationCard } from './CorrelationCard';
 import { DoseLogCard } from './DoseLogCard';
 import { type DoseRangeKey, DoseRangeSelector, getDoseRange } from './DoseRangeSelector';
 import { RatingsCard } from './RatingsCard';
@@ -34,10 +37,15 @@ export function TherapyDetailScreen({
   const { t } = localization;
   const today = useToday();
   const time = useCurrentTime();
-  const { therapy } = useCurrentTherapy();
+  const history = useCurrentTherapy();
+  const { therapy } = history;
   const isEditable = !useCurrentPet().deceasedDate;
   const [rangeKey, setRangeKey] = useState<DoseRangeKey>(
     therapy.endDate && therapy.endDate < today ? 'all' : 30,
+  );
+  const range = getDoseRange(rangeKey, today);
+  const correlation = useAppSelector((state) =>
+    selectTherapyCorrelation(state, { history, range, nowMs: time.nowMs }),
   );
 
   return (
@@ -68,9 +76,10 @@ export function TherapyDetailScreen({
           </AppText>
         </Column>
         <DoseRangeSelector rangeKey={rangeKey} onSelect={setRangeKey} />
-        <TherapyStatTiles range={getDoseRange(rangeKey, today)} time={time} />
+        <TherapyStatTiles range={range} time={time} correlation={correlation} />
         <DoseLogCard rangeKey={rangeKey} time={time} />
         <RegimensCard time={time} />
+        <CorrelationCard correlation={correlation} />
         <RatingsCard />
         <SideEffectsCard />
         {isEditable && <TherapyActions time={time} />}

@@ -4,21 +4,25 @@ import { type StatTile, StatTiles } from '@/components/StatTiles';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import type { DateRange } from '@/data/record';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { formatDifference } from '@/lib/i18n/insight-text';
 import { formatAdherence, NO_VALUE } from '@/lib/i18n/therapy-text';
 import { getCurrentRegimen } from '@/lib/rules/regimens';
+import type { TherapyCorrelation } from '@/lib/rules/therapy-correlation';
 import type { ZonedTime } from '@/lib/rules/wall-clock';
 import { selectDoseSummary } from '@/lib/store/selectors/doses';
 
+import { getChangeTone } from '../../insights/change-tone';
 import { useCurrentTherapy } from '../../navigation/CurrentTherapyContext';
 import { getAdherenceTone } from '../adherence-tone';
 
-export function TherapyStatTiles({
-  range,
-  time,
-}: {
+type Props = {
   range: DateRange;
   time: ZonedTime;
-}): ReactNode {
+  /** Shows the score change in place of a scheduled therapy's dose count. */
+  correlation?: TherapyCorrelation;
+};
+
+export function TherapyStatTiles({ range, time, correlation }: Props): ReactNode {
   const localization = useLocalization();
   const { t, formatMoney } = localization;
   const { therapy } = useCurrentTherapy();
@@ -28,9 +32,16 @@ export function TherapyStatTiles({
   const { givenCount, expectedCount, costMinor } = summary;
   const hasSchedule =
     expectedCount > 0 || getCurrentRegimen(therapy, time.nowMs).frequencyType !== 'as_needed';
+  const change = correlation?.status === 'available' ? correlation.total : undefined;
 
   const tiles: StatTile[] = [
-    { label: t('therapyDetail.givenCount', { count: givenCount }), value: `${givenCount}` },
+    correlation && hasSchedule
+      ? {
+          label: t('therapyDetail.scoreChange'),
+          value: change ? formatDifference(change, localization) : NO_VALUE,
+          tone: change && getChangeTone(change),
+        }
+      : { label: t('therapyDetail.givenCount', { count: givenCount }), value: `${givenCount}` },
     {
       label: t('therapyDetail.cost'),
       value: costMinor === undefined ? NO_VALUE : formatMoney(costMinor, therapy.currency),

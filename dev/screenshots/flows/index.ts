@@ -6,6 +6,7 @@ import { insightsFlow } from './insights';
 import { healthFlow } from './health';
 import { recoveryFlow } from './recovery';
 import { remindersFlow } from './reminders';
+import { reportsFlow } from './reports';
 import { settingsFlow } from './settings';
 import { therapiesFlow } from './therapies';
 import { therapyLifecycleFlow } from './therapy-lifecycle';
@@ -19,6 +20,7 @@ export const FLOWS = [
   therapyLifecycleFlow,
   remindersFlow,
   healthFlow,
+  reportsFlow,
   settingsFlow,
   backupFlow,
   recoveryFlow,

@@ -36,7 +36,7 @@ function getEffectiveHistory(
   );
 }
 
-const selectAllTherapies = createSelector([(state: RootState) => state.therapies], (therapies) =>
+export const selectAllTherapies = createSelector([(state: RootState) => state.therapies], (therapies) =>
   sortBy(listLiveRecords(therapies), 'createdAt', 'name'),
 );
 

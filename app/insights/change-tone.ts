@@ -1,0 +1,16 @@
+import type { Tone } from '@/constants/palette';
+import {
+  type ChangeDirection,
+  getChangeDirection,
+  type MeanChange,
+} from '@/lib/rules/measure-changes';
+
+const CHANGE_TONES: Record<ChangeDirection, Tone> = {
+  higher: 'good',
+  lower: 'fair',
+  unchanged: 'neutral',
+};
+
+export function getChangeTone(change: MeanChange): Tone {
+  return CHANGE_TONES[getChangeDirection(change)];
+}

@@ -1,0 +1,27 @@
+import { useToday } from '@/contexts/TodayContext';
+import type { CheckIn } from '@/data/check-in';
+import type { DateRange } from '@/data/record';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { getTrailingRange } from '@/lib/rules/calendar-date';
+import type { TherapyMarker } from '@/lib/rules/therapy-markers';
+import { selectCheckInsInRange } from '@/lib/store/selectors/check-ins';
+import { selectTherapyMarkers } from '@/lib/store/selectors/insights';
+
+import { useCurrentPet } from '../navigation/CurrentPetContext';
+
+type ChartWindow = { range: DateRange; checkIns: CheckIn[]; markers: TherapyMarker[] };
+
+/** Today, or the current pet's `deceasedDate`, so that its history stays in view. */
+export function useWindowEndDate(): string {
+  const today = useToday();
+  return useCurrentPet().deceasedDate ?? today;
+}
+
+/** The current pet's last `dayCount` days. */
+export function useChartWindow(dayCount: number): ChartWindow {
+  const pet = useCurrentPet();
+  const range = getTrailingRange(useWindowEndDate(), dayCount);
+  const checkIns = useAppSelector((state) => selectCheckInsInRange(state, pet.id, range));
+  const markers = useAppSelector((state) => selectTherapyMarkers(state, pet.id, range));
+  return { range, checkIns, markers };
+}
