@@ -114,12 +114,13 @@ export async function pullRecords(
   const sinceSequence = readSyncToken(sinceToken, { lastSequence, revision: device.revision });
 
   const { rows } = await pool.query<EncryptedRecord & { sequence: number }>(
-    `SELECT sequence, id, updated_at AS "updatedAt", tag, ciphertext
-     FROM (
-       SELECT *, sum(octet_length(ciphertext)) OVER (ORDER BY sequence) AS total_length
-       FROM records WHERE group_id = $1 AND sequence > $2 ORDER BY sequence LIMIT $3
-     ) AS page
-     WHERE total_length <= $4 ORDER BY sequence`,
+    `WITH page AS (
+       SELECT * FROM records WHERE group_id = $1 AND sequence > $2 ORDER BY sequence LIMIT $3
+     ), measured_page AS (
+       SELECT *, sum(octet_length(ciphertext)) OVER (ORDER BY sequence) AS total_length FROM page
+     )
+     SELECT sequence, id, updated_at AS "updatedAt", tag, ciphertext
+     FROM measured_page WHERE total_length <= $4 ORDER BY sequence`,
     [device.groupId, sinceSequence, MAX_BATCH_RECORD_COUNT, MAX_BATCH_CIPHERTEXT_LENGTH],
   );
   const lastRow = rows.at(-1);
