@@ -62,9 +62,11 @@ export function useTherapyForm(mode: EditMode): TherapyForm {
     [mode, currency, firstLogDate, nextStepDate, localization],
   );
   const form = useForm({
-    defaultValues: history
+    // Untouched fields follow the therapy, so that a save cannot undo a step that began meanwhile.
+    values: history
       ? getTherapyFormValues(history, mode, time, localization)
       : getNewTherapyFormValues(today),
+    resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(schema),
   });
   const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
