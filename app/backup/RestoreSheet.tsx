@@ -57,7 +57,11 @@ export function RestoreSheet({ backup, summary }: Props): ReactNode {
             isBusy={isBusy}
             onPress={confirmRestore}
           />
-          <Button label={t('common.cancel')} variant="neutral" onPress={dismissSheet} />
+          <Button
+            label={status === 'failed' ? t('common.close') : t('common.cancel')}
+            variant="neutral"
+            onPress={dismissSheet}
+          />
         </>
       }
     >

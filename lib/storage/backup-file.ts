@@ -1,6 +1,7 @@
 import attempt from 'lodash/attempt';
 import isError from 'lodash/isError';
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 
 import { PHOTO_URI_PATTERN } from '@/data/pet';
@@ -27,7 +28,9 @@ const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int()
 
 const bodySchema = z.object({
   date: calendarDateSchema,
-  rows: z.array(packedRowSchema),
+  rows: z
+    .array(packedRowSchema)
+    .refine((rows) => uniqBy(rows, ({ path }) => path.join('/')).length === rows.length),
   /** JPEG files in base64, by a pet's `photoUri`. */
   photos: z.record(z.string().regex(PHOTO_URI_PATTERN), z.base64()),
 });

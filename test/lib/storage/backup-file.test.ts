@@ -143,6 +143,7 @@ test.each([
 
 test.each([
   ['records without their pet', (file) => file.rows.shift()],
+  ['two rows with one path', (file) => file.rows.push(file.rows[0])],
   ['an unknown table', (file) => (findRow(file, 'weights').path[0] = 'constructor')],
   [
     'phone settings',
