@@ -14,7 +14,7 @@ function getRelativeDayName(date: string, today: string, { t }: Localization): s
   return dayOffset === 1 ? t('dates.tomorrow') : undefined;
 }
 
-function isSameYear(date: string, today: string): boolean {
+export function isSameYear(date: string, today: string): boolean {
   return date.slice(0, 4) === today.slice(0, 4);
 }
 
