@@ -16,6 +16,7 @@ import { formatGivenTime, formatTimeUntil } from '@/lib/i18n/dose-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { formatDoseQuantity } from '@/lib/i18n/therapy-text';
 import { isReadyToLog } from '@/lib/rules/dose-entries';
+import { listDosesInSpan } from '@/lib/rules/dose-schedule';
 import type { ZonedTime } from '@/lib/rules/wall-clock';
 import type { TodayDose } from '@/lib/store/selectors/doses';
 import { deleteDoseLog } from '@/lib/store/thunks/doses';
@@ -38,10 +39,18 @@ export function TodayDoseRow({
   const isCompact = useCompactLayout();
   const logDose = useDoseLogger(entry);
   const { log, status, timeMs } = entry;
+  // One-tap buttons on both a missed dose and the next one would read as a request to give both.
+  const isSuperseded =
+    status === 'missed' &&
+    listDosesInSpan(therapy, { startMs: timeMs + 1, endMs: time.nowMs + 1 }).length > 0;
   const { tone } = THERAPY_KIND_ICONS[therapy.kind];
   const timeText = formatRecentTime(timeMs, time, localization);
   const doseLabel = `${therapy.name}, ${timeText}`;
   const Layout = isCompact ? Column : Row;
+
+  function openDoseSheet(): void {
+    openSheet(<DoseSheet therapy={therapy} entry={entry} />);
+  }
 
   return (
     <StripedRow tone={tone}>
@@ -57,13 +66,10 @@ export function TodayDoseRow({
           <DoseStatusBadge status={status} />
         )}
       </Row>
-      <Column gap={10} style={{ paddingTop: log ? 4 : 0 }}>
+      <Column gap={10} style={{ paddingTop: log || isSuperseded ? 4 : 0 }}>
         <Layout gap={8}>
           <Column grow={!isCompact}>
-            <Touchable
-              accessibilityHint={t('doses.openHint')}
-              onPress={() => openSheet(<DoseSheet therapy={therapy} entry={entry} />)}
-            >
+            <Touchable accessibilityHint={t('doses.openHint')} onPress={openDoseSheet}>
               <AppText variant="heading">{therapy.name}</AppText>
               <AppText variant="label" weight="regular" color="textSecondary">
                 {joinDetails([
@@ -82,11 +88,20 @@ export function TodayDoseRow({
               onPress={() => dispatch(deleteDoseLog(log))}
             />
           )}
+          {isSuperseded && (
+            <Button
+              label={t('common.edit')}
+              accessibilityLabel={`${t('common.edit')}: ${doseLabel}`}
+              variant="surface"
+              size="small"
+              onPress={openDoseSheet}
+            />
+          )}
         </Layout>
         {entry.isLoggedTwice && (
           <Badge icon="alert-outline" tone="poor" label={t('doses.loggedTwice')} />
         )}
-        {isReadyToLog(entry, time.nowMs) && (
+        {isReadyToLog(entry, time.nowMs) && !isSuperseded && (
           <DoseActionButtons
             doseLabel={doseLabel}
             secondaryVariant="surface"

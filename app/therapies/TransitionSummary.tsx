@@ -22,7 +22,9 @@ export function TransitionSummary({
     <Column gap={4}>
       {hasPrevious && (
         <FactRow
-          label={t('transition.previous')}
+          label={
+            previousDoseMs > time.nowMs ? t('transition.lastUnchanged') : t('transition.previous')
+          }
           value={formatRelativeDateTime(previousDoseMs, time, localization)}
         />
       )}

@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
 import { IconButton } from '@/components/IconButton';
 import { IconCircle } from '@/components/IconCircle';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { Column } from '@/components/Stack';
+import { Column, Row } from '@/components/Stack';
 import { THERAPY_KIND_ICONS } from '@/constants/icons';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
@@ -14,7 +15,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { formatRegimen, formatTherapyPeriod } from '@/lib/i18n/therapy-text';
-import { getCurrentRegimen } from '@/lib/rules/regimens';
+import { getCurrentRegimen, isTherapyActive } from '@/lib/rules/regimens';
 import { selectTherapyCorrelation } from '@/lib/store/selectors/insights';
 
 import { CorrelationCard } from './CorrelationCard';
@@ -74,6 +75,11 @@ export function TherapyDetailScreen({
               formatTherapyPeriod(therapy, today, localization),
             ])}
           </AppText>
+          {!isTherapyActive(therapy, time.nowMs) && (
+            <Row style={{ paddingTop: 4 }}>
+              <Badge icon="archive-outline" tone="neutral" label={t('therapyDetail.ended')} />
+            </Row>
+          )}
         </Column>
         <DoseRangeSelector rangeKey={rangeKey} onSelect={setRangeKey} />
         <TherapyStatTiles range={range} time={time} correlation={correlation} />

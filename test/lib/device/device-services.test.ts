@@ -7,6 +7,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 
 test('writes rows to AsyncStorage', async () => {
