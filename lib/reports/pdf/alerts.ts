@@ -14,8 +14,12 @@ function listAlertColumns(context: PdfContext): Column<Alert>[] {
   return [
     {
       title: t('pdf.columns.date'),
-      widthPercent: 13,
-      renderCell: ({ findingDate }) => formatReportDate(findingDate),
+      widthPercent: 15,
+      renderCell: ({ findingDate, raisedDate }) =>
+        renderDetailedCell(
+          formatReportDate(findingDate),
+          raisedDate < findingDate && t('therapies.since', { date: formatReportDate(raisedDate) }),
+        ),
     },
     {
       title: t('pdf.columns.alert'),
@@ -31,14 +35,11 @@ function listAlertColumns(context: PdfContext): Column<Alert>[] {
     },
     {
       title: t('pdf.columns.state'),
-      widthPercent: 15,
-      renderCell: ({ raisedDate, resolvedDate }) =>
+      widthPercent: 12,
+      renderCell: ({ resolvedDate }) =>
         resolvedDate
           ? renderDetailedCell(t('pdf.alertResolved'), formatReportDate(resolvedDate))
-          : renderDetailedCell(
-              markup`<b>${t('pdf.alertOpen')}</b>`,
-              t('therapies.since', { date: formatReportDate(raisedDate) }),
-            ),
+          : markup`<b>${t('pdf.alertOpen')}</b>`,
     },
   ];
 }

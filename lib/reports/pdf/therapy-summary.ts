@@ -7,6 +7,7 @@ import {
   formatRegimen,
   NO_VALUE,
 } from '@/lib/i18n/therapy-text';
+import { listTherapyMarkers } from '@/lib/rules/therapy-markers';
 
 import type { PdfContext } from './context';
 import { type Content, type Markup, markup } from './markup';
@@ -14,10 +15,18 @@ import { renderSummaryTable } from './summary-table';
 import { type Column, renderDetailedCell } from './table';
 import type { TherapyReport } from '../report';
 
+/** The date since which the listed dose applies, or the date on which the therapy ended. */
 function renderPeriod({ therapy, isActive }: TherapyReport, context: PdfContext): Content {
-  const { t, formatReportDate } = context;
-  if (isActive || !therapy.endDate) return formatReportDate(therapy.startDate);
-  return renderDetailedCell(markup`<b>${t('pdf.ended')}</b>`, formatReportDate(therapy.endDate));
+  const { t, report, formatReportDate } = context;
+  const { startDate, endDate } = therapy;
+  if (!isActive && endDate) {
+    return renderDetailedCell(markup`<b>${t('pdf.ended')}</b>`, formatReportDate(endDate));
+  }
+  const marker = listTherapyMarkers([therapy], { ...report.range, startDate }).at(-1);
+  return renderDetailedCell(
+    formatReportDate(marker?.date ?? startDate),
+    marker?.type === 'dose_change' && t('pdf.events.dose_change'),
+  );
 }
 
 function renderAdherence({ doses }: TherapyReport, context: PdfContext): Content {
