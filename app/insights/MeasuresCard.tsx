@@ -46,7 +46,7 @@ export function MeasuresCard({ dayCount }: { dayCount: number }): ReactNode {
     <Card>
       <SectionCaption icon="format-list-checks" title={t('insights.measures.caption')} />
       {changes ? (
-        <Column>
+        <Column gap={2}>
           <Finding title={formatFinding(changes, t)} />
           {MEASURES.map((measure) => (
             <MeasureChangeRow

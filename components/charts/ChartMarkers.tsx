@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { RADII } from '@/constants/spacing';
 import { useLocalization } from '@/contexts/LocalizationContext';
+import { useStackedLayout } from '@/hooks/useCompactLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { formatTherapyMarker } from '@/lib/i18n/insight-text';
 import type { TherapyMarker } from '@/lib/rules/therapy-markers';
@@ -59,6 +60,7 @@ export function ChartMarkerLabels({ groups, width }: Props & { width: number }):
 /** What each pin stands for. A screen reader gets the same from the chart's summary. */
 export function ChartMarkerLegend({ groups }: Props): ReactNode {
   const localization = useLocalization();
+  const isStacked = useStackedLayout();
   if (groups.length === 0 || findSingleStart(groups)) return null;
 
   return (
@@ -68,17 +70,12 @@ export function ChartMarkerLegend({ groups }: Props): ReactNode {
           <MarkerPin index={index} />
           <Column grow gap={4}>
             {markers.map((marker) => (
-              <Row
-                key={marker.therapy.id + marker.date}
-                wrap
-                justify="space-between"
-                style={styles.entry}
-              >
+              <View key={marker.therapy.id + marker.date} style={!isStacked && styles.inlineEntry}>
                 <AppText variant="caption">{formatTherapyMarker(marker, localization)}</AppText>
-                <AppText variant="caption" color="textSecondary">
+                <AppText variant="caption" color="textSecondary" style={styles.date}>
                   {localization.formatDate(marker.date, 'short')}
                 </AppText>
-              </Row>
+              </View>
             ))}
           </Column>
         </Row>
@@ -96,5 +93,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
   },
   legend: { paddingTop: 10 },
-  entry: { rowGap: 0 },
+  inlineEntry: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
+  date: { flexShrink: 0 },
 });

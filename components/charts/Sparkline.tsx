@@ -1,10 +1,12 @@
+import chunk from 'lodash/chunk';
+import meanBy from 'lodash/meanBy';
 import type { ReactNode } from 'react';
 import Svg, { Polyline } from 'react-native-svg';
 
 import { MAX_SCORE } from '@/data/check-in';
 import { useTheme } from '@/hooks/useTheme';
+import { getEpochDay } from '@/lib/rules/calendar-date';
 import type { ChartPoint } from '@/lib/rules/chart-axis';
-import { listDayOffsets } from '@/lib/rules/statistics';
 
 type Props = {
   /** At least two 0–10 scores, ascending by date. */ points: ChartPoint[];
@@ -12,16 +14,23 @@ type Props = {
 };
 
 const HEIGHT = 32;
-const STROKE_WIDTH = 1.75;
+const STROKE_WIDTH = 2;
+
+/** More points are averaged in groups, because daily noise hides the course at this size. */
+const MAX_SAMPLE_COUNT = 10;
 
 /** Decorative: the text beside it states the change. */
 export function Sparkline({ points, width }: Props): ReactNode {
   const { colors } = useTheme();
-  const dayOffsets = listDayOffsets(points);
-  const dayWidth = (width - 2 * STROKE_WIDTH) / dayOffsets[dayOffsets.length - 1];
+  const samples = chunk(points, Math.ceil(points.length / MAX_SAMPLE_COUNT)).map((group) => ({
+    epochDay: meanBy(group, ({ date }) => getEpochDay(date)),
+    value: meanBy(group, 'value'),
+  }));
+  const startDay = samples[0].epochDay;
+  const dayWidth = (width - 2 * STROKE_WIDTH) / (samples[samples.length - 1].epochDay - startDay);
   const unitHeight = (HEIGHT - 2 * STROKE_WIDTH) / MAX_SCORE;
-  const coordinates = points.flatMap(({ value }, index) => [
-    STROKE_WIDTH + dayOffsets[index] * dayWidth,
+  const coordinates = samples.flatMap(({ epochDay, value }) => [
+    STROKE_WIDTH + (epochDay - startDay) * dayWidth,
     STROKE_WIDTH + (MAX_SCORE - value) * unitHeight,
   ]);
 

@@ -1,6 +1,7 @@
 import round from 'lodash/round';
 
 import type { Therapy } from '@/data/therapy';
+import { DAYS_PER_WEEK } from '@/lib/rules/durations';
 import type { MeanChange } from '@/lib/rules/measure-changes';
 import {
   MIN_CORRELATION_DAY_COUNT,
@@ -11,8 +12,6 @@ import type { Trend } from '@/lib/rules/trend';
 
 import type { Localization } from './localization';
 import { formatRegimen } from './therapy-text';
-
-const DAYS_PER_WEEK = 7;
 
 /** A mean score, such as "42.7". */
 export function formatMean(mean: number, { formatNumber }: Localization): string {

@@ -2,8 +2,8 @@ import maxBy from 'lodash/maxBy';
 
 import { type CheckIn, type Measure, MEASURES } from '@/data/check-in';
 
-import { mapMeasures } from './scores';
-import { calculateMean, convertToNumber, subtractFractions } from './statistics';
+import { calculateMeanScore, mapMeasures } from './scores';
+import { convertToNumber, subtractFractions } from './statistics';
 
 /** `difference` is `laterMean` minus `earlierMean`. */
 export type MeanChange = { earlierMean: number; laterMean: number; difference: number };
@@ -25,8 +25,8 @@ export function compareMeans(
   later: CheckIn[],
   field: Measure | 'total',
 ): MeanChange {
-  const earlierMean = calculateMean(earlier.map((checkIn) => checkIn[field]));
-  const laterMean = calculateMean(later.map((checkIn) => checkIn[field]));
+  const earlierMean = calculateMeanScore(earlier, field);
+  const laterMean = calculateMeanScore(later, field);
   return {
     earlierMean: convertToNumber(earlierMean),
     laterMean: convertToNumber(laterMean),

@@ -1,6 +1,8 @@
 import sumBy from 'lodash/sumBy';
 
-import { type Measure, MEASURES, type ScoreBand, type Scores } from '@/data/check-in';
+import { type CheckIn, type Measure, MEASURES, type ScoreBand, type Scores } from '@/data/check-in';
+
+import { createFraction, type Fraction } from './statistics';
 
 export const MIN_GOOD_TOTAL = 50;
 export const MAX_POOR_TOTAL = 35;
@@ -15,6 +17,13 @@ export function mapMeasures<Value>(getValue: (measure: Measure) => Value): Recor
 
 export function calculateTotal(scores: Scores): number {
   return sumBy(MEASURES, (measure) => scores[measure]);
+}
+
+/** `checkIns` holds at least one element. */
+export function calculateMeanScore(checkIns: CheckIn[], field: Measure | 'total'): Fraction {
+  let scoreSum = 0;
+  for (let index = 0; index < checkIns.length; index += 1) scoreSum += checkIns[index][field];
+  return createFraction(scoreSum, checkIns.length);
 }
 
 export function getScoreBand(total: number): ScoreBand {

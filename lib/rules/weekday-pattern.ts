@@ -4,8 +4,8 @@ import partition from 'lodash/partition';
 import type { CheckIn } from '@/data/check-in';
 
 import { getWeekday } from './calendar-date';
+import { calculateMeanScore } from './scores';
 import {
-  calculateMean,
   convertToNumber,
   createFraction,
   type Fraction,
@@ -34,10 +34,6 @@ function isOutlierDifference({ numerator, denominator }: Fraction): boolean {
   return isAtLeast(createFraction(Math.abs(numerator), denominator), MIN_OUTLIER_DIFFERENCE);
 }
 
-function calculateMeanTotal(checkIns: CheckIn[]): Fraction {
-  return calculateMean(checkIns.map(({ total }) => total));
-}
-
 /** The mean total of each weekday, and the weekday furthest from the others if by 3 or more. */
 export function calculateWeekdayPattern(checkIns: CheckIn[]): WeekdayPattern {
   const samples = WEEKDAYS.map((weekday) => {
@@ -49,9 +45,9 @@ export function calculateWeekdayPattern(checkIns: CheckIn[]): WeekdayPattern {
   );
   if (missingWeekdays.length > 0) return { status: 'insufficient', missingWeekdays };
 
-  const means = samples.map(({ matching }) => calculateMeanTotal(matching));
+  const means = samples.map(({ matching }) => calculateMeanScore(matching, 'total'));
   const outliers = samples.flatMap(({ others }, weekday) => {
-    const difference = subtractFractions(means[weekday], calculateMeanTotal(others));
+    const difference = subtractFractions(means[weekday], calculateMeanScore(others, 'total'));
     return isOutlierDifference(difference)
       ? [{ weekday, difference: convertToNumber(difference) }]
       : [];
