@@ -2,6 +2,8 @@ import * as Notifications from 'expo-notifications';
 
 import { createDeviceNotifier } from '@/lib/device/notifier';
 
+import { DOSE } from './dose-subject';
+
 jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-notifications', () => ({
   DEFAULT_ACTION_IDENTIFIER: 'expo.modules.notifications.actions.DEFAULT',
@@ -10,17 +12,6 @@ jest.mock('expo-notifications', () => ({
   getLastNotificationResponse: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
-
-const DOSE = {
-  kind: 'dose',
-  petId: 'pet-1',
-  petName: 'Biscuit',
-  therapyId: 'therapy-1',
-  therapyName: 'Gabapentin',
-  scheduledAt: '2027-03-19T13:00:00.000Z',
-  doseAmount: 100,
-  doseUnit: 'mg',
-};
 
 const notifier = createDeviceNotifier();
 const listener = jest.fn();

@@ -4,6 +4,8 @@ import { Platform } from 'react-native';
 
 import { createDeviceNotifier } from '@/lib/device/notifier';
 
+import { DOSE } from './dose-subject';
+
 jest.mock('expo-application', () => ({ applicationId: 'app.sunpatch' }));
 jest.mock('expo-intent-launcher', () => ({
   ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
@@ -35,16 +37,6 @@ const PROVISIONAL = {
 };
 const DENIED_WITH_PROMPT_LEFT = { ...DENIED, canAskAgain: true };
 
-const DOSE = {
-  kind: 'dose',
-  petId: 'pet-1',
-  petName: 'Biscuit',
-  therapyId: 'therapy-1',
-  therapyName: 'Gabapentin',
-  scheduledAt: '2027-03-19T13:00:00.000Z',
-  doseAmount: 100,
-  doseUnit: 'mg',
-};
 const PAYLOAD = { title: 'Title', body: 'Body', subject: DOSE };
 
 let notifier;

@@ -2,6 +2,7 @@ import de from '@/data/locales/de.json';
 import { startReminderScheduler } from '@/lib/store/reminder-scheduler';
 import { settingsChanged } from '@/lib/store/settings-slice';
 import { deleteAllData } from '@/lib/store/storage-thunks';
+import { pairingStarted } from '@/lib/store/sync/slices';
 import { saveCheckIn } from '@/lib/store/thunks/check-ins';
 import { deleteDoseLog } from '@/lib/store/thunks/doses';
 import { deletePet, updatePet } from '@/lib/store/thunks/pets';
@@ -33,6 +34,14 @@ describe('dose reminders', () => {
       title: 'Prednisolone for Biscuit',
       body: '5 mg, due at 2:00\u00a0PM.',
     });
+  });
+
+  test('adds that someone else may have given the dose once sync is on', async () => {
+    const { notifier, dispatch } = await startScheduler();
+
+    await dispatch(pairingStarted({}));
+
+    expect(notifier.listPending()[0].body).toContain('Someone else may have given it.');
   });
 
   test('ends a plan that exceeds the capacity with a request to open the app', async () => {
