@@ -25,7 +25,7 @@ function renderPeriod({ therapy, isActive }: TherapyReport, context: PdfContext)
   const marker = listTherapyMarkers([therapy], { ...report.range, startDate }).at(-1);
   return renderDetailedCell(
     formatReportDate(marker?.date ?? startDate),
-    marker?.type === 'dose_change' && t('pdf.events.dose_change'),
+    marker?.type === 'dose_change' && t('pdf.changed'),
   );
 }
 

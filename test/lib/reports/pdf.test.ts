@@ -96,7 +96,7 @@ describe('page 1', () => {
 
   test.each([
     ['2027-03-09', 'Prednisolone 5 mg once daily Jan 1'],
-    ['2027-03-10', 'Prednisolone 2.5 mg once daily Mar 10 Dose change'],
+    ['2027-03-10', 'Prednisolone 2.5 mg once daily Mar 10 Changed'],
   ])('shows the dose in force at the end of a range that ends on %s', async (endDate, expected) => {
     const { readPdf } = await createTaperHarness();
 
