@@ -1,4 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import Constants from 'expo-constants';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,8 +13,11 @@ import { TodayProvider } from '@/contexts/TodayContext';
 import type { Services } from '@/lib/services';
 import { createAppStore } from '@/lib/store/create-app-store';
 import { startReminderScheduler } from '@/lib/store/reminder-scheduler';
+import { startSyncScheduler } from '@/lib/store/sync/scheduler';
 
 import { AppContent } from './AppContent';
+
+const APP_VERSION = Constants.expoConfig?.version ?? '';
 
 /** Android can remount the root in the same process. Two stores must never write to one storage. */
 const getAppStore = weakMapMemoize(createAppStore);
@@ -22,6 +26,7 @@ export function App({ services }: { services: Services }): ReactNode {
   const store = getAppStore(services);
 
   useEffect(() => startReminderScheduler(store, services), [store, services]);
+  useEffect(() => startSyncScheduler(store, services, APP_VERSION), [store, services]);
 
   return (
     <GestureHandlerRootView>

@@ -17,12 +17,19 @@ type Reconciliation = {
 
 function getFingerprint(
   { fireAt, repeat, subject }: Reminder,
-  { localization, timeZone }: ReminderTextContext,
+  { localization, timeZone, isSyncEnabled }: ReminderTextContext,
 ): string {
   const { localeTag, deviceLocale } = localization;
   // The `fireAt` of a repeat advances daily, while its trigger stays the same.
   const trigger = repeat ?? fireAt;
-  return JSON.stringify([trigger, subject, localeTag, deviceLocale.uses24HourClock, timeZone]);
+  return JSON.stringify([
+    trigger,
+    subject,
+    localeTag,
+    deviceLocale.uses24HourClock,
+    timeZone,
+    isSyncEnabled,
+  ]);
 }
 
 export type NotificationReconciler = {

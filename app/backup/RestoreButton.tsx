@@ -5,10 +5,12 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useConfirmation } from '@/hooks/useConfirmation';
 
 import { useBackupPicker } from './useBackupPicker';
+import { useAppNavigation } from '../navigation/routes';
 
 /** Offered on the empty Pet List. */
 export function RestoreButton(): ReactNode {
   const { t } = useLocalization();
+  const navigation = useAppNavigation();
   const { runAction, isBusy } = useBackupPicker();
   const { requestConfirmation } = useConfirmation();
 
@@ -16,6 +18,7 @@ export function RestoreButton(): ReactNode {
     requestConfirmation({
       title: t('backup.restoreFromPhone'),
       message: t('backup.instructions'),
+      alternative: { label: t('sync.join.title'), onPress: () => navigation.navigate('SyncJoin') },
       confirmLabel: t('backup.chooseFile'),
       confirmVariant: 'primary',
       onConfirm: runAction,

@@ -15,6 +15,7 @@ import { selectNextDose, selectTodayDoses } from '@/lib/store/selectors/doses';
 import { TodayDoseRow } from './TodayDoseRow';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
 import { useAppNavigation } from '../navigation/routes';
+import { StaleSyncBanner } from '../sync/StaleSyncBanner';
 
 function NoDosesToday({ petId, time }: { petId: string; time: ZonedTime }): ReactNode {
   const localization = useLocalization();
@@ -64,6 +65,7 @@ export function TodayDosesCard(): ReactNode {
             : undefined
         }
       />
+      <StaleSyncBanner />
       {doses.map((dose) => (
         <TodayDoseRow key={getDoseEntryKey(dose.entry)} {...dose} time={time} />
       ))}

@@ -30,6 +30,8 @@ import { useNotificationResponses } from '../reminders/useNotificationResponses'
 import { useReminderFailureToast } from '../reminders/useReminderFailureToast';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { SymptomEditorScreen } from '../symptoms/SymptomEditorScreen';
+import { JoinScreen } from '../sync/JoinScreen';
+import { SyncScreen } from '../sync/SyncScreen';
 import { DoseLogScreen } from '../therapies/detail/DoseLogScreen';
 import { TherapyDetailScreen } from '../therapies/detail/TherapyDetailScreen';
 import { TherapyEditorScreen } from '../therapies/editor/TherapyEditorScreen';
@@ -85,6 +87,8 @@ export function RootNavigator(): ReactNode {
           <>
             <Stack.Screen name="PetList" component={PetListScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Sync" component={SyncScreen} />
+            <Stack.Screen name="SyncJoin" component={JoinScreen} />
             <Stack.Screen name="PetEditor" component={PetEditorScreen} />
             <Stack.Screen name="Pet" component={PetTabs} />
             <Stack.Screen name="CheckIn" component={CheckInScreen} />

@@ -24,6 +24,8 @@ export type RootStackParamList = {
   Onboarding: undefined;
   PetList: undefined;
   Settings: undefined;
+  Sync: undefined;
+  SyncJoin: undefined;
   PetEditor: PetParams | undefined;
   Pet: PetParams & NavigatorScreenParams<PetTabParamList>;
   CheckIn: PetParams & { date: string; measure?: Measure };

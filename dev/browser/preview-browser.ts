@@ -4,7 +4,7 @@ import { launchChromium } from './chromium';
 import { startPreviewServer } from './preview-server';
 
 export type PageOptions = {
-  scenario?: 'demo';
+  scenario?: 'demo' | 'own-server';
   viewport?: ViewportSize;
   deviceScaleFactor?: number;
   colorScheme?: 'light' | 'dark';

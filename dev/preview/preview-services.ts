@@ -28,10 +28,25 @@ function createPreviewNotifier(clock: Clock): FakeNotifier {
   return notifier;
 }
 
+/** With `scenario=own-server` in the URL, the app asks for an address, as a phone build does. */
+function createSyncServices(): Pick<Services, 'defaultSyncAddress' | 'createSyncTransport'> {
+  const address = process.env.EXPO_PUBLIC_SYNC_URL || null;
+  const hasOwnServer = new URLSearchParams(window.location.search).get('scenario') === 'own-server';
+  if (address || hasOwnServer) {
+    return {
+      defaultSyncAddress: hasOwnServer ? null : address,
+      createSyncTransport: createHttpSyncTransport,
+    };
+  }
+  return {
+    defaultSyncAddress: MEMORY_SYNC_ADDRESS,
+    createSyncTransport: createMemorySyncServer().createTransport,
+  };
+}
+
 /** `onOpenUrl` receives each URL that a phone would hand to another app. */
 export function createPreviewServices(onOpenUrl: (url: string) => void): PreviewServices {
   const clock = createDeviceClock(deviceLifecycle);
-  const syncAddress = process.env.EXPO_PUBLIC_SYNC_URL;
   return {
     clock,
     lifecycle: deviceLifecycle,
@@ -50,9 +65,6 @@ export function createPreviewServices(onOpenUrl: (url: string) => void): Preview
     createUuid: randomUUID,
     getRandomBytes,
     secrets: browserSecretStore,
-    defaultSyncAddress: syncAddress || MEMORY_SYNC_ADDRESS,
-    createSyncTransport: syncAddress
-      ? createHttpSyncTransport
-      : createMemorySyncServer().createTransport,
+    ...createSyncServices(),
   };
 }

@@ -5,7 +5,11 @@ import { formatClockTime } from './date-text';
 import type { Localization } from './localization';
 import { formatDoseQuantity } from './therapy-text';
 
-export type ReminderTextContext = { localization: Localization; timeZone: string };
+export type ReminderTextContext = {
+  localization: Localization;
+  timeZone: string;
+  isSyncEnabled: boolean;
+};
 
 export function getNotificationLabels({ t }: Localization): NotificationLabels {
   return {
@@ -20,7 +24,7 @@ export function getNotificationLabels({ t }: Localization): NotificationLabels {
 
 export function createNotificationPayload(
   subject: ReminderSubject,
-  { localization, timeZone }: ReminderTextContext,
+  { localization, timeZone, isSyncEnabled }: ReminderTextContext,
 ): NotificationPayload {
   const { t } = localization;
   if (subject.kind !== 'dose') {
@@ -33,7 +37,7 @@ export function createNotificationPayload(
   return {
     subject,
     title: t('notifications.dose.title', { therapy: subject.therapyName, name: subject.petName }),
-    body: t('notifications.dose.body', {
+    body: t(isSyncEnabled ? 'notifications.dose.bodyWithSync' : 'notifications.dose.body', {
       quantity: formatDoseQuantity(subject, localization),
       time: formatClockTime(Date.parse(subject.scheduledAt), timeZone, localization),
     }),

@@ -5,7 +5,7 @@ import type { BaseRecord } from '@/data/record';
 
 import { isLiveRecord } from './records';
 
-function stringifyWithSortedKeys(record: BaseRecord): string {
+export function stringifyWithSortedKeys(record: object): string {
   return JSON.stringify(record, (_key, value) =>
     isPlainObject(value)
       ? Object.fromEntries(sortBy(Object.entries(value), ([key]) => key))

@@ -7,6 +7,14 @@ import { petSchema } from '@/data/pet';
 import { DEFAULT_SETTINGS, settingsSchema } from '@/data/settings';
 import type { StoredState } from '@/data/stored-state';
 import { symptomSchema } from '@/data/symptom';
+import {
+  INITIAL_SKIPPED_RECORDS,
+  INITIAL_SYNC_QUEUE,
+  INITIAL_SYNC_STATE,
+  skippedRecordsSchema,
+  syncQueueSchema,
+  syncStateSchema,
+} from '@/data/sync';
 import { therapySchema } from '@/data/therapy';
 import { effectRatingSchema, sideEffectSchema } from '@/data/therapy-effects';
 import { weightEntrySchema } from '@/data/weight';
@@ -49,6 +57,8 @@ export type StorageFormat = {
 export const STORAGE_FORMAT: StorageFormat = {
   tables: {
     settings: { layout: 'single', schema: settingsSchema, initialValue: DEFAULT_SETTINGS },
+    // Before the records, so that no change is stored without its queue entry.
+    syncQueue: { layout: 'single', schema: syncQueueSchema, initialValue: INITIAL_SYNC_QUEUE },
     pets: { layout: 'flat', schema: petSchema },
     checkIns: { layout: 'partitioned', schema: checkInSchema, owner: PET_OWNER },
     weights: { layout: 'partitioned', schema: weightEntrySchema, owner: PET_OWNER },
@@ -58,6 +68,13 @@ export const STORAGE_FORMAT: StorageFormat = {
     doseLogs: { layout: 'partitioned', schema: doseLogSchema, owner: THERAPY_OWNER },
     effectRatings: { layout: 'partitioned', schema: effectRatingSchema, owner: THERAPY_OWNER },
     sideEffects: { layout: 'partitioned', schema: sideEffectSchema, owner: THERAPY_OWNER },
+    skippedRecords: {
+      layout: 'single',
+      schema: skippedRecordsSchema,
+      initialValue: INITIAL_SKIPPED_RECORDS,
+    },
+    // Last, so that the sync token is stored only after the records that it covers.
+    sync: { layout: 'single', schema: syncStateSchema, initialValue: INITIAL_SYNC_STATE },
   } satisfies Record<keyof StoredState, TableDefinition>,
   migrations: [moveWeightToHistory],
 };

@@ -1,10 +1,11 @@
 import type { BaseRecord, PartitionedTable, RecordTable } from '@/data/record';
-import type { StoredState } from '@/data/stored-state';
+import type { LocalState, StoredState } from '@/data/stored-state';
+import { isLiveRecord } from '@/lib/rules/records';
 
 import { type Row, type StateTree, STORAGE_FORMAT, type TableDefinition } from './format';
 import { listChangedRows } from './state-rows';
 
-export type RecordTableName = Exclude<keyof StoredState, 'settings'>;
+export type RecordTableName = Exclude<keyof StoredState, keyof LocalState>;
 export type RecordTableDefinition = Exclude<TableDefinition, { layout: 'single' }>;
 
 /** Only a partitioned table has `ownerId` and `month`. A record never changes its location. */
@@ -32,6 +33,13 @@ export function isRecordTableName(name: string): name is RecordTableName {
 /** A string that is unique to `location`. */
 export function getLocationKey({ table, ownerId, month, id }: RecordLocation): string {
   return month === undefined ? `${table}/${id}` : `${table}/${ownerId}/${month}/${id}`;
+}
+
+export function parseLocationKey(key: string): RecordLocation {
+  const [table, ...path] = key.split('/') as [RecordTableName, ...string[]];
+  if (RECORD_TABLES[table].layout === 'flat') return { table, id: path[0] };
+  const [ownerId, month, id] = path;
+  return { table, ownerId, month, id };
 }
 
 /** Undefined for a table without an owner, and for a flat table's tombstone, which names none. */
@@ -81,4 +89,11 @@ export function findStoredRecord(
   return ownerId === undefined || month === undefined
     ? (state[table] as RecordTable<BaseRecord>)[id]
     : (state[table] as PartitionedTable<BaseRecord>)[ownerId]?.[month]?.[id];
+}
+
+/** Whether `located` is a live pet or therapy of which `state` holds a tombstone. */
+export function isOwnerRevival(state: StoredState, located: LocatedRecord): boolean {
+  if (RECORD_TABLES[located.table].layout !== 'flat') return false;
+  const stored = findStoredRecord(state, located);
+  return stored !== undefined && !isLiveRecord(stored) && isLiveRecord(located.record);
 }

@@ -29,7 +29,13 @@ export type RecordWrites = {
   sideEffects?: PartitionWrite<SideEffect>[];
 };
 
+/** Only `local` writes are queued for sync. */
+export type WriteOrigin = 'local' | 'sync';
+
 /** The only action that changes a record. Thunks compute the writes; reducers only store them. */
-export const recordsWritten = createAction<RecordWrites>('records/written');
+export const recordsWritten = createAction(
+  'records/written',
+  (writes: RecordWrites, origin: WriteOrigin = 'local') => ({ payload: writes, meta: { origin } }),
+);
 
 export const allDataDeleted = createAction('records/allDeleted');

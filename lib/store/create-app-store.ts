@@ -11,6 +11,7 @@ import type { Services } from '@/lib/services';
 import { rootReducer, type RootState } from './root-reducer';
 import { createStorageController } from './storage-controller';
 import type { StoreServices } from './storage-thunks';
+import { syncQueueMiddleware } from './sync/queue-middleware';
 
 export type AppDispatch = ThunkDispatch<RootState, StoreServices, UnknownAction>;
 export type AppStore = { dispatch: AppDispatch } & Store<RootState>;
@@ -27,7 +28,7 @@ export function createAppStore(services: Services): AppStore {
         // In development, these checks would walk the whole history on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(syncQueueMiddleware),
   });
   storageController.start(store);
   return store;

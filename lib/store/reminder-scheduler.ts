@@ -16,6 +16,7 @@ import { reminderStatusChanged } from './reminders-slice';
 import type { RootState } from './root-reducer';
 import { selectLivingPets } from './selectors/pets';
 import { selectCheckInReminderInput, selectReminderPlanInput } from './selectors/reminders';
+import { selectIsSyncEnabled } from './selectors/sync';
 import { selectStorageStatus } from './storage-slice';
 
 /** A plan is renewed when its first dose frees a slot, and at midnight for the check-in reminder. */
@@ -40,6 +41,7 @@ function hasRelevantChange(previous: RootState, state: RootState, today: string)
     state.settings.language !== previous.settings.language ||
     state.reminders.generation !== previous.reminders.generation ||
     selectStorageStatus(state) !== selectStorageStatus(previous) ||
+    selectIsSyncEnabled(state) !== selectIsSyncEnabled(previous) ||
     selectCheckInReminderInput(state, today)?.isCompleteToday !==
       selectCheckInReminderInput(previous, today)?.isCompleteToday
   );
@@ -86,7 +88,11 @@ export function startReminderScheduler(store: AppStore, services: Services): Uns
     store.dispatch(reminderStatusChanged({ permission, hasPlannedReminders: plan.length > 0 }));
     await reconciler.applyPlan({
       plan,
-      textContext: { localization, timeZone: time.timeZone },
+      textContext: {
+        localization,
+        timeZone: time.timeZone,
+        isSyncEnabled: selectIsSyncEnabled(state),
+      },
       isPermissionGranted: permission === 'granted',
       shouldKeep: (subject) => isAwaitingResponse(subject, input),
       isSuperseded: () => isSuperseded,

@@ -13,6 +13,7 @@ import type { RecordWrites } from './actions';
 import { remindersSlice } from './reminders-slice';
 import { settingsSlice } from './settings-slice';
 import { storageSlice } from './storage-slice';
+import { skippedRecordsSlice, syncActivitySlice, syncQueueSlice, syncSlice } from './sync/slices';
 import { createPartitionedTableReducer, createTableReducer } from './table-reducers';
 
 const getPetWrites = (writes: RecordWrites): RecordWrites['pets'] => writes.pets;
@@ -22,6 +23,10 @@ export const rootReducer = combineReducers({
   storage: storageSlice.reducer,
   reminders: remindersSlice.reducer,
   settings: settingsSlice.reducer,
+  sync: syncSlice.reducer,
+  syncQueue: syncQueueSlice.reducer,
+  syncActivity: syncActivitySlice.reducer,
+  skippedRecords: skippedRecordsSlice.reducer,
   pets: createTableReducer<Pet>(getPetWrites),
   checkIns: createPartitionedTableReducer<CheckIn>((writes) => writes.checkIns, getPetWrites),
   weights: createPartitionedTableReducer<WeightEntry>((writes) => writes.weights, getPetWrites),

@@ -4,10 +4,12 @@ import { getToday } from '@/lib/clock';
 import type { Services } from '@/lib/services';
 import type { RecoveryOptions } from '@/lib/storage/load-state';
 import { listAppKeys, readRawRows } from '@/lib/storage/raw-rows';
+import { deleteCredentials } from '@/lib/sync/credentials';
 
 import type { RootState } from './root-reducer';
 import type { StorageController } from './storage-controller';
-import { selectReadFailure } from './storage-slice';
+import { selectReadFailure, selectStorageStatus } from './storage-slice';
+import { resetSyncProgress } from './sync/reset-progress';
 
 export type StoreServices = Services & { storageController: StorageController };
 
@@ -24,9 +26,11 @@ export function retryStorageRead(): StorageThunk {
 
 /** Loads the readable rows and quarantines the rest. Does nothing for any other failure. */
 export function continueWithReadableRows(recovery: RecoveryOptions): StorageThunk {
-  return async (_dispatch, getState, { storageController }) => {
+  return async (dispatch, getState, { storageController }) => {
     if (selectReadFailure(getState())?.cause !== 'damaged_rows') return;
     await storageController.reload(recovery);
+    // The cloud copy can replace a damaged row, and the sync queue may itself be one.
+    dispatch(resetSyncProgress());
     await storageController.flush();
   };
 }
@@ -41,9 +45,12 @@ export function retryStorageWrite(): StorageThunk {
   return flushStorage();
 }
 
-/** Empties the state at once, then removes every row and photo. Needs the status `ready`. */
+/** Empties the state at once, then removes every row, photo and secret. Needs the status `ready`. */
 export function deleteAllData(): StorageThunk {
-  return (_dispatch, _getState, { storageController }) => storageController.deleteAllData();
+  return async (_dispatch, getState, { secrets, storageController }) => {
+    if (selectStorageStatus(getState()) !== 'ready') return;
+    await Promise.all([storageController.deleteAllData(), deleteCredentials(secrets)]);
+  };
 }
 
 /** Shares the text of every row. Rejects when the storage is unavailable or sharing fails. */

@@ -32,9 +32,8 @@ test('does not execute a request while errorCode is set', async () => {
 test('executes a request whose response is lost', async () => {
   const { first } = await pairDevices(createDevice);
 
-  network.shouldLoseResponses = true;
+  network.lostResponseOperations = ['push'];
   await expect(first.push([createRecord(1)], null)).rejects.toMatchObject({ code: 'unreachable' });
-  network.shouldLoseResponses = false;
 
   expect((await first.pull(null)).records).toEqual([createRecord(1)]);
 });

@@ -2,12 +2,13 @@ import { alertsFlow } from './alerts';
 import { backupFlow } from './backup';
 import { checkInFlow } from './check-in';
 import { firstRunFlow } from './first-run';
-import { insightsFlow } from './insights';
 import { healthFlow } from './health';
+import { insightsFlow } from './insights';
 import { recoveryFlow } from './recovery';
 import { remindersFlow } from './reminders';
 import { reportsFlow } from './reports';
 import { settingsFlow } from './settings';
+import { syncFailuresFlow, syncFlow } from './sync';
 import { therapiesFlow } from './therapies';
 import { therapyLifecycleFlow } from './therapy-lifecycle';
 
@@ -23,5 +24,7 @@ export const FLOWS = [
   reportsFlow,
   settingsFlow,
   backupFlow,
+  syncFlow,
+  syncFailuresFlow,
   recoveryFlow,
 ];

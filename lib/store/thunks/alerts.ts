@@ -1,6 +1,7 @@
 import maxBy from 'lodash/maxBy';
 
 import type { Alert } from '@/data/alert';
+import { RECORD_DATE_RANGE } from '@/data/record';
 import { getToday } from '@/lib/clock';
 import {
   type AlertChange,
@@ -67,10 +68,21 @@ export function reconcilePetHealthAlerts(petId: string): AppThunk {
 /** Recomputes alerts that were lost if the app was killed between a record's row and theirs. */
 export function reconcileRecentAlerts(): AppThunk {
   return (dispatch, getState, { clock }) => {
+    // The alerts of an interrupted pull are still on the server, with the owner's responses.
+    if (getState().syncQueue.incompleteMergeCount > 0) return;
     const range = getCreatableRange(getToday(clock));
     for (const pet of selectPets(getState())) {
       const lastSaved = maxBy(selectCheckInsInRange(getState(), pet.id, range), 'updatedAt');
       if (lastSaved) dispatch(reconcilePetAlerts(pet.id, lastSaved.date));
+      dispatch(reconcilePetHealthAlerts(pet.id));
+    }
+  };
+}
+
+export function reconcileAllAlerts(): AppThunk {
+  return (dispatch, getState) => {
+    for (const pet of selectPets(getState())) {
+      dispatch(reconcilePetAlerts(pet.id, RECORD_DATE_RANGE.startDate));
       dispatch(reconcilePetHealthAlerts(pet.id));
     }
   };

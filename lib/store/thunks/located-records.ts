@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import mapValues from 'lodash/mapValues';
 import min from 'lodash/min';
@@ -22,7 +23,8 @@ import {
   type RecordTableName,
 } from '@/lib/storage/located-records';
 
-import { recordsWritten, type RecordWrites } from '../actions';
+import { recordsWritten, type RecordWrites, type WriteOrigin } from '../actions';
+import { keysEnqueued } from '../sync/slices';
 import type { AppThunk } from '../types';
 import { reconcilePetAlerts, reconcilePetHealthAlerts } from './alerts';
 
@@ -92,12 +94,18 @@ function reconcileWrittenPet(
  * Writes validated records, given in any order, in one action, then reconciles the alerts of their
  * pets. It compares no versions: the caller selects the records, for example with `isNewerRecord`.
  */
-export function applyLocatedRecords(records: LocatedRecord[]): AppThunk {
+export function applyLocatedRecords(
+  records: LocatedRecord[],
+  origin: WriteOrigin = 'local',
+): AppThunk {
   return (dispatch, getState) => {
     if (records.length === 0) return;
     const previousState = getState();
     const writes = cascadeDeletions(previousState, records);
-    dispatch(recordsWritten(groupWritesByTable(writes)));
+    dispatch(recordsWritten(groupWritesByTable(writes), origin));
+    // The server lacks the tombstones that the cascade added to pulled records.
+    const addedTombstones = origin === 'sync' ? difference(writes, records) : [];
+    if (addedTombstones.length > 0) dispatch(keysEnqueued(addedTombstones.map(getLocationKey)));
 
     const writesByOwnerId = groupBy(writes, 'ownerId');
     for (const pet of listLiveRecords(getState().pets)) {

@@ -19,8 +19,8 @@ export type FakeSyncNetwork = {
   requests: SyncRequestLogEntry[];
   /** While set, requests reject with this code and do not reach the server. */
   errorCode: SyncErrorCode | null;
-  /** While true, the server executes each request, which then rejects with `unreachable`. */
-  shouldLoseResponses: boolean;
+  /** The server executes these operations, which then reject with `unreachable`. */
+  lostResponseOperations: (keyof SyncTransport)[];
   /** Delays the responses to later requests until the returned function is called. */
   delayResponses(): () => void;
 };
@@ -44,8 +44,11 @@ export function createFakeSyncNetwork(server = createMemorySyncServer()): FakeSy
       );
     }
     const response = await execute().finally(() => responseDelay);
-    if (network.shouldLoseResponses) {
-      throw new SyncError('unreachable', 'Response dropped: shouldLoseResponses is true.');
+    if (network.lostResponseOperations.includes(entry.operation)) {
+      throw new SyncError(
+        'unreachable',
+        `Response dropped: ${entry.operation} is in lostResponseOperations.`,
+      );
     }
     return response;
   }
@@ -54,7 +57,7 @@ export function createFakeSyncNetwork(server = createMemorySyncServer()): FakeSy
     server,
     requests: [],
     errorCode: null,
-    shouldLoseResponses: false,
+    lostResponseOperations: [],
 
     delayResponses() {
       let releaseResponses = () => {};
