@@ -28,6 +28,8 @@ export function AlertCard({ alert }: { alert: Alert }): ReactNode {
   const { title, message } = formatAlert(alert, pet, localization);
   const { icon, tone } = getAlertAppearance(alert);
   const isOpen = alert.state !== 'resolved' && !pet.deceasedDate;
+  // Every `consult_vet` message urges the owner to get help, which is too late once the pet has died.
+  const showsMessage = !pet.deceasedDate || alert.severity !== 'consult_vet';
 
   // The card has no `aria-label`, because TalkBack would read that instead of the card's text.
   return (
@@ -42,7 +44,7 @@ export function AlertCard({ alert }: { alert: Alert }): ReactNode {
         <AppText variant="subtitle" role="heading">
           {title}
         </AppText>
-        <AppText color="textSecondary">{message}</AppText>
+        {showsMessage && <AppText color="textSecondary">{message}</AppText>}
       </Column>
       {alert.state === 'acknowledged' && (
         <IconLabel icon="eye-check-outline" text={t('alerts.acknowledged')} />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { ChoiceSheet } from '@/components/ChoiceSheet';
 import { Column } from '@/components/Stack';
@@ -23,8 +24,15 @@ export function CheckInDateChip({ date, onSelect }: Props): ReactNode {
   const { openSheet } = useSheet();
   const today = useToday();
   const store = useAppStore();
-  const petId = useCurrentPet().id;
+  const { id: petId, deceasedDate } = useCurrentPet();
   const label = formatNamedDate(date, today, localization);
+  if (deceasedDate) {
+    return (
+      <AppText variant="label" align="center">
+        {label}
+      </AppText>
+    );
+  }
 
   function openDateSheet(): void {
     const choices = listDates(getCreatableRange(today))

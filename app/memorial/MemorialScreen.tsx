@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { AppText } from '@/components/AppText';
@@ -12,6 +12,7 @@ import { Column, Row } from '@/components/Stack';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
 import { useAppDispatch } from '@/hooks/useAppStore';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { updatePet } from '@/lib/store/thunks/pets';
 
 import { MemorialPortrait } from './MemorialPortrait';
@@ -31,13 +32,18 @@ export function MemorialScreen({ navigation }: ScreenProps<'Memorial'>): ReactNo
   const today = useToday();
   const pet = useCurrentPet();
   const { name } = pet;
-  const { control, handleSubmit } = useForm({
+  // Fixed at mount, so that saving does not relabel the buttons while the screen closes.
+  const [isCorrection] = useState(pet.deceasedDate !== undefined);
+  const { control, formState, handleSubmit } = useForm({
     defaultValues: { deceasedDate: pet.deceasedDate ?? today },
   });
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit((changes) => {
     dispatch(updatePet(pet.id, changes));
-    navigation.popTo('Pet', { petId: pet.id, screen: 'Dashboard' });
+    disableDiscardGuard();
+    if (isCorrection) navigation.goBack();
+    else navigation.popTo('Pet', { petId: pet.id, screen: 'Dashboard' });
   });
 
   return (
@@ -47,11 +53,15 @@ export function MemorialScreen({ navigation }: ScreenProps<'Memorial'>): ReactNo
         footer={
           <>
             <Button
-              label={pet.deceasedDate ? t('common.save') : t('memorial.confirm', { name })}
+              label={isCorrection ? t('common.save') : t('memorial.confirm', { name })}
               variant="tonal"
               onPress={submitForm}
             />
-            <Button label={t('memorial.notNow')} variant="plain" onPress={navigation.goBack} />
+            <Button
+              label={isCorrection ? t('common.cancel') : t('memorial.notNow')}
+              variant="plain"
+              onPress={navigation.goBack}
+            />
           </>
         }
       >

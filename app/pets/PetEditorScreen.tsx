@@ -77,7 +77,8 @@ export function PetEditorScreen({ route, navigation }: ScreenProps<'PetEditor'>)
   function confirmDelete({ id, name, deceasedDate }: Pet): void {
     const memorialAlternative = {
       label: t('memorial.deleteAlternative', { name }),
-      onPress: () => navigation.navigate('Memorial', { petId: id }),
+      // `replace` makes a dirty form ask now, and not after the owner has confirmed the death.
+      onPress: () => navigation.replace('Memorial', { petId: id }),
     };
     requestConfirmation({
       title: t('petEditor.deleteTitle', { name }),
@@ -129,7 +130,7 @@ export function PetEditorScreen({ route, navigation }: ScreenProps<'PetEditor'>)
               label={t('petEditor.birthDate')}
               initialDate={`${addMonths(getMonth(today), -TYPICAL_AGE_MONTHS)}-01`}
               minimumDate={MIN_BIRTH_DATE}
-              maximumDate={today}
+              maximumDate={pet?.deceasedDate ?? today}
               isOptional
             />
             <TextField

@@ -50,7 +50,7 @@ export function ConditionsCard(): ReactNode {
     <ProfileCard
       icon="clipboard-pulse-outline"
       title={t('conditions.caption')}
-      emptyMessage={t('conditions.message')}
+      emptyMessage={t(pet.deceasedDate ? 'conditions.noneRecorded' : 'conditions.message')}
       onEdit={() => openSheet(<ConditionsSheet pet={pet} />)}
     >
       {pet.conditions && <AppText>{pet.conditions}</AppText>}

@@ -27,6 +27,9 @@ export function ReportSummaryCard({ range }: { range: DateRange }): ReactNode {
     selectReportCounts(state, pet, range),
   );
 
+  const emptyHistoryHint = pet.deceasedDate
+    ? t('reports.deceasedHint', { name: pet.name })
+    : t('reports.emptyHistoryHint');
   // A date axis needs two days.
   const chartRange = range.startDate === range.endDate ? getTrailingRange(range.endDate, 2) : range;
   const tiles = [
@@ -47,7 +50,7 @@ export function ReportSummaryCard({ range }: { range: DateRange }): ReactNode {
         <EmptyState
           artwork={<IconCircle icon="calendar-blank-outline" tone="good" size={72} />}
           title={t('reports.noCheckIns')}
-          message={hasHistory ? t('reports.emptyRangeHint') : t('reports.emptyHistoryHint')}
+          message={hasHistory ? t('reports.emptyRangeHint') : emptyHistoryHint}
         />
       )}
     </Card>

@@ -85,7 +85,11 @@ function SymptomForm({ symptom }: { symptom: Symptom | undefined }): ReactNode {
 
   return (
     <ScreenBody footer={footer}>
-      <SectionCaption icon="alert-outline" color="poor" title={t('symptoms.urgentCaption')} />
+      <SectionCaption
+        icon="alert-outline"
+        color="poor"
+        title={t(pet.deceasedDate ? 'symptoms.urgent' : 'symptoms.urgentCaption')}
+      />
       <UrgentSignList signs={urgentSigns} selectedSigns={field.value} onChange={selectSigns} />
       <SectionCaption icon="eye-outline" title={t('symptoms.routineCaption')} />
       <SignChips signs={routineSigns} selectedSigns={field.value} onChange={selectSigns} />

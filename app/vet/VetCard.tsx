@@ -20,6 +20,7 @@ export function VetCard(): ReactNode {
   const { callVet, emailVet, callNumber } = useVetContact(pet);
   const { vetName, vetPhone, vetEmail, emergencyPhone } = pet;
   const isReachable = Boolean(vetPhone ?? vetEmail ?? emergencyPhone);
+  if (pet.deceasedDate && !isReachable) return null;
 
   function openEditor(): void {
     openSheet(<VetContactSheet pet={pet} />);

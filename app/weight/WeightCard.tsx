@@ -35,13 +35,15 @@ export function WeightCard(): ReactNode {
         action={weights.length > 0 ? seeAllAction : undefined}
       />
       <WeightSummary weights={weights.slice(-RECENT_ENTRY_COUNT)} />
-      <Button
-        label={t('weights.add')}
-        icon="plus"
-        variant="tonal"
-        size="small"
-        onPress={() => openSheet(<WeightSheet pet={pet} />)}
-      />
+      {!pet.deceasedDate && (
+        <Button
+          label={t('weights.add')}
+          icon="plus"
+          variant="tonal"
+          size="small"
+          onPress={() => openSheet(<WeightSheet pet={pet} />)}
+        />
+      )}
     </Card>
   );
 }

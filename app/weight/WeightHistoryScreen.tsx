@@ -76,11 +76,13 @@ export function WeightHistoryScreen(): ReactNode {
       <Card>
         <WeightSummary weights={weights} />
       </Card>
-      <Button
-        label={t('weights.add')}
-        icon="plus"
-        onPress={() => openSheet(<WeightSheet pet={pet} />)}
-      />
+      {!pet.deceasedDate && (
+        <Button
+          label={t('weights.add')}
+          icon="plus"
+          onPress={() => openSheet(<WeightSheet pet={pet} />)}
+        />
+      )}
     </Column>
   );
 

@@ -11,14 +11,20 @@ import { formatWeight } from '@/lib/i18n/health-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { convertFromKg, getWeightAxis } from '@/lib/rules/weights';
 
+import { useCurrentPet } from '../navigation/CurrentPetContext';
+
 /** The latest weight, its change since the first of `weights`, and their chart. */
 export function WeightSummary({ weights }: { weights: WeightEntry[] }): ReactNode {
   const localization = useLocalization();
   const { t, formatNumber, weightUnit } = localization;
   const today = useToday();
+  const { deceasedDate } = useCurrentPet();
   const first = weights.at(0);
   const latest = weights.at(-1);
-  if (!first || !latest) return <AppText color="textSecondary">{t('weights.empty')}</AppText>;
+  if (!first || !latest) {
+    const message = t(deceasedDate ? 'weights.noneRecorded' : 'weights.empty');
+    return <AppText color="textSecondary">{message}</AppText>;
+  }
 
   const hasHistory = first.date !== latest.date;
   const changeKg = latest.weightKg - first.weightKg;

@@ -5,11 +5,11 @@ import { FIXED_LAYOUT_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
 import { addDays, countDaysBetween } from '@/lib/rules/calendar-date';
+import type { ValueAxis } from '@/lib/rules/chart-axis';
 
 import { AppText } from '../AppText';
 import { type ChartGeometry, PLOT_HEIGHT } from './chart-geometry';
 
-export const Y_AXIS_WIDTH = 26;
 export const X_AXIS_HEIGHT = 22;
 
 type Props = {
@@ -21,6 +21,13 @@ type Props = {
 const LABEL_WIDTH = 100;
 const MIN_MIDDLE_LABEL_X = 84;
 const DAYS_PER_YEAR = 365;
+const Y_LABEL_GAP = 8;
+/** Enough for one digit of an axis label at `FIXED_LAYOUT_FONT_SCALE`. */
+const DIGIT_WIDTH = 9;
+
+export function getYAxisWidth({ ticks }: ValueAxis): number {
+  return Y_LABEL_GAP + DIGIT_WIDTH * Math.max(...ticks.map((tick) => String(tick).length));
+}
 
 function AxisLabel({ style, ...textProps }: ComponentProps<typeof AppText>): ReactNode {
   return (
@@ -62,7 +69,10 @@ export function ChartAxisLabels({ geometry, endDate }: Props): ReactNode {
         <AxisLabel
           key={tick}
           align="right"
-          style={{ left: -LABEL_WIDTH - 8, top: getY(tick) - TEXT_VARIANTS.axis.lineHeight / 2 }}
+          style={{
+            left: -LABEL_WIDTH - Y_LABEL_GAP,
+            top: getY(tick) - TEXT_VARIANTS.axis.lineHeight / 2,
+          }}
         >
           {formatNumber(tick)}
         </AxisLabel>

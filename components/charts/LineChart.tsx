@@ -16,7 +16,7 @@ import type { ProjectedPoint } from '@/lib/rules/projection';
 import type { TherapyMarker } from '@/lib/rules/therapy-markers';
 
 import { createChartGeometry, PLOT_HEIGHT } from './chart-geometry';
-import { ChartAxisLabels, X_AXIS_HEIGHT, Y_AXIS_WIDTH } from './ChartAxisLabels';
+import { ChartAxisLabels, getYAxisWidth, X_AXIS_HEIGHT } from './ChartAxisLabels';
 import { ChartMarkerLabels, ChartMarkerLegend } from './ChartMarkers';
 import { ChartTooltip } from './ChartTooltip';
 import { LinePlot } from './LinePlot';
@@ -94,7 +94,7 @@ export function LineChart(props: LineChartProps): ReactNode {
 
   return (
     <View accessible role="img" aria-label={formatSummary(props, localization)}>
-      <View style={styles.chart}>
+      <View style={[styles.chart, { paddingLeft: getYAxisWidth(axis) }]}>
         <ChartMarkerLabels groups={markerGroups} width={width} />
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View
@@ -134,6 +134,6 @@ export function LineChart(props: LineChartProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chart: { paddingLeft: Y_AXIS_WIDTH, paddingBottom: X_AXIS_HEIGHT },
+  chart: { paddingBottom: X_AXIS_HEIGHT },
   plot: { height: PLOT_HEIGHT },
 });

@@ -1,6 +1,5 @@
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
-import sortBy from 'lodash/sortBy';
 
 import type { Alert } from '@/data/alert';
 import { type CheckIn, MAX_TOTAL } from '@/data/check-in';
@@ -15,6 +14,7 @@ import {
   getMonitoredScore,
   isMoreSevere,
   isOpenAlert,
+  sortByMergePriority,
 } from './alert-records';
 import { selectScope } from './alert-scope';
 import { createTimeline, listOccurrences } from './alert-timeline';
@@ -41,9 +41,6 @@ type ReconcileInput = {
 type ResolveInput = { alert: Alert; checkIns: CheckIn[]; today: string; nowMs: number };
 
 type AlertStatus = Pick<Alert, 'state' | 'resolvedBy' | 'resolvedDate' | 'resolvedCheckIn'>;
-
-/** When alerts merge, the one that is kept has the earliest of these states, then the lowest id. */
-const STATE_PRIORITY: Alert['state'][] = ['new', 'acknowledged', 'resolved'];
 
 /**
  * The writes that bring the stored alerts in line with the check-ins and the owner's actions.
@@ -100,10 +97,7 @@ function listChanges(
   nowMs: number,
 ): AlertChange[] {
   const changes: AlertChange[] = [];
-  const unpairedAlerts = sortBy(storedAlerts, [
-    (alert) => STATE_PRIORITY.indexOf(alert.state),
-    (alert) => alert.id,
-  ]);
+  const unpairedAlerts = sortByMergePriority(storedAlerts);
 
   // Newest first: when a correction splits an episode, the latest part keeps the stored alert.
   for (const episode of [...episodes].reverse()) {

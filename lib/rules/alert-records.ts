@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 import { type Alert, ALERT_SEVERITIES, type AlertCondition } from '@/data/alert';
 import type { CheckIn } from '@/data/check-in';
 import type { MonthlyPartitions } from '@/data/record';
@@ -6,6 +8,7 @@ import { getMonth } from './calendar-date';
 import { findLiveRecord } from './records';
 
 const ID_DATE_PATTERN = /\d{4}-\d{2}-\d{2}/;
+const STATE_PRIORITY: Alert['state'][] = ['new', 'acknowledged', 'resolved'];
 
 /** The rule and category. A pet has at most one open alert for each key. */
 export function getAlertKey({ rule, category }: AlertCondition): string {
@@ -13,17 +16,17 @@ export function getAlertKey({ rule, category }: AlertCondition): string {
 }
 
 /**
- * Derived from the check-in that raised the alert, so that two phones create the same record.
+ * Derived from the record that raised the alert, so that two phones create the same record.
  * An alert keeps its id when a correction moves its `raisedDate`; a second alert raised on the
  * original date then takes a numeric suffix.
  */
 export function createAlertId(
-  checkIn: CheckIn,
+  { petId, date }: { petId: string; date: string },
   condition: AlertCondition,
   alerts: MonthlyPartitions<Alert>,
 ): string {
-  const partition = alerts[getMonth(checkIn.date)];
-  const baseId = `${checkIn.petId}:${checkIn.date}:${getAlertKey(condition)}`;
+  const partition = alerts[getMonth(date)];
+  const baseId = `${petId}:${date}:${getAlertKey(condition)}`;
   let id = baseId;
   for (let suffix = 2; findLiveRecord(partition, id); suffix += 1) id = `${baseId}:${suffix}`;
   return id;
@@ -35,6 +38,11 @@ export function createAlertId(
  */
 export function getAlertMonth(alert: Alert): string {
   return getMonth(ID_DATE_PATTERN.exec(alert.id)?.[0] ?? alert.raisedDate);
+}
+
+/** When alerts merge, the one that comes first in this order is kept. */
+export function sortByMergePriority(alerts: Alert[]): Alert[] {
+  return sortBy(alerts, [({ state }) => STATE_PRIORITY.indexOf(state), 'id']);
 }
 
 export function isOpenAlert(alert: Alert): boolean {

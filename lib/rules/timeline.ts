@@ -10,17 +10,14 @@ import type { WeightEntry } from '@/data/weight';
 
 import { getCalendarDate, isDateInRange } from './calendar-date';
 import { sliceByDateRange } from './dated-records';
-import { isSameSchedule } from './regimens';
+import { listTherapyMarkers } from './therapy-markers';
 
 export type TimelineEvent = { date: string } & (
   | { kind: 'note'; text: string; measure?: Measure }
   | { kind: 'symptom'; symptom: Symptom }
   | { kind: 'weight'; entry: WeightEntry }
-  | {
-      kind: 'therapy_started' | 'therapy_changed' | 'therapy_ended';
-      therapy: Therapy;
-      regimen: Regimen;
-    }
+  | { kind: 'therapy_started' | 'therapy_changed'; therapy: Therapy; regimen: Regimen }
+  | { kind: 'therapy_ended'; therapy: Therapy }
   | { kind: 'side_effect'; therapy: Therapy; sideEffect: SideEffect }
   | { kind: 'alert'; alert: Alert }
 );
@@ -34,6 +31,8 @@ type TimelineSources = {
   alerts: Alert[];
 };
 
+const MARKER_EVENT_KINDS = { start: 'therapy_started', dose_change: 'therapy_changed' } as const;
+
 function listNoteEvents({ date, notes, measureNotes }: CheckIn): TimelineEvent[] {
   const candidates = [
     { text: notes, measure: undefined },
@@ -44,37 +43,34 @@ function listNoteEvents({ date, notes, measureNotes }: CheckIn): TimelineEvent[]
   );
 }
 
-/** A new cost or time zone alone is no event. */
-function isSamePrescription(left: Regimen, right: Regimen): boolean {
-  return (
-    left.doseAmount === right.doseAmount &&
-    left.doseUnit === right.doseUnit &&
-    isSameSchedule(left, right)
-  );
+/** The last day before each pause. The last regimen's stop is the therapy's `endDate` instead. */
+function listPauseDates({ regimens }: Therapy): string[] {
+  return regimens
+    .slice(0, -1)
+    .flatMap(({ stoppedAt, timeZone }) =>
+      stoppedAt ? [getCalendarDate(Date.parse(stoppedAt) - 1, timeZone)] : [],
+    );
 }
 
-function listTherapyEvents(therapy: Therapy): TimelineEvent[] {
-  const { startDate, endDate } = therapy;
-  const [first, ...steps] = therapy.regimens;
-  const events: TimelineEvent[] = [
-    { kind: 'therapy_started', date: startDate, therapy, regimen: first },
-  ];
-  let previous = first;
+/** Events that share a date are newest first: the end, a start, then the pause before a restart. */
+function listTherapyEvents(therapy: Therapy, range: DateRange): TimelineEvent[] {
+  const { endDate, regimens } = therapy;
+  const isEndedBeforeStart = endDate !== undefined && endDate < regimens[0].effectiveDate;
+  if (isEndedBeforeStart) return [];
 
-  for (const regimen of steps) {
-    const date = regimen.effectiveDate;
-    if (endDate && date > endDate) break;
-    if (previous.stoppedAt) {
-      const stopDate = getCalendarDate(Date.parse(previous.stoppedAt) - 1, previous.timeZone);
-      events.push({ kind: 'therapy_ended', date: stopDate, therapy, regimen: previous });
-      events.push({ kind: 'therapy_started', date, therapy, regimen });
-    } else if (!isSamePrescription(previous, regimen)) {
-      events.push({ kind: 'therapy_changed', date, therapy, regimen });
-    }
-    previous = regimen;
-  }
-  if (endDate) events.push({ kind: 'therapy_ended', date: endDate, therapy, regimen: previous });
-  return events;
+  const createEndEvent = (date: string): TimelineEvent => ({
+    kind: 'therapy_ended',
+    date,
+    therapy,
+  });
+  return [
+    ...(endDate ? [createEndEvent(endDate)] : []),
+    ...listTherapyMarkers([therapy], range).map(({ type, ...marker }) => ({
+      ...marker,
+      kind: MARKER_EVENT_KINDS[type],
+    })),
+    ...listPauseDates(therapy).map(createEndEvent),
+  ];
 }
 
 /** Everything recorded in `range` besides scores and doses, newest first. */
@@ -97,7 +93,7 @@ export function listTimelineEvents(sources: TimelineSources, range: DateRange): 
         sideEffect,
       })),
     ),
-    therapies.flatMap(({ therapy }) => listTherapyEvents(therapy).reverse()),
+    therapies.flatMap(({ therapy }) => listTherapyEvents(therapy, range)),
   ];
   return orderBy(
     events.flat().filter(({ date }) => isDateInRange(date, range)),

@@ -37,7 +37,10 @@ export const healthFlow: Flow = {
     await captureScreen('10-memorial');
     await pressControl(t('memorial.confirm', { name: 'Biscuit' }));
     await captureScreen('11-memorial-dashboard');
+    await pressControl('Biscuit');
+    await captureScreen('12-memorial-profile');
     await pressControl(t('common.back'));
-    await captureScreen('12-memorial-section');
+    await pressControl(t('common.back'));
+    await captureScreen('13-memorial-section');
   },
 };

@@ -1,9 +1,12 @@
+import findLast from 'lodash/findLast';
+
 import { type Symptom, symptomSchema } from '@/data/symptom';
 import { weightEntrySchema } from '@/data/weight';
 import { getToday } from '@/lib/clock';
 import type { SymptomFormOutput } from '@/lib/forms/symptom-form';
 
-import { selectLatestWeight } from '../selectors/health';
+import { selectWeights } from '../selectors/health';
+import { selectPet } from '../selectors/pets';
 import type { AppThunk } from '../types';
 import { reconcilePetHealthAlerts } from './alerts';
 import { createDatedRecordThunks } from './dated-records';
@@ -22,12 +25,12 @@ export const { saveRecord: saveSymptom, deleteRecord: deleteSymptom } = createDa
   reconcileOwner: reconcilePetHealthAlerts,
 });
 
-/** Makes `weightKg` the pet's latest weight, replacing an entry from today if there is one. */
+/** Records `weightKg` for today, or for the pet's `deceasedDate`, replacing that day's last entry. */
 export function setCurrentWeight(petId: string, weightKg: number): AppThunk {
   return (dispatch, getState, { clock }) => {
-    const date = getToday(clock);
-    const latest = selectLatestWeight(getState(), petId);
-    dispatch(saveWeight({ petId, date, weightKg }, latest?.date === date ? latest : undefined));
+    const date = selectPet(getState(), petId)?.deceasedDate ?? getToday(clock);
+    const previous = findLast(selectWeights(getState(), petId), { date });
+    dispatch(saveWeight({ petId, date, weightKg }, previous));
   };
 }
 
