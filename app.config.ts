@@ -43,7 +43,7 @@ const PERMISSION_TEXTS = {
     NSPhotoLibraryUsageDescription:
       'Sunpatch ouvre vos photos pour vous permettre de choisir la photo de profil de votre animal.',
     NSLocalNetworkUsageDescription:
-      'Sunpatch utilise votre réseau local uniquement pour joindre le serveur de synchronisation installé chez vous.',
+      'Sunpatch utilise votre réseau local uniquement pour joindre le serveur de synchro installé chez vous.',
   },
 };
 

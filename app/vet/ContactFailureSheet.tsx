@@ -11,7 +11,7 @@ import type { VetChannel } from '@/lib/forms/vet-contact-form';
 
 type Props = { channel: VetChannel; address: string };
 
-/** Shows the number or e-mail address when no app on the phone can open it. */
+/** Shows the number or email address when no app on the phone can open it. */
 export function ContactFailureSheet({ channel, address }: Props): ReactNode {
   const { t } = useLocalization();
   const showToast = useToast();
