@@ -1,8 +1,7 @@
 import { getCalendars } from 'expo-localization';
 
+import { MINUTE_MS } from '@/lib/rules/durations';
 import type { AppLifecycle, Clock, Unsubscribe } from '@/lib/services';
-
-const MINUTE_MS = 60_000;
 
 /** Hermes caches its time zone, so `Date` and `Intl` can be stale after travel. */
 function readTimeZone(): string {

@@ -3,8 +3,8 @@ import NativeDateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Temporal } from 'temporal-polyfill';
 
+import { getLocalDateTime, resolveDateTime, splitDateTime } from '@/lib/rules/wall-clock';
 import type { Clock, DateTimePicker, InlinePickerProps, PickerRequest } from '@/lib/services';
 
 import { getDeviceLocale } from './locale';
@@ -23,14 +23,11 @@ const REFERENCE_TIME = '12:00';
 const REFERENCE_DATE = '2025-01-15';
 
 function createInstant(date: string, time: string, timeZone: string): Date {
-  return new Date(Temporal.ZonedDateTime.from(`${date}T${time}[${timeZone}]`).epochMilliseconds);
+  return new Date(resolveDateTime(`${date}T${time}`, timeZone));
 }
 
 function formatPickerValue(instant: Date, mode: PickerRequest['mode'], timeZone: string): string {
-  const dateTime = Temporal.Instant.from(instant.toISOString()).toZonedDateTimeISO(timeZone);
-  return mode === 'date'
-    ? dateTime.toPlainDate().toString()
-    : dateTime.toPlainTime().toString({ smallestUnit: 'minute' });
+  return splitDateTime(getLocalDateTime(instant.getTime(), timeZone))[mode];
 }
 
 /**

@@ -1,7 +1,6 @@
 import memoize from 'lodash/memoize';
-import { Temporal } from 'temporal-polyfill';
 
-import { DAY_MS, HOUR_MS } from './durations';
+import { DAY_MS, MINUTE_MS } from './durations';
 
 /** The current instant, and the time zone that the phone is in. */
 export type ZonedTime = { nowMs: number; timeZone: string };
@@ -9,27 +8,57 @@ export type ZonedTime = { nowMs: number; timeZone: string };
 /** From `startMs` up to `endMs`, the time zone is `offsetMs` ahead of UTC. */
 type OffsetPeriod = { startMs: number; endMs: number; offsetMs: number };
 
-const BLOCK_DURATION_MS = 365 * DAY_MS;
+/** Shorter than the time between two clock changes, so a block holds at most one. */
+const BLOCK_DURATION_MS = 14 * DAY_MS;
 
-/** Longer than any daylight-saving shift. */
-const TRANSITION_MARGIN_MS = 3 * HOUR_MS;
-
-function listOffsetPeriods(timeZone: string, blockIndex: number): OffsetPeriod[] {
-  const periods: OffsetPeriod[] = [];
-  let startMs = blockIndex * BLOCK_DURATION_MS - DAY_MS;
-  while (startMs < (blockIndex + 1) * BLOCK_DURATION_MS) {
-    const start = Temporal.Instant.fromEpochMilliseconds(startMs).toZonedDateTimeISO(timeZone);
-    const endMs = start.getTimeZoneTransition('next')?.epochMilliseconds ?? Infinity;
-    periods.push({ startMs, endMs, offsetMs: start.offsetNanoseconds / 1e6 });
-    startMs = endMs;
-  }
-  return periods;
+/**
+ * Returns a function from an instant, on a whole minute, to the UTC offset of `timeZone`. The time
+ * zones of the Temporal polyfill are unsafe on iOS: they need `formatToParts`, and there Hermes
+ * mislabels every part after an empty one, such as the era of the ISO calendar.
+ */
+function createOffsetReader(timeZone: string): (timeMs: number) => number {
+  const wallTimeFormat = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hourCycle: 'h23',
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
+  return memoize((timeMs: number) => {
+    const [month, day, year, hour, minute] = wallTimeFormat.format(timeMs).split(/\D+/).map(Number);
+    return Date.UTC(year, month - 1, day, hour, minute) - timeMs;
+  });
 }
 
-/** The Temporal polyfill is too slow to call per dose, so its offsets are cached by the year. */
-const getBlockReader = memoize((timeZone: string) =>
-  memoize((blockIndex: number) => listOffsetPeriods(timeZone, blockIndex)),
-);
+function listOffsetPeriods(
+  readOffsetMs: (timeMs: number) => number,
+  blockIndex: number,
+): OffsetPeriod[] {
+  const startMs = blockIndex * BLOCK_DURATION_MS;
+  const endMs = startMs + BLOCK_DURATION_MS;
+  const offsetMs = readOffsetMs(startMs);
+  if (readOffsetMs(endMs) === offsetMs) return [{ startMs, endMs, offsetMs }];
+
+  // A binary search for the first minute with the new offset.
+  let [lowMs, highMs] = [startMs, endMs];
+  while (highMs - lowMs > MINUTE_MS) {
+    const middleMs = Math.floor((lowMs + highMs) / 2 / MINUTE_MS) * MINUTE_MS;
+    if (readOffsetMs(middleMs) === offsetMs) lowMs = middleMs;
+    else highMs = middleMs;
+  }
+  return [
+    { startMs, endMs: highMs, offsetMs },
+    { startMs: highMs, endMs, offsetMs: readOffsetMs(endMs) },
+  ];
+}
+
+/** `Intl` is too slow to call per dose, so its offsets are cached by the block. */
+const getBlockReader = memoize((timeZone: string) => {
+  const readOffsetMs = createOffsetReader(timeZone);
+  return memoize((blockIndex: number) => listOffsetPeriods(readOffsetMs, blockIndex));
+});
 
 function getOffsetPeriod(timeMs: number, timeZone: string): OffsetPeriod {
   const periods = getBlockReader(timeZone)(Math.floor(timeMs / BLOCK_DURATION_MS));
@@ -53,13 +82,18 @@ export function formatWallTime(wallTimeMs: number): string {
 export function createWallTimeResolver(timeZone: string): (wallTimeMs: number) => number {
   let period: OffsetPeriod | undefined;
   return (wallTimeMs) => {
-    if (!period || wallTimeMs < period.startMs || wallTimeMs >= period.endMs) {
-      period = getOffsetPeriod(wallTimeMs, timeZone);
+    // No offset reaches a day, so this instant precedes any clock change around `wallTimeMs`.
+    const previousDayMs = wallTimeMs - DAY_MS;
+    if (!period || previousDayMs < period.startMs || previousDayMs >= period.endMs) {
+      period = getOffsetPeriod(previousDayMs, timeZone);
     }
     const timeMs = wallTimeMs - period.offsetMs;
-    if (timeMs >= period.startMs + TRANSITION_MARGIN_MS && timeMs < period.endMs) return timeMs;
-    return Temporal.PlainDateTime.from(formatWallTime(wallTimeMs)).toZonedDateTime(timeZone)
-      .epochMilliseconds;
+    if (timeMs < period.endMs) return timeMs;
+
+    const nextPeriod = getOffsetPeriod(timeMs, timeZone);
+    const nextTimeMs = wallTimeMs - nextPeriod.offsetMs;
+    const isSkipped = getOffsetPeriod(nextTimeMs, timeZone).offsetMs !== nextPeriod.offsetMs;
+    return isSkipped ? timeMs : nextTimeMs;
   };
 }
 
