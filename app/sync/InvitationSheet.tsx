@@ -8,7 +8,6 @@ import { BottomSheet } from '@/components/BottomSheet';
 import { Button, ButtonRow } from '@/components/Button';
 import { FactRow } from '@/components/FactRow';
 import { IconLabel } from '@/components/IconLabel';
-import { Row } from '@/components/Stack';
 import type { Theme } from '@/constants/palette';
 import { RADII } from '@/constants/spacing';
 import { useLocalization } from '@/contexts/LocalizationContext';
@@ -33,13 +32,9 @@ function PairingCodePanel({ code }: Pick<Props, 'code'>): ReactNode {
       style={styles.panel}
     >
       {chunk(code.split('-'), columnCount).map((groups, rowIndex) => (
-        <Row key={rowIndex} gap={0}>
-          {groups.map((group, columnIndex) => (
-            <AppText key={columnIndex} variant="subtitle" align="center" style={styles.group}>
-              {group}
-            </AppText>
-          ))}
-        </Row>
+        <AppText key={rowIndex} variant="subtitle" align="center" style={styles.codeRow}>
+          {groups.join('-')}
+        </AppText>
       ))}
     </View>
   );
@@ -100,5 +95,5 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: RADII.row,
       backgroundColor: colors.surfaceMuted,
     },
-    group: { flex: 1 },
+    codeRow: { letterSpacing: 1 },
   });

@@ -64,12 +64,12 @@ export function JoinScreen({ navigation }: ScreenProps<'SyncJoin'>): ReactNode {
       <ScreenHeader title={t('sync.join.title')} />
       <ScreenBody
         footer={
-          <>
+          <Column gap={8}>
             {errors.root?.message && (
               <Banner icon="cloud-alert-outline" message={errors.root.message} />
             )}
             <Button label={t('sync.join.submit')} isBusy={isSubmitting} onPress={joinGroup} />
-          </>
+          </Column>
         }
       >
         <Column gap={12} align="center">

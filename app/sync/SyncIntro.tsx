@@ -4,6 +4,7 @@ import { AccentTitle } from '@/components/AccentTitle';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { IconCircle } from '@/components/IconCircle';
+import { Illustration } from '@/components/Illustration';
 import { Column, Row } from '@/components/Stack';
 import { useLocalization } from '@/contexts/LocalizationContext';
 
@@ -17,8 +18,9 @@ export function SyncIntro(): ReactNode {
   const { t } = useLocalization();
   return (
     <>
+      <Illustration maxWidth={350} />
       <AccentTitle markup={t('sync.intro.title')} />
-      <Card style={{ gap: 20 }}>
+      <Card>
         {BENEFITS.map(({ key, icon, tone }) => (
           <Row key={key} gap={14} align="flex-start">
             <IconCircle icon={icon} tone={tone} />

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Column } from '@/components/Stack';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectIsPairingLost, selectUsablePairing } from '@/lib/store/selectors/sync';
@@ -27,16 +28,16 @@ export function SyncScreen({ navigation }: ScreenProps<'Sync'>): ReactNode {
   }
 
   const setupButtons = isPairingLost ? (
-    <>
+    <Column gap={8}>
       <Button label={t('sync.join.title')} onPress={openJoinScreen} />
       <Button label={t('sync.startAgain')} variant="tonal" onPress={enableSync} />
       <Button label={t('sync.disable.label')} variant="plain" onPress={disableSync} />
-    </>
+    </Column>
   ) : (
-    <>
+    <Column gap={8}>
       <Button label={t('sync.enable')} icon="cloud-outline" onPress={enableSync} />
       <Button label={t('sync.join.title')} variant="tonal" onPress={openJoinScreen} />
-    </>
+    </Column>
   );
 
   return (

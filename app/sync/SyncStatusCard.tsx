@@ -41,7 +41,7 @@ export function SyncStatusCard(): ReactNode {
       </Column>
       <Row wrap justify="center">
         <Badge icon="clock-outline" tone="neutral" label={lastSyncedText} />
-        {hasQueuedChanges && (
+        {hasQueuedChanges && !isPairingLost && (
           <Badge
             icon="arrow-up"
             tone="fair"

@@ -43,9 +43,10 @@ export function joinSyncGroup(serverUrl: string, secret: Uint8Array): StorageThu
 /** Keeps this phone's records and the cloud copy. */
 export function disableSync(): StorageThunk {
   return async (dispatch, _getState, { secrets }) => {
+    // First, so that a kill cannot leave a usable pairing whose queue was already emptied.
+    await deleteCredentials(secrets);
     dispatch(pairingEnded());
     await dispatch(flushStorage());
-    await deleteCredentials(secrets);
   };
 }
 

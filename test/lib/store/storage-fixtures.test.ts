@@ -109,3 +109,11 @@ test.each(RECORD_TABLE_NAMES)('the fixture of the current version holds %s', asy
 
   expect(listLocatedRecords(state, [table])).not.toEqual([]);
 });
+
+test('rows stored by version 2 open with their pairing and sync queue', async () => {
+  const state = await loadFixture(2);
+  const [, miso] = selectPets(state);
+
+  expect(state.sync.pairing).toMatchObject({ serverUrl: 'https://sync.example' });
+  expect(state.syncQueue.keys).toContain(`pets/${miso.id}`);
+});
