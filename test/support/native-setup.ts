@@ -17,3 +17,6 @@ configure({ asyncUtilTimeout: 30_000 });
 
 // A test that expects an error calls `jest.spyOn(console, 'error').mockImplementation()`.
 failOnConsole({ shouldFailOnWarn: false });
+
+// React captures a stack trace for every element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;

@@ -47,6 +47,8 @@ export async function renderApp({
   pets = [],
   seedStore,
 }: RenderOptions = {}): Promise<RenderedApp> {
+  // Seeding starts a redux-persist interval. A real one would outlive the switch to fake timers.
+  jest.useFakeTimers();
   const services = createTestServices(overrides);
   // The seeding store has its own lifecycle and notifier, so that no later event reaches it.
   const store = await createTestStore(

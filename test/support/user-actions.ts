@@ -78,6 +78,12 @@ export async function saveGuidedCheckIn(scores: Scores): Promise<void> {
   await pressButton('Save');
 }
 
+/** Starts on any tab of the pet. */
+export async function openPetEditor(): Promise<void> {
+  await pressButton(/Open profile$/);
+  await pressButton('Edit pet');
+}
+
 /** Has an effect only under the Android preset. */
 export function pressHardwareBack(): Promise<void> {
   return performAction(() => DeviceEventEmitter.emit('hardwareBackPress'));
