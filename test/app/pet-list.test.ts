@@ -1,0 +1,164 @@
+import { screen } from '@testing-library/react-native';
+
+import { createScores } from '@/test/support/check-in-factory';
+import {
+  renderApp,
+  renderDashboard,
+  renderUnseededApp,
+  restartApp,
+} from '@/test/support/render-app';
+import {
+  fillField,
+  getAlertCard,
+  performAction,
+  pressButton,
+  scoreAllSteps,
+} from '@/test/support/user-actions';
+
+describe('Onboarding', () => {
+  test('explains that data stays on the phone', async () => {
+    await renderUnseededApp();
+
+    expect(screen.getByText('Your data stays on this phone')).toBeOnTheScreen();
+  });
+
+  test('requests no notification permission on Skip', async () => {
+    const { services } = await renderUnseededApp();
+
+    await pressButton('Skip');
+
+    expect(await services.notifier.permission()).toBe('undetermined');
+  });
+
+  test.each(['granted', 'denied'])('opens the Pet List when permission is %s', async (answer) => {
+    const { services } = await renderUnseededApp();
+    services.notifier.setPromptAnswer(answer);
+
+    await pressButton('Allow reminders');
+
+    expect(await services.notifier.permission()).toBe(answer);
+    expect(screen.getByText('Add your first pet')).toBeOnTheScreen();
+  });
+
+  test('opens the Pet List with a message when the permission request rejects', async () => {
+    const { services } = await renderUnseededApp();
+    services.notifier.requestPermission = () => Promise.reject(new Error('Request rejected.'));
+
+    await pressButton('Allow reminders');
+
+    expect(screen.getByText(/^Reminders couldn’t be turned on/)).toBeOnTheScreen();
+    expect(screen.getByText('Add your first pet')).toBeOnTheScreen();
+  });
+
+  test('is not shown again after a restart', async () => {
+    const app = await renderUnseededApp();
+    await pressButton('Skip');
+
+    await restartApp(app);
+
+    expect(screen.getByText('Add your first pet')).toBeOnTheScreen();
+  });
+});
+
+describe('Pet List', () => {
+  test('shows a pet’s name, breed, age and latest total', async () => {
+    await renderApp({ pets: [{ breed: 'Beagle', birthDate: '2013-05-01', totals: [40, 54] }] });
+
+    expect(screen.getByText('Biscuit')).toBeOnTheScreen();
+    expect(screen.getByText('Beagle · 13 years')).toBeOnTheScreen();
+    expect(screen.getByText('54')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [[52, 54, 56], 'Biscuit, Dog, 56 of 70 · Good, Improving'],
+    [[45, 46, 45], 'Biscuit, Dog, 45 of 70 · Fair, Steady'],
+    [[56, 54, 52], 'Biscuit, Dog, 52 of 70 · Good, Declining'],
+    [[60, 52], 'Biscuit, Dog, 52 of 70 · Good'],
+    [[35], 'Biscuit, Dog, 35 of 70 · Poor, 1 new alert'],
+  ])('labels the card for totals %j as "%s"', async (totals, expectedLabel) => {
+    await renderApp({ pets: [{ totals }] });
+
+    expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
+  });
+
+  test('lists a pet added with the floating button last', async () => {
+    await renderApp({ pets: [{ name: 'Miso' }] });
+
+    await pressButton('Add a pet');
+    await fillField('Name', 'Biscuit');
+    await pressButton('Save');
+
+    const cards = screen.getAllByRole('button', { name: /, Dog$/ });
+    expect(cards.map((card) => card.props.accessibilityLabel)).toEqual([
+      'Miso, Dog',
+      'Biscuit, Dog',
+    ]);
+  });
+
+  test('saves a check-in started from a card for that pet only', async () => {
+    await renderApp({ pets: [{ name: 'Biscuit' }, { name: 'Miso' }] });
+
+    await pressButton('Check in for today: Miso');
+    await scoreAllSteps(createScores(56));
+    await pressButton('Save');
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: 'Miso, Dog, 56 of 70 · Good' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Biscuit, Dog' })).toBeOnTheScreen();
+  });
+
+  test('offers a new check-in at midnight', async () => {
+    const { services } = await renderApp({ pets: [{ totals: [56] }] });
+    expect(screen.getByText('Checked in today')).toBeOnTheScreen();
+
+    await performAction(() => services.clock.setTime('2027-03-20T00:00:00+01:00'));
+
+    expect(screen.getByText('Saturday, March 20')).toBeOnTheScreen();
+    expect(screen.getByText('Check in for today')).toBeOnTheScreen();
+  });
+
+  test('leads from a consult_vet notice to the alerts', async () => {
+    await renderApp({ pets: [{ totals: [30, 32, 33] }] });
+
+    await pressButton('Time to talk to your vet');
+
+    expect(screen.getByRole('heading', { name: 'Biscuit’s alerts' })).toBeOnTheScreen();
+  });
+});
+
+describe.each([
+  '<name/>',
+  '<accent>x</accent>',
+  '{{x}}',
+  '{{first}} {{summary}}',
+  '$t(a)',
+  '$t(common.save)',
+  "$& $' $1",
+  'a&b=c',
+  '🐕‍🦺 Bär',
+])('A pet named %s', (name) => {
+  test('keeps its name on the Dashboard and in a check-in step', async () => {
+    await renderDashboard({ name });
+    expect(screen.getByText(`How is ${name} today?`)).toBeOnTheScreen();
+    expect(screen.getByLabelText(`${name}, Dog. Open profile`)).toBeOnTheScreen();
+
+    await pressButton('Start check-in');
+
+    expect(screen.getByText(`How well is ${name} eating?`)).toBeOnTheScreen();
+    expect(screen.getByText(`Does ${name} finish meals without hand-feeding?`)).toBeOnTheScreen();
+  });
+
+  test('keeps its name in an alert and in the email to the vet', async () => {
+    const { services } = await renderDashboard({ name, totals: [35], vetEmail: 'vet@example.com' });
+    await pressButton('Alerts');
+
+    await pressButton('Email vet');
+
+    expect(
+      getAlertCard('A low total').getByText(`${name} scored 35 out of 70`, { exact: false }),
+    ).toBeOnTheScreen();
+    const { searchParams } = new URL(services.links.openedUrls[0]);
+    expect(searchParams.get('subject')).toBe(`An update on ${name}`);
+    expect(searchParams.get('body')).toContain(`I am writing about ${name} (Dog).`);
+  });
+});
