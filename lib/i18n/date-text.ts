@@ -83,7 +83,7 @@ export function formatDuration(durationMs: number, { t }: Localization): string 
   const hourCount = Math.floor((roundedMs - dayCount * DAY_MS) / HOUR_MS);
   const minuteCount = dayCount > 0 ? 0 : (roundedMs % HOUR_MS) / MINUTE_MS;
   return compact([
-    dayCount > 0 && t('durations.days', { count: dayCount }),
+    dayCount > 0 && t('durations.inlineDays', { dayCount }),
     hourCount > 0 && t('durations.hours', { hourCount }),
     minuteCount > 0 && t('durations.minutes', { minuteCount }),
   ]).join(' ');
