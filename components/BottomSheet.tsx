@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -21,6 +21,8 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { AppText } from './AppText';
+import { SheetScrollView } from './SheetScrollView';
+import { Touchable } from './Touchable';
 
 type Props = PropsWithChildren<{
   title: string;
@@ -65,23 +67,24 @@ export function BottomSheet({ title, message, footer, onDismiss, children }: Pro
     return () => subscription.remove();
   }, []);
 
+  // The full-screen view slides, not the panel: an entering animation ends at the position that its
+  // view had on mount, which is behind the keyboard if a field has `autoFocus`.
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
+    <Animated.View
+      entering={SlideInDown.duration(260)}
+      exiting={SlideOutDown.duration(200)}
       style={styles.container}
     >
-      <Pressable
-        role="button"
-        aria-label={t('common.close')}
-        onPress={() => dismissSheet()}
-        style={[styles.backdrop, { minHeight: insets.top + MIN_TOUCH_SIZE }]}
-      />
-      <Animated.View
-        entering={SlideInDown.duration(260)}
-        exiting={SlideOutDown.duration(200)}
-        style={styles.shrink}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.container}
       >
+        <Touchable
+          aria-label={t('common.close')}
+          onPress={() => dismissSheet()}
+          style={[styles.backdrop, { minHeight: insets.top + MIN_TOUCH_SIZE }]}
+        />
         <Animated.View
           role="dialog"
           aria-label={title}
@@ -97,15 +100,15 @@ export function BottomSheet({ title, message, footer, onDismiss, children }: Pro
             </View>
           </GestureDetector>
           <BackgroundColorContext value="surface">
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <SheetScrollView>
               {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
               {children !== undefined && <View style={styles.children}>{children}</View>}
-            </ScrollView>
+            </SheetScrollView>
             {footer && <View style={styles.footer}>{footer}</View>}
           </BackgroundColorContext>
         </Animated.View>
-      </Animated.View>
-    </KeyboardAvoidingView>
+      </KeyboardAvoidingView>
+    </Animated.View>
   );
 }
 
@@ -113,7 +116,6 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     container: { flex: 1 },
     backdrop: { flexGrow: 1 },
-    shrink: { flexShrink: 1 },
     panel: {
       flexShrink: 1,
       borderTopLeftRadius: RADII.card,
@@ -128,7 +130,6 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: RADII.pill,
       backgroundColor: colors.divider,
     },
-    content: { paddingHorizontal: SCREEN_PADDING },
     children: { gap: SECTION_GAP, paddingTop: SECTION_GAP },
     footer: { gap: 8, paddingTop: SECTION_GAP, paddingHorizontal: SCREEN_PADDING },
   });

@@ -10,15 +10,18 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { SheetScrim } from '@/components/SheetScrim';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 type SheetControls = {
   /** Shows `sheet`, an element that renders a `BottomSheet`, above the screen and other sheets. */
   openSheet: (sheet: ReactNode) => void;
-  /** Closes the topmost sheet. */
+  /** Closes the sheet that contains the calling component, and never another one. */
   closeSheet: () => void;
 };
+
+type SheetEntry = { key: string; sheet: ReactNode; controls: SheetControls };
 
 const SheetContext = createContext<SheetControls | null>(null);
 
@@ -27,31 +30,33 @@ const SheetContext = createContext<SheetControls | null>(null);
  * share sheet while a modal is being dismissed.
  */
 export function SheetProvider({ children }: PropsWithChildren): ReactNode {
-  const [stack, setStack] = useState<{ key: string; sheet: ReactNode }[]>([]);
+  const [stack, setStack] = useState<SheetEntry[]>([]);
   const blurTargetRef = useRef<View>(null);
-  const controls = useMemo<SheetControls>(
-    () => ({
-      openSheet(sheet) {
-        Keyboard.dismiss();
-        const entry = { key: uniqueId(), sheet };
-        setStack((entries) => [...entries, entry]);
-      },
-      closeSheet() {
-        Keyboard.dismiss();
-        setStack((entries) => entries.slice(0, -1));
-      },
-    }),
-    [],
-  );
+  const screenControls = useMemo(() => {
+    function createControls(sheetKey?: string): SheetControls {
+      return {
+        openSheet(sheet) {
+          Keyboard.dismiss();
+          const key = uniqueId();
+          setStack((entries) => [...entries, { key, sheet, controls: createControls(key) }]);
+        },
+        closeSheet() {
+          Keyboard.dismiss();
+          setStack((entries) => entries.filter(({ key }) => key !== sheetKey));
+        },
+      };
+    }
+    return createControls();
+  }, []);
 
   return (
-    <SheetContext value={controls}>
+    <SheetContext value={screenControls}>
       <View style={styles.content} aria-hidden={stack.length > 0} collapsable={false}>
         <BlurTargetView ref={blurTargetRef} style={styles.content}>
           {children}
         </BlurTargetView>
       </View>
-      {stack.map(({ key, sheet }, index) => (
+      {stack.map(({ key, sheet, controls }, index) => (
         <View
           key={key}
           style={StyleSheet.absoluteFill}
@@ -59,7 +64,8 @@ export function SheetProvider({ children }: PropsWithChildren): ReactNode {
           collapsable={false}
         >
           <SheetScrim blurTargetRef={blurTargetRef} />
-          {sheet}
+          <SheetContext value={controls}>{sheet}</SheetContext>
+          <DoubleTapGuard />
         </View>
       ))}
     </SheetContext>

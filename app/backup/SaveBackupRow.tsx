@@ -15,18 +15,24 @@ import { selectSettings } from '@/lib/store/settings-slice';
 import { shareBackup } from '@/lib/store/thunks/backup';
 import { waitForPaint } from '@/lib/wait-for-paint';
 
+function NoticeSheet({ title, message }: { title: string; message: string }): ReactNode {
+  const { t } = useLocalization();
+  const { closeSheet } = useSheet();
+  const footer = <Button label={t('common.done')} onPress={closeSheet} />;
+  return <BottomSheet title={title} message={message} footer={footer} />;
+}
+
 export function SaveBackupRow(): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
   const today = useToday();
-  const { openSheet, closeSheet } = useSheet();
+  const { openSheet } = useSheet();
   const showToast = useToast();
   const dispatch = useAppDispatch();
   const { lastBackupDate } = useAppSelector(selectSettings);
 
   function showNotice(title: string, message: string): void {
-    const footer = <Button label={t('common.done')} onPress={closeSheet} />;
-    openSheet(<BottomSheet title={title} message={message} footer={footer} />);
+    openSheet(<NoticeSheet title={title} message={message} />);
   }
 
   async function saveBackup(): Promise<void> {

@@ -58,11 +58,11 @@ function DoseForm({ therapy, entry }: Props): ReactNode {
     logDose(details);
   });
 
-  function submitWithStatus(status: DoseLogStatus): void {
+  function submitWithStatus(status: DoseLogStatus): Promise<void> {
     setValue('status', status);
     // The amount field is hidden for a skipped dose, so its error could not be shown.
     if (status === 'skipped') setValue('doseAmount', defaultValues.doseAmount);
-    void submitForm();
+    return submitForm();
   }
 
   function undoLog(doseLog: DoseLog): void {
