@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import {
   createContext,
   type PropsWithChildren,
@@ -29,7 +30,12 @@ export function LocalizationProvider({ language, weightUnit, children }: Props):
 
   // Android changes its locale settings without restarting the app.
   useEffect(
-    () => lifecycle.subscribe(() => setDeviceLocale(getDeviceLocale())),
+    () =>
+      lifecycle.subscribe(() => {
+        const nextLocale = getDeviceLocale();
+        // A new object with equal values would re-render every screen.
+        setDeviceLocale((locale) => (isEqual(locale, nextLocale) ? locale : nextLocale));
+      }),
     [lifecycle, getDeviceLocale],
   );
 

@@ -5,7 +5,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useSheet } from '@/contexts/SheetContext';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { selectTimeZoneMoves } from '@/lib/store/selectors/doses';
+import { selectHasTimeZoneMove } from '@/lib/store/selectors/doses';
 import { selectSettings } from '@/lib/store/settings-slice';
 
 import { TimeZoneSheet } from './TimeZoneSheet';
@@ -19,7 +19,7 @@ export function TimeZoneBanner({ isAlwaysRelevant = false }: Props): ReactNode {
   const { t } = useLocalization();
   const { openSheet } = useSheet();
   const time = useCurrentTime();
-  const hasMoves = useAppSelector((state) => selectTimeZoneMoves(state, time).length > 0);
+  const hasMoves = useAppSelector((state) => selectHasTimeZoneMove(state, time));
   const isDeclined = useAppSelector(selectSettings).declinedTimeZone === time.timeZone;
   if (!hasMoves || (isDeclined && !isAlwaysRelevant)) return null;
 

@@ -8,7 +8,7 @@ import type { Therapy } from '@/data/therapy';
 
 import { addDays } from './calendar-date';
 
-/** A therapy with all of its live dose logs, ascending by date. */
+/** A therapy with its live dose logs, ascending by date. */
 export type TherapyHistory = { therapy: Therapy; logs: DoseLog[] };
 
 /** The scheduled time, or for an as-needed dose the time given. */

@@ -13,10 +13,14 @@ import {
   type ScheduledDose,
   SEARCH_DURATIONS_MS,
 } from './dose-schedule';
-import { DAYS_PER_WEEK } from './durations';
+import { DAY_MS, DAYS_PER_WEEK } from './durations';
 import { formatTimestamp } from './records';
 import { resolveDateTime } from './wall-clock';
 
+/** An older notification is removed, because a `PetTherapy` may lack the log that answers it. */
+const MAX_NOTIFICATION_AGE_MS = 21 * DAY_MS;
+
+/** `logs` may omit those from before the previous month. */
 export type PetTherapy = TherapyHistory & { pet: Pet };
 
 export type ReminderPlanInput = {
@@ -121,6 +125,7 @@ export function isAwaitingResponse(
   { therapies, nowMs }: ReminderPlanInput,
 ): boolean {
   if (subject.kind !== 'dose') return false;
+  if (nowMs - Date.parse(subject.scheduledAt) > MAX_NOTIFICATION_AGE_MS) return false;
   const history = therapies.find(({ therapy }) => therapy.id === subject.therapyId);
   const entry = history && findDoseEntry(history, subject.scheduledAt, nowMs);
   return (

@@ -23,6 +23,7 @@ import { moveWeightToHistory } from './migrations';
 
 /** A table name, then the keys that lead to the row's value: `['checkIns', petId, month]`. */
 export type RowPath = readonly string[];
+/** For a loaded month of dose logs, `value` is a getter that unpacks the month on first use. */
 export type Row = { path: RowPath; value: unknown };
 
 /** The stored state, or a branch of it, without its record types. */

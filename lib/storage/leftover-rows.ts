@@ -6,9 +6,10 @@ import { isLiveRecord } from '@/lib/rules/records';
 import type { Row, StateTree, StorageFormat, TableDefinition } from './format';
 
 /** The path of the owner's row, joined with slashes. */
-function getOwnerPath(table: TableDefinition, { path, value }: Row): string | undefined {
+function getOwnerPath(table: TableDefinition, row: Row): string | undefined {
   if (table.layout === 'single' || !table.owner) return undefined;
-  const ownerId = table.layout === 'flat' ? (value as StateTree)[table.owner.idField] : path[1];
+  const ownerId =
+    table.layout === 'flat' ? (row.value as StateTree)[table.owner.idField] : row.path[1];
   return `${table.owner.table}/${ownerId}`;
 }
 

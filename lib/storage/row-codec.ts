@@ -1,7 +1,9 @@
 import mapValues from 'lodash/mapValues';
+import once from 'lodash/once';
 import { z } from 'zod';
 
-import { type BaseRecord, tombstoneSchema } from '@/data/record';
+import type { DoseLog } from '@/data/dose-log';
+import { type BaseRecord, type RecordTable, tombstoneSchema } from '@/data/record';
 
 import {
   getFormatVersion,
@@ -12,9 +14,15 @@ import {
   type StorageFormat,
   type TableDefinition,
 } from './format';
+import {
+  listWholeRecords,
+  packDoseLogs,
+  type PackedPartition,
+  unpackPartition,
+} from './partition-codec';
 import type { RawRow } from './raw-rows';
 import { getRowKey } from './row-keys';
-import { createShapeCheck } from './shape-check';
+import { createShapeCheck, isJsonObject } from './shape-check';
 
 /**
  * iOS keeps values of up to 1,024 characters in one shared manifest, which it rewrites whole. When
@@ -28,9 +36,22 @@ export type DecodeResult =
   | { status: 'damaged' }
   | { status: 'newer_version' };
 
+/** If `uncheckedRecords` is present and valid, so is `value`. */
+type ParsedRow = Row & { uncheckedRecords?: unknown[] };
+
 export type RowDecoder = (path: RowPath, text: string | null) => DecodeResult;
 
-/** A row is stored as `{"version":1,"value":…}`. One without a value is removed. */
+/** An array parses faster than an object that is keyed by id. */
+function packMonth({ path: [tableName], value }: Row): PackedPartition {
+  return tableName === 'doseLogs'
+    ? packDoseLogs(value as RecordTable<DoseLog>)
+    : Object.values(value as RecordTable<BaseRecord>);
+}
+
+/**
+ * A month is stored as `{"version":2,"records":[…]}`, and any other row as
+ * `{"version":2,"value":…}`. A row without a value is removed.
+ */
 export function encodeRow(
   format: StorageFormat,
   { path, value }: Row,
@@ -38,10 +59,33 @@ export function encodeRow(
 ): RawRow {
   const key = getRowKey(path, quarantinedKeys);
   if (value === undefined) return [key, null];
-  return [key, JSON.stringify({ version: getFormatVersion(format), value }).padEnd(MIN_ROW_LENGTH)];
+  const content =
+    path.length === ROW_PATH_LENGTHS.partitioned
+      ? { records: packMonth({ path, value }) }
+      : { value };
+  const text = JSON.stringify({ version: getFormatVersion(format), ...content });
+  return [key, text.padEnd(MIN_ROW_LENGTH)];
 }
 
-function createValueCheck({ layout, schema }: TableDefinition): (row: Row) => boolean {
+/**
+ * Dose logs are nearly nine in ten records, and most of their months are never read. Such a month
+ * is checked at launch like any other, but stays `text` until its value is first read.
+ */
+function unpackMonth(path: RowPath, text: string, records: PackedPartition): ParsedRow {
+  if (path[0] !== 'doseLogs') {
+    return { path, value: unpackPartition(records), uncheckedRecords: records };
+  }
+  const readValue = once(() => unpackPartition(JSON.parse(text).records));
+  return {
+    path,
+    uncheckedRecords: listWholeRecords(records),
+    get value() {
+      return readValue();
+    },
+  };
+}
+
+function createValueCheck({ layout, schema }: TableDefinition): (row: ParsedRow) => boolean {
   const recordSchema = z.union([schema, tombstoneSchema]);
   switch (layout) {
     case 'single':
@@ -50,8 +94,11 @@ function createValueCheck({ layout, schema }: TableDefinition): (row: Row) => bo
       return ({ path: [, id], value }) =>
         recordSchema.safeParse(value).success && (value as BaseRecord).id === id;
     case 'partitioned': {
-      const hasPartitionShape = createShapeCheck(z.record(z.string(), recordSchema));
-      return ({ value }) => hasPartitionShape(value);
+      const hasRecordShape = createShapeCheck(recordSchema);
+      return (row) =>
+        row.uncheckedRecords
+          ? row.uncheckedRecords.every(hasRecordShape)
+          : isJsonObject(row.value) && Object.values(row.value).every(hasRecordShape);
     }
   }
 }
@@ -61,7 +108,7 @@ export function createRowDecoder(format: StorageFormat): RowDecoder {
   const currentVersion = getFormatVersion(format);
   const valueChecks = mapValues(format.tables, createValueCheck);
 
-  function isValidRow(row: Row): boolean {
+  function isValidRow(row: ParsedRow): boolean {
     const [tableName] = row.path;
     return (
       tableName in format.tables &&
@@ -71,11 +118,14 @@ export function createRowDecoder(format: StorageFormat): RowDecoder {
   }
 
   function parseRow(path: RowPath, text: string): DecodeResult {
-    const { version, value } = JSON.parse(text);
+    const { version, value, records } = JSON.parse(text);
     if (!Number.isInteger(version) || version < 1) return { status: 'damaged' };
     if (version > currentVersion) return { status: 'newer_version' };
 
-    const storedRow: Row = { path, value };
+    // Version 1 stores a month as a `value` too.
+    const storedRow: ParsedRow = Array.isArray(records)
+      ? unpackMonth(path, text, records)
+      : { path, value };
     const rows = migrateRow(format, storedRow, version);
     if (!rows.every(isValidRow)) return { status: 'damaged' };
     return { status: rows.length === 1 && rows[0] === storedRow ? 'valid' : 'migrated', rows };

@@ -3,20 +3,28 @@ import { z } from 'zod';
 
 export type ShapeCheck = (value: unknown) => boolean;
 
-function isJsonObject(value: unknown): value is Record<string, unknown> {
+/** The schemas that have a check of their own, distinguished by `type`. */
+type KnownSchema =
+  | z.ZodString
+  | z.ZodNumber
+  | z.ZodEnum
+  | z.ZodLiteral
+  | z.ZodOptional<z.ZodType>
+  | z.ZodArray<z.ZodType>
+  | z.ZodRecord<z.ZodString, z.ZodType>
+  | z.ZodObject
+  | z.ZodUnion<z.ZodType[]>
+  | z.ZodIntersection<z.ZodType, z.ZodType>;
+
+export function isJsonObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-/** `_zod.def` is the interface that Zod offers for traversing a schema. */
-function getDefinition(schema: z.core.$ZodType): z.core.$ZodTypes['_zod']['def'] {
-  return (schema as z.core.$ZodTypes)._zod.def;
-}
-
 /** Runs for every record at launch, so it checks strings and numbers without a call per field. */
-function createObjectCheck(shape: z.core.$ZodShape): ShapeCheck {
+function createObjectCheck(shape: Record<string, z.ZodType>): ShapeCheck {
   const fields = Object.keys(shape);
-  const stringFields = fields.filter((field) => getDefinition(shape[field]).type === 'string');
-  const numberFields = fields.filter((field) => getDefinition(shape[field]).type === 'number');
+  const stringFields = fields.filter((field) => shape[field].type === 'string');
+  const numberFields = fields.filter((field) => shape[field].type === 'number');
   const otherFields = difference(fields, stringFields, numberFields);
   const otherChecks = otherFields.map((field) => createShapeCheck(shape[field]));
 
@@ -39,42 +47,42 @@ function createObjectCheck(shape: z.core.$ZodShape): ShapeCheck {
  * Returns a check of the fields, types and enum members that `schema` declares, without its ranges
  * and string formats. Without a JIT, parsing every record with Zod makes launch ten times slower.
  */
-export function createShapeCheck(schema: z.core.$ZodType): ShapeCheck {
-  const definition = getDefinition(schema);
-  switch (definition.type) {
+export function createShapeCheck(anySchema: z.ZodType): ShapeCheck {
+  const schema = anySchema as KnownSchema;
+  switch (schema.type) {
     case 'string':
       return (value) => typeof value === 'string';
     case 'number':
       return (value) => typeof value === 'number';
     case 'enum':
     case 'literal': {
-      const members = new Set<unknown>(schema._zod.values);
+      const members = new Set<unknown>(schema.type === 'enum' ? schema.options : schema.values);
       return (value) => members.has(value);
     }
     case 'optional': {
-      const check = createShapeCheck(definition.innerType);
+      const check = createShapeCheck(schema.unwrap());
       return (value) => value === undefined || check(value);
     }
     case 'array': {
-      const check = createShapeCheck(definition.element);
+      const check = createShapeCheck(schema.element);
       return (value) => Array.isArray(value) && value.every(check);
     }
     case 'record': {
-      const check = createShapeCheck(definition.valueType);
+      const check = createShapeCheck(schema.valueType);
       return (value) => isJsonObject(value) && Object.values(value).every(check);
     }
     case 'object':
-      return createObjectCheck(definition.shape);
+      return createObjectCheck(schema.shape);
     case 'union':
-      return definition.options
+      return schema.options
         .map(createShapeCheck)
         .reduce((left, right) => (value) => left(value) || right(value));
     case 'intersection': {
-      const left = createShapeCheck(definition.left);
-      const right = createShapeCheck(definition.right);
+      const left = createShapeCheck(schema.def.left);
+      const right = createShapeCheck(schema.def.right);
       return (value) => left(value) && right(value);
     }
     default:
-      return (value) => z.safeParse(schema, value).success;
+      return (value) => anySchema.safeParse(value).success;
   }
 }

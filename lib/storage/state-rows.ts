@@ -15,10 +15,13 @@ export function assembleState({ tables }: StorageFormat, rows: Row[]): StateTree
     table.layout === 'single' ? table.initialValue : {},
   );
   const parents = new Set<StateTree>();
-  for (const { path, value } of rows) {
+  for (const row of rows) {
+    const { path } = row;
     let parent = state;
     for (const key of path.slice(0, -1)) parent = (parent[key] ??= {}) as StateTree;
-    parent[path[path.length - 1]] = value;
+    // An assignment would call the getter of a month that is still packed.
+    const descriptor = Object.getOwnPropertyDescriptor(row, 'value') as PropertyDescriptor;
+    Object.defineProperty(parent, path[path.length - 1], descriptor);
     parents.add(parent);
   }
   // Immer deep-freezes whatever an update leaves unfrozen, but skips the unchanged children of a

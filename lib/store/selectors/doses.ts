@@ -1,25 +1,29 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 
-import type { DateRange } from '@/data/record';
+import type { DoseLog } from '@/data/dose-log';
+import type { DateRange, MonthlyPartitions } from '@/data/record';
 import type { Therapy } from '@/data/therapy';
 import { summarizeDoses } from '@/lib/rules/adherence';
 import {
   type DoseEntry,
+  getBackfillSpan,
   listBackfillDoses,
   listDoseEntries,
   listTodayEntries,
 } from '@/lib/rules/dose-entries';
 import { findLastGivenAt } from '@/lib/rules/dose-logs';
-import { listNextDoses } from '@/lib/rules/dose-schedule';
+import { getCoveringRange, listNextDoses } from '@/lib/rules/dose-schedule';
 import { isScheduledInOtherZone, moveToTimeZone } from '@/lib/rules/time-zone-change';
 import type { ZonedTime } from '@/lib/rules/wall-clock';
 
 import type { RootState } from '../root-reducer';
+import { selectLivingPets } from './pets';
+import { listLogsOfMonths, selectRecentHistories } from './recent-doses';
 import {
   selectAllTherapyHistories,
-  selectTherapyHistories,
+  selectEffectiveTherapies,
   selectTherapyHistory,
 } from './therapies';
 
@@ -51,12 +55,12 @@ export function selectLastGivenAt(state: RootState, therapyId: string): string |
 /** The soonest future dose among a pet's therapies. */
 export const selectNextDose = createSelector(
   [
-    (state: RootState, petId: string) => selectTherapyHistories(state, petId),
+    (state: RootState, petId: string) => selectEffectiveTherapies(state, petId),
     (_state: RootState, _petId: string, nowMs: number) => nowMs,
   ],
-  (histories, nowMs) =>
+  (therapies, nowMs) =>
     minBy(
-      histories.flatMap(({ therapy }) =>
+      therapies.flatMap((therapy) =>
         listNextDoses(therapy, nowMs, 1).map(({ timeMs }) => ({ therapy, timeMs })),
       ),
       'timeMs',
@@ -65,7 +69,8 @@ export const selectNextDose = createSelector(
 
 export const selectTodayDoses = createSelector(
   [
-    (state: RootState, petId: string) => selectTherapyHistories(state, petId),
+    (state: RootState, petId: string, time: ZonedTime) =>
+      selectRecentHistories(state, petId, time.nowMs),
     (_state: RootState, _petId: string, time: ZonedTime) => time.nowMs,
     (_state: RootState, _petId: string, time: ZonedTime) => time.timeZone,
   ],
@@ -82,12 +87,27 @@ export const selectTodayDoses = createSelector(
   },
 );
 
-/** A pet's therapies with doses from before they were entered, which the owner is asked about. */
-export const selectBackfillPrompts = createSelector([selectTherapyHistories], (histories) =>
-  histories
-    .map((history) => ({ therapy: history.therapy, doses: listBackfillDoses(history) }))
-    .filter(({ doses }) => doses.length > 0),
+const getBackfillPrompt = weakMapMemoize(
+  (therapy: Therapy, partitions: MonthlyPartitions<DoseLog> | undefined) => {
+    const logs = listLogsOfMonths(partitions, getCoveringRange(getBackfillSpan(therapy)));
+    return { therapy, doses: listBackfillDoses({ therapy, logs }) };
+  },
 );
+
+/** A pet's therapies with doses from before they were entered, which the owner is asked about. */
+export const selectBackfillPrompts = createSelector(
+  [selectEffectiveTherapies, (state: RootState) => state.doseLogs],
+  (therapies, doseLogs) =>
+    therapies
+      .map((therapy) => getBackfillPrompt(therapy, doseLogs[therapy.id]))
+      .filter(({ doses }) => doses.length > 0),
+);
+
+export function selectHasTimeZoneMove(state: RootState, { nowMs, timeZone }: ZonedTime): boolean {
+  return selectLivingPets(state)
+    .flatMap((pet) => selectRecentHistories(state, pet.id, nowMs))
+    .some((history) => isScheduledInOtherZone(history, timeZone, nowMs));
+}
 
 /** Each therapy that follows another time zone, as it would be after a move to the phone's. */
 export const selectTimeZoneMoves = createSelector(

@@ -15,15 +15,9 @@ import { calculateWeekdayPattern } from '@/lib/rules/weekday-pattern';
 
 import type { RootState } from '../root-reducer';
 import { selectCheckIns, selectCheckInsInRange } from './check-ins';
-import { selectAllTherapies } from './therapies';
+import { selectPetTherapies } from './therapies';
 
 type CorrelationQuery = { history: TherapyHistory; range: DateRange; nowMs: number };
-
-/** Unlike the histories, these do not change when a dose is logged. */
-export const selectPetTherapies = createSelector(
-  [(state: RootState) => selectAllTherapies(state), (_state: RootState, petId: string) => petId],
-  (therapies, petId) => therapies.filter((therapy) => therapy.petId === petId),
-);
 
 export const selectMeasureChanges = createSelector(
   [selectCheckInsInRange],

@@ -20,7 +20,8 @@ export function createPartitionReader<T extends BaseRecord>(
 }
 
 export function sortByDate<T extends { date: string }>(records: T[]): T[] {
-  return [...records].sort(
-    (left, right) => Number(left.date > right.date) - Number(left.date < right.date),
-  );
+  return [...records].sort((left, right) => {
+    if (left.date === right.date) return 0;
+    return left.date < right.date ? -1 : 1;
+  });
 }

@@ -5,7 +5,7 @@ import type { ZonedTime } from '@/lib/rules/wall-clock';
 import type { RootState } from '../root-reducer';
 import { selectCheckIn } from './check-ins';
 import { selectLivingPets } from './pets';
-import { selectTherapyHistories } from './therapies';
+import { selectRecentHistories } from './recent-doses';
 
 export function selectCheckInReminderInput(
   state: RootState,
@@ -26,7 +26,7 @@ export function selectReminderPlanInput(
     ...time,
     capacity,
     therapies: selectLivingPets(state).flatMap((pet) =>
-      selectTherapyHistories(state, pet.id).map((history) => ({ ...history, pet })),
+      selectRecentHistories(state, pet.id, time.nowMs).map((history) => ({ ...history, pet })),
     ),
     checkIn: selectCheckInReminderInput(state, getCalendarDate(time.nowMs, time.timeZone)),
   };

@@ -12,8 +12,12 @@ import type { RootState } from '../root-reducer';
 import { selectAlerts } from './alerts';
 import { selectCheckIns } from './check-ins';
 import { selectSymptoms, selectWeights } from './health';
-import { selectPetTherapies } from './insights';
-import { selectEffectRatings, selectSideEffects, selectTherapyHistories } from './therapies';
+import {
+  selectEffectRatings,
+  selectPetTherapies,
+  selectSideEffects,
+  selectTherapyHistories,
+} from './therapies';
 
 /** Ends today, or on the day that the pet died. */
 export function selectPresetRange(

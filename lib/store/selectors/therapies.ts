@@ -12,7 +12,7 @@ import { limitToLifetime } from '@/lib/rules/therapy-lifecycle';
 import type { RootState } from '../root-reducer';
 import { createPartitionReader, sortByDate } from './partitions';
 
-const listDoseLogs = weakMapMemoize(createPartitionReader<DoseLog>(sortByDate));
+export const listDoseLogs = weakMapMemoize(createPartitionReader<DoseLog>(sortByDate));
 
 const getHistory = weakMapMemoize(
   (
@@ -36,8 +36,9 @@ function getEffectiveHistory(
   );
 }
 
-export const selectAllTherapies = createSelector([(state: RootState) => state.therapies], (therapies) =>
-  sortBy(listLiveRecords(therapies), 'createdAt', 'name'),
+export const selectAllTherapies = createSelector(
+  [(state: RootState) => state.therapies],
+  (therapies) => sortBy(listLiveRecords(therapies), 'createdAt', 'name'),
 );
 
 /** The therapies of all pets, in the order in which they were entered. */
@@ -47,12 +48,29 @@ export const selectAllTherapyHistories = createSelector(
     therapies.map((therapy) => getEffectiveHistory(therapy, { doseLogs, pets })),
 );
 
+/** Unlike the histories, these do not change when a dose is logged. */
+export const selectPetTherapies = createSelector(
+  [(state: RootState) => selectAllTherapies(state), (_state: RootState, petId: string) => petId],
+  (therapies, petId) => therapies.filter((therapy) => therapy.petId === petId),
+);
+
+/** A pet's therapies, which count as ended once it has died. */
+export const selectEffectiveTherapies = createSelector(
+  [
+    (state: RootState, petId: string) => selectPetTherapies(state, petId),
+    (state: RootState, petId: string) => findLiveRecord(state.pets, petId)?.deceasedDate,
+  ],
+  (therapies, deceasedDate) => therapies.map((therapy) => limitToLifetime(therapy, deceasedDate)),
+);
+
 export const selectTherapyHistories = createSelector(
   [
-    (state: RootState) => selectAllTherapyHistories(state),
-    (_state: RootState, petId: string) => petId,
+    (state: RootState, petId: string) => selectPetTherapies(state, petId),
+    (state: RootState) => state.doseLogs,
+    (state: RootState) => state.pets,
   ],
-  (histories, petId) => histories.filter(({ therapy }) => therapy.petId === petId),
+  (therapies, doseLogs, pets) =>
+    therapies.map((therapy) => getEffectiveHistory(therapy, { doseLogs, pets })),
 );
 
 /** The therapy of a pet that has died counts as ended, although its record is unchanged. */

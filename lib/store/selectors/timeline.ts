@@ -7,7 +7,7 @@ import type { RootState } from '../root-reducer';
 import { selectAlerts } from './alerts';
 import { selectCheckIns } from './check-ins';
 import { selectSymptoms, selectWeights } from './health';
-import { selectSideEffects, selectTherapyHistories } from './therapies';
+import { selectEffectiveTherapies, selectSideEffects } from './therapies';
 
 /** It reads nearly every table, so the whole state is its input. */
 export const selectTimelineEvents = createSelector(
@@ -23,7 +23,7 @@ export const selectTimelineEvents = createSelector(
       symptoms: selectSymptoms(state, petId),
       weights: selectWeights(state, petId),
       alerts: selectAlerts(state, petId),
-      therapies: selectTherapyHistories(state, petId).map(({ therapy }) => ({
+      therapies: selectEffectiveTherapies(state, petId).map((therapy) => ({
         therapy,
         sideEffects: selectSideEffects(state, therapy.id),
       })),

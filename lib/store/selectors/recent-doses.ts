@@ -1,0 +1,55 @@
+// Reading a month of dose logs unpacks it, so whatever runs at launch reads only a few months.
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import findLastIndex from 'lodash/findLastIndex';
+import pick from 'lodash/pick';
+
+import type { DoseLog } from '@/data/dose-log';
+import type { DateRange, MonthlyPartitions } from '@/data/record';
+import { formatEpochDay, getMonth } from '@/lib/rules/calendar-date';
+import type { TherapyHistory } from '@/lib/rules/dose-logs';
+import { DAY_MS } from '@/lib/rules/durations';
+import { listLiveRecords } from '@/lib/rules/records';
+
+import type { RootState } from '../root-reducer';
+import { listDoseLogs, selectEffectiveTherapies } from './therapies';
+
+/** The logs of the months that `range` touches, ascending by date. */
+export function listLogsOfMonths(
+  partitions: MonthlyPartitions<DoseLog> = {},
+  { startDate, endDate }: DateRange,
+): DoseLog[] {
+  const months = Object.keys(partitions).filter(
+    (month) => month >= getMonth(startDate) && month <= getMonth(endDate),
+  );
+  return listDoseLogs(pick(partitions, months));
+}
+
+const listRecentLogs = weakMapMemoize(
+  (partitions: MonthlyPartitions<DoseLog> = {}, currentMonth: string): DoseLog[] => {
+    const months = Object.keys(partitions).sort();
+    const lastGivenIndex = findLastIndex(
+      months,
+      (month) =>
+        month <= currentMonth && listLiveRecords(partitions[month]).some((log) => log.givenAt),
+    );
+    return listDoseLogs(pick(partitions, months.slice(Math.max(0, lastGivenIndex - 1))));
+  },
+);
+
+/**
+ * A pet's therapies with the logs that today's doses and the reminders depend on: all from the
+ * previous month on, or from the month before the last given dose if that is earlier.
+ */
+export const selectRecentHistories = createSelector(
+  [
+    (state: RootState, petId: string) => selectEffectiveTherapies(state, petId),
+    (state: RootState) => state.doseLogs,
+    (_state: RootState, _petId: string, nowMs: number) =>
+      getMonth(formatEpochDay(Math.floor(nowMs / DAY_MS))),
+  ],
+  (therapies, doseLogs, currentMonth): TherapyHistory[] =>
+    therapies.map((therapy) => ({
+      therapy,
+      logs: listRecentLogs(doseLogs[therapy.id], currentMonth),
+    })),
+);
