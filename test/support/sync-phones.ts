@@ -49,13 +49,19 @@ export async function launchSyncedPhone(
   return phone;
 }
 
+function getPairing({ store }: Phone) {
+  const { pairing } = store.getState().sync;
+  if (!pairing) throw new Error('The phone has no pairing: sync is off.');
+  return pairing;
+}
+
 export function readCredentials(phone: Phone) {
-  return requireCredentials(phone, phone.store.getState().sync.pairing);
+  return requireCredentials(phone, getPairing(phone));
 }
 
 export async function joinGroup(store: AppStore, member: Phone): Promise<void> {
   const { secret } = await readCredentials(member);
-  await store.dispatch(joinSyncGroup(member.store.getState().sync.pairing.serverUrl, secret));
+  await store.dispatch(joinSyncGroup(getPairing(member).serverUrl, secret));
 }
 
 /** A new phone in the group of `member`, before its first cycle. */
