@@ -102,7 +102,10 @@ function PreviewDetails({ edit, therapy, transition }: EditPreview): ReactNode {
 
 export function SchedulePreview({ getPreview }: Props): ReactNode {
   const { t } = useLocalization();
-  const preview = getPreview(useWatch({ compute: (values: TherapyFormValues) => values }));
+  // The name is blanked, so that typing it does not re-render the preview.
+  const preview = getPreview(
+    useWatch({ compute: (values: TherapyFormValues) => ({ ...values, name: '' }) }),
+  );
   return (
     <Card>
       <SectionCaption icon="calendar-check-outline" title={t('therapyEditor.preview')} />
