@@ -1,5 +1,4 @@
-import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-
+import type glyphMap from '@/assets/icon-font/glyph-map.json';
 import type { AlertSeverity } from '@/data/alert';
 import type { Measure } from '@/data/check-in';
 import type { Species } from '@/data/pet';
@@ -9,7 +8,8 @@ import type { TrendDirection } from '@/lib/rules/trend';
 
 import type { Tone } from './palette';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+/** If the compiler rejects the name of a Material Design icon, run `npm run icon-font`. */
+export type IconName = keyof typeof glyphMap;
 
 export type TonedIcon = { icon: IconName; tone: Tone };
 
