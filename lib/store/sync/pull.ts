@@ -7,6 +7,7 @@ import { type PhotoContents, writeMissingPhotos } from '@/lib/storage/pet-photos
 import { isNewerVersion } from '@/lib/sync/protocol';
 import { type DecodedRecord, decodeRecord, encodeRecord } from '@/lib/sync/record-codec';
 
+import { listRevivedTherapies } from './revived-therapies';
 import { commitState, readLocalPhotos, type SyncSession } from './session';
 import {
   keysEnqueued,
@@ -15,6 +16,7 @@ import {
   sinceTokenChanged,
   skippedRecordsChanged,
 } from './slices';
+import { recordsWritten } from '../actions';
 import { reconcileAllAlerts } from '../thunks/alerts';
 import { applyLocatedRecords } from '../thunks/located-records';
 
@@ -120,6 +122,8 @@ export async function pullChanges(session: SyncSession): Promise<void> {
   const localPhotos = await readLocalPhotos(session, locations);
 
   // No `await` separates the comparison from the write, so no local change can come in between.
+  const therapies = listRevivedTherapies(getState(), locations);
+  if (therapies.length > 0) dispatch(recordsWritten({ therapies }));
   const [newerRecords, outdatedRecords] = partition(records, (pulled) =>
     isNewerThanStored(session, pulled, localPhotos),
   );
