@@ -1,15 +1,18 @@
 import maxBy from 'lodash/maxBy';
+import meanBy from 'lodash/meanBy';
 import partition from 'lodash/partition';
 
 import type { CheckIn } from '@/data/check-in';
 
-import { getWeekday } from './calendar-date';
+import { getEpochDay, getWeekday } from './calendar-date';
 import { calculateMeanScore } from './scores';
 import {
+  calculateSlope,
   convertToNumber,
   createFraction,
   type Fraction,
   isAtLeast,
+  listDayOffsets,
   subtractFractions,
 } from './statistics';
 
@@ -24,6 +27,7 @@ export type WeekdayPattern =
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const MIN_CHECK_INS_PER_WEEKDAY = 2;
 const MIN_OUTLIER_DIFFERENCE = createFraction(3);
+const MAX_TREND_RATIO = 0.5;
 
 /** The seven weekdays in the order of a week that starts on `firstWeekday`. */
 export function listWeekdays(firstWeekday: number): number[] {
@@ -34,7 +38,19 @@ function isOutlierDifference({ numerator, denominator }: Fraction): boolean {
   return isAtLeast(createFraction(Math.abs(numerator), denominator), MIN_OUTLIER_DIFFERENCE);
 }
 
-/** The mean total of each weekday, and the weekday furthest from the others if by 3 or more. */
+function calculateDailySlope(checkIns: CheckIn[]): number {
+  const totals = checkIns.map(({ total }) => total);
+  return convertToNumber(calculateSlope(listDayOffsets(checkIns), totals));
+}
+
+function calculateMeanEpochDay(checkIns: CheckIn[]): number {
+  return meanBy(checkIns, ({ date }) => getEpochDay(date));
+}
+
+/**
+ * The mean total of each weekday, and the weekday furthest from the others if by 3 or more. A
+ * weekday is not named if the trend explains half of its difference.
+ */
 export function calculateWeekdayPattern(checkIns: CheckIn[]): WeekdayPattern {
   const samples = WEEKDAYS.map((weekday) => {
     const [matching, others] = partition(checkIns, ({ date }) => getWeekday(date) === weekday);
@@ -46,9 +62,14 @@ export function calculateWeekdayPattern(checkIns: CheckIn[]): WeekdayPattern {
   if (missingWeekdays.length > 0) return { status: 'insufficient', missingWeekdays };
 
   const means = samples.map(({ matching }) => calculateMeanScore(matching, 'total'));
-  const outliers = samples.flatMap(({ others }, weekday) => {
+  // The slope is fitted within each weekday, so that a weekly pattern does not count as a trend.
+  const dailySlope = meanBy(samples, ({ matching }) => calculateDailySlope(matching));
+  const outliers = samples.flatMap(({ matching, others }, weekday) => {
     const difference = subtractFractions(means[weekday], calculateMeanScore(others, 'total'));
-    return isOutlierDifference(difference)
+    const trendDifference =
+      dailySlope * (calculateMeanEpochDay(matching) - calculateMeanEpochDay(others));
+    return isOutlierDifference(difference) &&
+      trendDifference / convertToNumber(difference) < MAX_TREND_RATIO
       ? [{ weekday, difference: convertToNumber(difference) }]
       : [];
   });

@@ -52,6 +52,20 @@ test('names the furthest of several outlying weekdays', () => {
   expect(calculateForWeeks(week, week).outlier).toEqual({ weekday: 5, difference: -12 });
 });
 
+describe('during a decline of one point a day', () => {
+  test('names no weekday because of the trend alone', () => {
+    const pattern = calculateForWeeks([60, 59, 58, 57, 56, 55, 54], [53, 52, 51, 50, 49, 48, 47]);
+
+    expect(pattern.outlier).toBeUndefined();
+  });
+
+  test('names a weekday that is below the trend', () => {
+    const pattern = calculateForWeeks([60, 59, 58, 51, 56, 55, 54], [53, 52, 51, 44, 49, 48, 47]);
+
+    expect(pattern.outlier).toEqual({ weekday: 3, difference: -6 });
+  });
+});
+
 test('orders the weekdays from the first day of the week', () => {
   expect(listWeekdays(1)).toEqual([1, 2, 3, 4, 5, 6, 0]);
 });
