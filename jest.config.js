@@ -59,7 +59,7 @@ module.exports = {
     {
       ...nodeConfig,
       displayName: 'core',
-      testMatch: ['<rootDir>/test/{data,dev,lib,plugins}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/{constants,data,dev,lib,plugins}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/lib/device/'],
     },
     createNativeProject('ios', ['acceptance', 'lib/device', 'app', 'components', 'hooks']),

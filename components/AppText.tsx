@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode, type Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorToken } from '@/constants/palette';
@@ -10,15 +10,15 @@ import {
 } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 
+import { getFontScaleLimit } from './font-scale-limit';
+
 type Props = TextProps & {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: ColorToken;
   weight?: FontWeight;
   align?: 'left' | 'center' | 'right';
 };
-
-/** Enlarged text stops at this size, so titles grow less than body text, as in system apps. */
-const MAX_SCALED_FONT_SIZE = 34;
 
 export function AppText({
   variant = 'body',
@@ -26,15 +26,16 @@ export function AppText({
   weight,
   align,
   style,
+  maxFontSizeMultiplier,
   ...textProps
 }: Props): ReactNode {
   const { colors } = useTheme();
-  const variantStyle = TEXT_VARIANTS[variant];
+  const strings = Children.toArray(textProps.children).filter((child) => typeof child === 'string');
   return (
     <Text
-      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / variantStyle.fontSize)}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? getFontScaleLimit(strings.join(''), variant)}
       style={[
-        variantStyle,
+        TEXT_VARIANTS[variant],
         { color: colors[color], textAlign: align, flexShrink: 1, includeFontPadding: false },
         weight && { fontFamily: FONT_FAMILIES[weight] },
         style,

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/palette';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/spacing';
-import { useCompactLayout } from '@/hooks/useCompactLayout';
+import { useCompactLayout, useStackedLayout } from '@/hooks/useCompactLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -23,6 +23,7 @@ type Props = {
 export function Banner({ icon, message, title, tone = 'poor', action }: Props): ReactNode {
   const { tints } = useTheme();
   const isCompact = useCompactLayout();
+  const isStacked = useStackedLayout();
 
   const actionButton = action && (
     <Touchable onPress={() => action.onPress()} style={styles.action}>
@@ -33,8 +34,8 @@ export function Banner({ icon, message, title, tone = 'poor', action }: Props): 
   );
 
   return (
-    <Row gap={12} aria-live="polite" style={[styles.banner, { backgroundColor: tints[tone] }]}>
-      <Icon name={icon} color={tone} />
+    <Row gap={12} style={[styles.banner, { backgroundColor: tints[tone] }]}>
+      {!isStacked && <Icon name={icon} color={tone} />}
       <Column grow align="flex-start">
         {title !== undefined && (
           <AppText variant="secondary" weight="semibold">

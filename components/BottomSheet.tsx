@@ -17,7 +17,8 @@ import { MIN_TOUCH_SIZE, RADII, SCREEN_PADDING, SECTION_GAP } from '@/constants/
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useSheet } from '@/contexts/SheetContext';
 import { BackgroundColorContext } from '@/contexts/ThemeContext';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useStackedLayout } from '@/hooks/useCompactLayout';
+import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { AppText } from './AppText';
@@ -27,12 +28,13 @@ import { Touchable } from './Touchable';
 type Props = PropsWithChildren<{
   title: string;
   message?: string;
-  /** Actions that stay visible below the scrolling content and above the keyboard. */
+  /** Actions pinned above the keyboard. With very large text, they scroll with the content. */
   footer?: ReactNode;
   /** Called on drag, scrim tap and Android back. Defaults to closing the sheet. */
   onDismiss?: () => void;
 }>;
 
+const SLIDE_IN_DURATION_MS = 260;
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 900;
 
@@ -43,7 +45,8 @@ export function BottomSheet({ title, message, footer, onDismiss, children }: Pro
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const dismissSheet = onDismiss ?? closeSheet;
-  useAnnouncement(title);
+  const titleRef = useScreenReaderFocus(SLIDE_IN_DURATION_MS);
+  const isStacked = useStackedLayout();
 
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
@@ -71,7 +74,7 @@ export function BottomSheet({ title, message, footer, onDismiss, children }: Pro
   // view had on mount, which is behind the keyboard if a field has `autoFocus`.
   return (
     <Animated.View
-      entering={SlideInDown.duration(260)}
+      entering={SlideInDown.duration(SLIDE_IN_DURATION_MS)}
       exiting={SlideOutDown.duration(200)}
       style={styles.container}
     >
@@ -94,7 +97,7 @@ export function BottomSheet({ title, message, footer, onDismiss, children }: Pro
           <GestureDetector gesture={dragGesture}>
             <View style={styles.header} collapsable={false}>
               <View style={styles.handle} />
-              <AppText variant="subtitle" role="heading">
+              <AppText ref={titleRef} variant="subtitle" role="heading">
                 {title}
               </AppText>
             </View>
@@ -103,8 +106,9 @@ export function BottomSheet({ title, message, footer, onDismiss, children }: Pro
             <SheetScrollView>
               {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
               {children !== undefined && <View style={styles.children}>{children}</View>}
+              {footer && isStacked && <View style={styles.footer}>{footer}</View>}
             </SheetScrollView>
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {footer && !isStacked && <View style={[styles.footer, styles.pinned]}>{footer}</View>}
           </BackgroundColorContext>
         </Animated.View>
       </KeyboardAvoidingView>
@@ -131,5 +135,6 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.divider,
     },
     children: { gap: SECTION_GAP, paddingTop: SECTION_GAP },
-    footer: { gap: 8, paddingTop: SECTION_GAP, paddingHorizontal: SCREEN_PADDING },
+    footer: { gap: 8, paddingTop: SECTION_GAP },
+    pinned: { paddingHorizontal: SCREEN_PADDING },
   });

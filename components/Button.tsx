@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import type { ColorToken, Theme } from '@/constants/palette';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADII } from '@/constants/spacing';
+import { useStackedLayout } from '@/hooks/useCompactLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
@@ -65,6 +66,7 @@ export function Button({
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const rowItemStyle = use(RowItemStyleContext);
+  const isStacked = useStackedLayout();
   const color = LABEL_COLORS[variant];
 
   return (
@@ -76,7 +78,7 @@ export function Button({
       style={[styles.button, styles[size], styles[variant], rowItemStyle]}
     >
       {isBusy && <ActivityIndicator color={colors[color]} aria-hidden />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={color} />}
+      {icon && !isBusy && !isStacked && <Icon name={icon} size={20} color={color} />}
       <AppText
         variant={size === 'small' ? 'label' : 'button'}
         weight="semibold"

@@ -18,6 +18,7 @@ type Props = {
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
 };
 
 export function Chip({
@@ -28,6 +29,7 @@ export function Chip({
   role = 'button',
   isSelected,
   accessibilityLabel = label,
+  maxFontSizeMultiplier,
 }: Props): ReactNode {
   const styles = useThemedStyles(createStyles);
   const color = isSelected ? 'onPrimary' : 'text';
@@ -40,7 +42,7 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant="label" color={color}>
+      <AppText variant="label" color={color} maxFontSizeMultiplier={maxFontSizeMultiplier}>
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}

@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 import type { ColorToken, Theme } from '@/constants/palette';
 import { CONTROL_HEIGHT, RADII } from '@/constants/spacing';
 import { BackgroundColorContext } from '@/contexts/ThemeContext';
+import { useStackedLayout } from '@/hooks/useCompactLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
@@ -13,13 +14,13 @@ import { FieldError } from './FieldError';
 
 type Props = PropsWithChildren<{
   label: string;
-  /** While false, the child shows the label as its placeholder. */
+  /** While false, the child shows the label as its placeholder, except in the stacked layout. */
   isLabelFloating: boolean;
   isFocused?: boolean;
   error?: string;
 }>;
 
-/** The outline, floating label and error text that every input shares. */
+/** The outline, label and error text of every input. Very large text puts the label above it. */
 export function FieldFrame({
   label,
   isLabelFloating,
@@ -30,13 +31,20 @@ export function FieldFrame({
   const { colors } = useTheme();
   const styles = useThemedStyles(createStyles);
   const backgroundColor = colors[use(BackgroundColorContext)];
+  const isStacked = useStackedLayout();
 
   let highlightColor: ColorToken | undefined;
   if (error) highlightColor = 'poor';
   else if (isFocused) highlightColor = 'accent';
+  const labelColor = highlightColor ?? 'textSecondary';
 
   return (
     <View style={styles.field}>
+      {isStacked && (
+        <AppText variant="caption" color={labelColor} aria-hidden>
+          {label}
+        </AppText>
+      )}
       <View style={styles.content}>
         <View
           style={[
@@ -45,20 +53,22 @@ export function FieldFrame({
           ]}
         />
         {children}
-        <Animated.View
-          aria-hidden
-          style={[styles.label, { opacity: isLabelFloating ? 1 : 0 }, LABEL_TRANSITION]}
-        >
-          <AppText
-            variant="caption"
-            color={highlightColor ?? 'textSecondary'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
-            style={[styles.labelText, { backgroundColor }]}
+        {!isStacked && (
+          <Animated.View
+            aria-hidden
+            style={[styles.label, { opacity: isLabelFloating ? 1 : 0 }, LABEL_TRANSITION]}
           >
-            {label}
-          </AppText>
-        </Animated.View>
+            <AppText
+              variant="caption"
+              color={labelColor}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+              style={[styles.labelText, { backgroundColor }]}
+            >
+              {label}
+            </AppText>
+          </Animated.View>
+        )}
       </View>
       <FieldError message={error} />
     </View>

@@ -15,10 +15,13 @@ import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { TabList } from './TabList';
 import { Touchable } from './Touchable';
 
 type Props = BottomTabBarProps & { iconsByRouteName: Record<string, IconName> };
 
+/** A narrower tab has no room for an enlarged label. */
+const MIN_SCALABLE_TAB_WIDTH = 84;
 const CAPSULE_SPRING = { duration: 350, dampingRatio: 0.8 };
 
 export function FloatingTabBar({
@@ -33,6 +36,7 @@ export function FloatingTabBar({
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const [listWidth, setListWidth] = useState(0);
   const tabWidth = listWidth / state.routes.length;
+  const labelScaleLimit = tabWidth < MIN_SCALABLE_TAB_WIDTH ? 1 : FIXED_LAYOUT_FONT_SCALE;
   const selectedIndex = state.index;
   const capsuleIndex = useDerivedValue(() => withSpring(selectedIndex, CAPSULE_SPRING));
   const capsuleStyle = useAnimatedStyle(() => ({
@@ -51,8 +55,7 @@ export function FloatingTabBar({
       ]}
     >
       <View style={styles.pill}>
-        <View
-          role="tablist"
+        <TabList
           onLayout={(event) => setListWidth(event.nativeEvent.layout.width)}
           style={styles.list}
         >
@@ -75,14 +78,14 @@ export function FloatingTabBar({
                   color={color}
                   numberOfLines={1}
                   adjustsFontSizeToFit
-                  maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+                  maxFontSizeMultiplier={labelScaleLimit}
                 >
                   {descriptors[route.key].options.title}
                 </AppText>
               </Touchable>
             );
           })}
-        </View>
+        </TabList>
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { CONTROL_HEIGHT } from '@/constants/spacing';
+import { useStackedLayout } from '@/hooks/useCompactLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -20,6 +21,7 @@ type Props = {
 
 export function ListRow({ icon, label, value, isBusy = false, onPress }: Props): ReactNode {
   const { colors } = useTheme();
+  const isStacked = useStackedLayout();
   return (
     <Touchable
       aria-label={value ? `${label}, ${value}` : label}
@@ -28,8 +30,13 @@ export function ListRow({ icon, label, value, isBusy = false, onPress }: Props):
       onPress={() => onPress()}
       style={styles.row}
     >
-      <Icon name={icon} color="accent" />
-      <Row grow wrap justify="space-between" style={styles.labels}>
+      {!isStacked && <Icon name={icon} color="accent" />}
+      <Row
+        grow
+        wrap
+        justify="space-between"
+        style={[styles.labels, !isStacked && styles.besideIcon]}
+      >
         <AppText>{label}</AppText>
         {value !== undefined && (
           <AppText variant="secondary" color="textSecondary">
@@ -53,5 +60,6 @@ const styles = StyleSheet.create({
     minHeight: CONTROL_HEIGHT,
     paddingVertical: 8,
   },
-  labels: { rowGap: 0, marginLeft: 12, marginRight: 4 },
+  labels: { rowGap: 0, marginRight: 4 },
+  besideIcon: { marginLeft: 12 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { useLocalization } from '@/contexts/LocalizationContext';
+import { useStackedLayout } from '@/hooks/useCompactLayout';
 
 import { AppText } from './AppText';
 import { FieldFrame } from './FieldFrame';
@@ -23,6 +24,7 @@ type Props = {
 /** Looks like a text field, and opens a picker instead of the keyboard. */
 export function PickerField({ label, valueText, icon, error, onPress, onClear }: Props): ReactNode {
   const { t } = useLocalization();
+  const placeholder = useStackedLayout() ? '' : label;
   const hasValue = valueText !== '';
   const isClearable = hasValue && onClear !== undefined;
 
@@ -34,7 +36,7 @@ export function PickerField({ label, valueText, icon, error, onPress, onClear }:
         style={[styles.button, !isClearable && styles.padded]}
       >
         <AppText variant="input" color={hasValue ? 'text' : 'textSecondary'}>
-          {hasValue ? valueText : label}
+          {hasValue ? valueText : placeholder}
         </AppText>
         {!isClearable && <Icon name={icon} />}
       </Touchable>

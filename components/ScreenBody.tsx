@@ -5,34 +5,40 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Theme } from '@/constants/palette';
 import { SCREEN_PADDING, SECTION_GAP } from '@/constants/spacing';
+import { useStackedLayout } from '@/hooks/useCompactLayout';
 import { useScrollContentStyle } from '@/hooks/useScrollContentStyle';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 type Props = PropsWithChildren<{
-  /** Actions that stay visible below the scrolling content and above the keyboard. */
+  /** Actions pinned above the keyboard. With very large text, they scroll with the content. */
   footer?: ReactNode;
+  /** Shown above `footer`, and pinned at every text size. */
+  urgentNotice?: ReactNode;
 }>;
 
 /** Room below the caret for the rest of the focused field and its error text. */
 const CARET_CLEARANCE = 48;
 
-export function ScreenBody({ footer, children }: Props): ReactNode {
+export function ScreenBody({ footer, urgentNotice, children }: Props): ReactNode {
   const styles = useThemedStyles(createStyles);
   const contentStyle = useScrollContentStyle();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const isStacked = useStackedLayout();
+  const hasPinnedFooter = Boolean(urgentNotice || (footer && !isStacked));
 
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + CARET_CLEARANCE}
+        bottomOffset={(hasPinnedFooter ? footerHeight : 0) + CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
-        contentContainerStyle={[contentStyle, footer ? styles.aboveFooter : null]}
+        contentContainerStyle={[contentStyle, hasPinnedFooter && styles.aboveFooter]}
       >
         {children}
+        {footer && isStacked && <View style={styles.scrollingFooter}>{footer}</View>}
       </KeyboardAwareScrollView>
-      {footer && (
+      {hasPinnedFooter && (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
           style={{ paddingBottom: insets.bottom }}
@@ -41,7 +47,8 @@ export function ScreenBody({ footer, children }: Props): ReactNode {
             style={styles.footer}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
-            {footer}
+            {urgentNotice}
+            {!isStacked && footer}
           </View>
         </KeyboardStickyView>
       )}
@@ -52,6 +59,7 @@ export function ScreenBody({ footer, children }: Props): ReactNode {
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     aboveFooter: { paddingBottom: SECTION_GAP },
+    scrollingFooter: { gap: 4, marginTop: 'auto' },
     footer: {
       gap: 4,
       paddingTop: 10,

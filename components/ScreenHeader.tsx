@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '@/constants/spacing';
+import { PINNED_FONT_SCALE } from '@/constants/typography';
 import { useLocalization } from '@/contexts/LocalizationContext';
 
 import { AppText } from './AppText';
+import { getFontScaleLimit } from './font-scale-limit';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 
@@ -17,9 +19,13 @@ type Props = PropsWithChildren<{
   trailing?: ReactNode;
 }>;
 
+/** The space that a button takes on each side of the title. */
+const SIDE_WIDTH = SCREEN_PADDING + MIN_TOUCH_SIZE + 8;
+
 export function ScreenHeader({ title, exitAction = 'back', trailing, children }: Props): ReactNode {
   const { t } = useLocalization();
   const navigation = useNavigation();
+  const titleWidth = useWindowDimensions().width - 2 * SIDE_WIDTH;
   return (
     <Row style={styles.header}>
       <IconButton
@@ -36,7 +42,10 @@ export function ScreenHeader({ title, exitAction = 'back', trailing, children }:
             align="center"
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={Math.min(
+              PINNED_FONT_SCALE,
+              getFontScaleLimit(title, 'heading', titleWidth),
+            )}
           >
             {title}
           </AppText>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import type { ColorToken } from '@/constants/palette';
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
+import { useStackedLayout } from '@/hooks/useCompactLayout';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -34,8 +35,9 @@ export function SectionCaption({
   detail,
   action,
 }: Props): ReactNode {
+  const isStacked = useStackedLayout();
   return (
-    <Row wrap justify="space-between">
+    <Row wrap justify="space-between" style={isStacked && styles.stacked}>
       <Row gap={6} style={styles.title}>
         <Icon name={icon} size={17} color={color} />
         <AppText variant="secondary" weight="medium" color={color} role="heading">
@@ -51,7 +53,7 @@ export function SectionCaption({
         <Touchable
           aria-label={action.accessibilityLabel ?? action.label}
           onPress={() => action.onPress()}
-          style={styles.action}
+          style={[styles.action, isStacked && styles.stackedAction]}
         >
           <AppText variant="secondary" weight="medium" color="accent">
             {action.label}
@@ -75,4 +77,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -8,
     paddingHorizontal: 8,
   },
+  stacked: { rowGap: 0 },
+  stackedAction: { marginVertical: 0, marginLeft: 'auto' },
 });

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Theme } from '@/constants/palette';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/spacing';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { AppText } from './AppText';
+import { TabList } from './TabList';
 import { Touchable } from './Touchable';
 
 type Props<Value> = {
@@ -21,7 +22,7 @@ export function SegmentedControl<Value>({
 }: Props<Value>): ReactNode {
   const styles = useThemedStyles(createStyles);
   return (
-    <View role="tablist" style={styles.track}>
+    <TabList style={styles.track}>
       {segments.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
@@ -42,7 +43,7 @@ export function SegmentedControl<Value>({
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 
@@ -57,6 +58,8 @@ const createStyles = ({ colors }: Theme) =>
     },
     segment: {
       flexGrow: 1,
+      minWidth: MIN_TOUCH_SIZE,
+      maxWidth: '100%',
       minHeight: MIN_TOUCH_SIZE,
       justifyContent: 'center',
       paddingHorizontal: 6,

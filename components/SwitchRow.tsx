@@ -5,6 +5,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import type { IconName } from '@/constants/icons';
 import type { Theme } from '@/constants/palette';
 import { CONTROL_HEIGHT, RADII } from '@/constants/spacing';
+import { useStackedLayout } from '@/hooks/useCompactLayout';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { AppText } from './AppText';
@@ -26,6 +27,7 @@ const THUMB_TRAVEL = 20;
 /** The whole row is the switch, so its touch target is larger than a native switch's. */
 export function SwitchRow({ icon, label, description, isOn, onChange }: Props): ReactNode {
   const styles = useThemedStyles(createStyles);
+  const isStacked = useStackedLayout();
   const transitionDuration = useReducedMotion() ? 0 : 150;
   return (
     <Touchable
@@ -34,10 +36,10 @@ export function SwitchRow({ icon, label, description, isOn, onChange }: Props): 
       aria-label={label}
       accessibilityHint={description}
       onPress={() => onChange(!isOn)}
-      style={styles.row}
+      style={isStacked ? styles.column : styles.row}
     >
-      <Icon name={icon} color="accent" />
-      <Column grow>
+      {!isStacked && <Icon name={icon} color="accent" />}
+      <Column grow={!isStacked}>
         <AppText>{label}</AppText>
         {description !== undefined && (
           <AppText variant="secondary" color="textSecondary">
@@ -70,6 +72,7 @@ const createStyles = ({ colors }: Theme) =>
       minHeight: CONTROL_HEIGHT,
       paddingVertical: 10,
     },
+    column: { gap: 8, paddingVertical: 14 },
     track: {
       width: THUMB_SIZE + THUMB_TRAVEL + 6,
       padding: 3,

@@ -9,6 +9,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import type { Theme } from '@/constants/palette';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/constants/typography';
+import { useStackedLayout } from '@/hooks/useCompactLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
@@ -32,6 +33,7 @@ export function TextField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   const [isFocused, setIsFocused] = useState(false);
+  const isStacked = useStackedLayout();
   const isLabelFloating = isFocused || value !== '';
 
   function handleBlur(): void {
@@ -50,7 +52,7 @@ export function TextField<Values extends FieldValues, Output>({
         ref={ref}
         aria-label={label}
         value={value}
-        placeholder={isLabelFloating ? undefined : label}
+        placeholder={isLabelFloating || isStacked ? undefined : label}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         keyboardAppearance={scheme}

@@ -2,7 +2,7 @@
    Each root must load only on its platform, and Metro cannot serve `import()` from this project. */
 import type { CanvasKit } from 'canvaskit-wasm';
 import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 /** Defined by the script tag in public/index.html. */
 declare function CanvasKitInit(): Promise<CanvasKit>;
@@ -12,6 +12,8 @@ async function startPreview(): Promise<void> {
   Object.assign(globalThis, { CanvasKit: await CanvasKitInit() });
   // React Native Web takes the window width from here. The body is the phone-sized frame.
   Object.defineProperty(window.visualViewport, 'width', { get: () => document.body.clientWidth });
+  // React Native Web lacks this function.
+  AccessibilityInfo.sendAccessibilityEvent = () => {};
   registerRootComponent(require('./preview/PreviewRoot').PreviewRoot);
 }
 

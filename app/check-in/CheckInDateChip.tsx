@@ -4,6 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { ChoiceSheet } from '@/components/ChoiceSheet';
 import { Column } from '@/components/Stack';
+import { FIXED_LAYOUT_FONT_SCALE } from '@/constants/typography';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useSheet } from '@/contexts/SheetContext';
 import { useToday } from '@/contexts/TodayContext';
@@ -60,6 +61,7 @@ export function CheckInDateChip({ date, onSelect }: Props): ReactNode {
       <Chip
         label={label}
         accessibilityLabel={t('checkIn.dateLabel', { date: label })}
+        maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
         trailingIcon="chevron-down"
         onPress={openDateSheet}
       />

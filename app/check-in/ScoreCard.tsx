@@ -9,6 +9,7 @@ import { getSteppedScore, ScoreSlider } from '@/components/ScoreSlider';
 import { Column, Row } from '@/components/Stack';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { MAX_SCORE, type Measure } from '@/data/check-in';
+import { useStackedLayout } from '@/hooks/useCompactLayout';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { formatScoreLevel, formatSpokenScore } from '@/lib/i18n/score-text';
 import { getMeasureBand } from '@/lib/rules/scores';
@@ -19,6 +20,7 @@ export function ScoreCard({ measure }: { measure: Measure }): ReactNode {
   const { t } = useLocalization();
   const { sliderProps, error } = useScoreField(measure);
   const { score, onChange } = sliderProps;
+  const isStacked = useStackedLayout();
 
   function stepScore(step: 1 | -1): void {
     const nextScore = getSteppedScore(score, step);
@@ -55,11 +57,11 @@ export function ScoreCard({ measure }: { measure: Measure }): ReactNode {
         )}
       </Column>
       <ScoreSlider {...sliderProps} />
-      <Row justify="space-between" align="flex-start" gap={16}>
+      <Row wrap={isStacked} justify="space-between" align="flex-start" gap={isStacked ? 4 : 16}>
         <AppText variant="secondary" color="textSecondary">
           {joinDetails(['0', t(`measures.${measure}.lowest`)])}
         </AppText>
-        <AppText variant="secondary" color="textSecondary" align="right">
+        <AppText variant="secondary" color="textSecondary" align={isStacked ? 'left' : 'right'}>
           {joinDetails([`${MAX_SCORE}`, t(`measures.${measure}.highest`)])}
         </AppText>
       </Row>

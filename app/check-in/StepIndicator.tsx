@@ -3,6 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { TabList } from '@/components/TabList';
 import { Touchable } from '@/components/Touchable';
 import { MEASURE_ICONS } from '@/constants/icons';
 import type { Theme } from '@/constants/palette';
@@ -47,6 +48,11 @@ function StepTab({ measure, isSelected, onPress }: StepTabProps): ReactNode {
           color={isSelected ? 'onPrimary' : unselectedColor}
         />
       </View>
+      {score !== null && (
+        <View style={styles.checkMark}>
+          <Icon name="check-circle" size={14} color="accent" />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -55,7 +61,7 @@ export function StepIndicator({ stepIndex, onSelect }: Props): ReactNode {
   const styles = useThemedStyles(createStyles);
   const paddingHorizontal = useCompactLayout() ? 6 : SCREEN_PADDING;
   return (
-    <View role="tablist" style={[styles.list, { paddingHorizontal }]}>
+    <TabList style={[styles.list, { paddingHorizontal }]}>
       {MEASURES.map((measure, index) => (
         <StepTab
           key={measure}
@@ -64,7 +70,7 @@ export function StepIndicator({ stepIndex, onSelect }: Props): ReactNode {
           onPress={() => onSelect(index)}
         />
       ))}
-    </View>
+    </TabList>
   );
 }
 
@@ -87,6 +93,17 @@ const createStyles = ({ colors, tints }: Theme) =>
       justifyContent: 'center',
       borderRadius: RADII.pill,
       backgroundColor: colors.surfaceMuted,
+    },
+    checkMark: {
+      position: 'absolute',
+      right: 0,
+      bottom: 0,
+      width: 16,
+      height: 16,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADII.pill,
+      backgroundColor: colors.background,
     },
     answered: { backgroundColor: tints.good },
     selected: { backgroundColor: colors.primary },

@@ -42,7 +42,7 @@ function DoseForm({ therapy, entry }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const today = useToday();
   const time = useCurrentTime();
-  const logDose = useDoseLogger(entry);
+  const logDose = useDoseLogger(therapy, entry);
   const petName = useAppSelector((state) => selectPet(state, therapy.petId)?.name);
   const lastGivenAt = useAppSelector((state) => selectLastGivenAt(state, therapy.id));
   const defaultValues = getDoseLogFormValues(therapy, entry, time, localization);

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Column, Row } from '@/components/Stack';
 import { StripedRow } from '@/components/StripedRow';
@@ -12,11 +13,12 @@ import { useSheet } from '@/contexts/SheetContext';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { formatRecentTime } from '@/lib/i18n/date-text';
-import { formatGivenTime, formatTimeUntil } from '@/lib/i18n/dose-text';
+import { formatGivenTime, formatShortGapWarning, formatTimeUntil } from '@/lib/i18n/dose-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { formatDoseQuantity } from '@/lib/i18n/therapy-text';
 import { isReadyToLog } from '@/lib/rules/dose-entries';
 import { listDosesInSpan } from '@/lib/rules/dose-schedule';
+import { hasNewAmount } from '@/lib/rules/dose-warnings';
 import type { ZonedTime } from '@/lib/rules/wall-clock';
 import type { TodayDose } from '@/lib/store/selectors/doses';
 import { deleteDoseLog } from '@/lib/store/thunks/doses';
@@ -37,12 +39,14 @@ export function TodayDoseRow({
   const { openSheet } = useSheet();
   const dispatch = useAppDispatch();
   const isCompact = useCompactLayout();
-  const logDose = useDoseLogger(entry);
+  const logDose = useDoseLogger(therapy, entry);
   const { log, status, timeMs } = entry;
   // One-tap buttons on both a missed dose and the next one would read as a request to give both.
   const isSuperseded =
     status === 'missed' &&
     listDosesInSpan(therapy, { startMs: timeMs + 1, endMs: time.nowMs + 1 }).length > 0;
+  const quantity = formatDoseQuantity(entry.quantity, localization);
+  const warning = formatShortGapWarning(entry, lastGivenAt, time, localization);
   const { tone } = THERAPY_KIND_ICONS[therapy.kind];
   const timeText = formatRecentTime(timeMs, time, localization);
   const doseLabel = `${therapy.name}, ${timeText}`;
@@ -72,10 +76,7 @@ export function TodayDoseRow({
             <Touchable accessibilityHint={t('doses.openHint')} onPress={openDoseSheet}>
               <AppText variant="heading">{therapy.name}</AppText>
               <AppText variant="label" weight="regular" color="textSecondary">
-                {joinDetails([
-                  formatDoseQuantity(entry.quantity, localization),
-                  formatGivenTime(entry, lastGivenAt, time, localization),
-                ])}
+                {joinDetails([quantity, formatGivenTime(entry, lastGivenAt, time, localization)])}
               </AppText>
             </Touchable>
           </Column>
@@ -101,6 +102,10 @@ export function TodayDoseRow({
         {entry.isLoggedTwice && (
           <Badge icon="alert-outline" tone="poor" label={t('doses.loggedTwice')} />
         )}
+        {lastGivenAt && hasNewAmount(therapy, entry, Date.parse(lastGivenAt)) && (
+          <Badge icon="swap-vertical" tone="info" label={t('doses.newAmount', { quantity })} />
+        )}
+        {warning && !isSuperseded && <Banner icon="alert-outline" message={warning.message} />}
         {isReadyToLog(entry, time.nowMs) && !isSuperseded && (
           <DoseActionButtons
             doseLabel={doseLabel}

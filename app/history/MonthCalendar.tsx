@@ -12,6 +12,7 @@ import { FIXED_LAYOUT_FONT_SCALE } from '@/constants/typography';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { addMonths, getMonth } from '@/lib/rules/calendar-date';
 
 import { CalendarDay } from './CalendarDay';
@@ -44,10 +45,11 @@ export function MonthCalendar({ month, onMonthChange }: Props): ReactNode {
   const { t, formatDate, deviceLocale } = useLocalization();
   const currentMonth = getMonth(useToday());
   const monthTitle = upperFirst(formatDate(`${month}-01`, 'month'));
+  const isCompact = useCompactLayout();
   useAnnouncement(monthTitle);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompact && styles.wideCard]}>
       <Row>
         <IconButton
           icon="chevron-left"
@@ -85,6 +87,8 @@ export function MonthCalendar({ month, onMonthChange }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 4, paddingHorizontal: 10, paddingTop: 10, paddingBottom: 14 },
+  // Seven touch targets need 308 of a narrow phone's 320 points.
+  wideCard: { marginHorizontal: -16, paddingHorizontal: 2 },
   calendar: { paddingLeft: 0, paddingRight: 0 },
   weekdays: { paddingBottom: 4 },
 });

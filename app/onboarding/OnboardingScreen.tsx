@@ -2,13 +2,11 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { AccentTitle } from '@/components/AccentTitle';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { IconCircle } from '@/components/IconCircle';
+import { FeatureRow } from '@/components/FeatureRow';
 import { Illustration } from '@/components/Illustration';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
-import { Column, Row } from '@/components/Stack';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -53,15 +51,13 @@ export function OnboardingScreen(): ReactNode {
         <Illustration maxWidth={height < 740 ? 220 : undefined} />
         <AccentTitle markup={t('onboarding.title')} />
         {FEATURES.map(({ key, icon, tone }) => (
-          <Row key={key} gap={12}>
-            <IconCircle icon={icon} tone={tone} />
-            <Column grow>
-              <AppText weight="semibold">{t(`onboarding.${key}.title`)}</AppText>
-              <AppText variant="secondary" color="textSecondary">
-                {t(`onboarding.${key}.message`)}
-              </AppText>
-            </Column>
-          </Row>
+          <FeatureRow
+            key={key}
+            icon={icon}
+            tone={tone}
+            title={t(`onboarding.${key}.title`)}
+            message={t(`onboarding.${key}.message`)}
+          />
         ))}
       </ScreenBody>
     </Screen>

@@ -15,7 +15,8 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
 import type { Pet } from '@/data/pet';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useCompactLayout } from '@/hooks/useCompactLayout';
+import { useCompactLayout, useStackedLayout } from '@/hooks/useCompactLayout';
+import { formatRelativeDate } from '@/lib/i18n/date-text';
 import { formatPetSummary } from '@/lib/i18n/pet-text';
 import { formatTotal } from '@/lib/i18n/score-text';
 import { getScoreBand } from '@/lib/rules/scores';
@@ -31,15 +32,20 @@ export function PetCard({ pet }: { pet: Pet }): ReactNode {
   const navigation = useAppNavigation();
   const today = useToday();
   const isCompact = useCompactLayout();
-  const total = useAppSelector((state) => selectLatestCheckIn(state, pet.id)?.total);
+  const isStacked = useStackedLayout();
+  const checkIn = useAppSelector((state) => selectLatestCheckIn(state, pet.id));
   const trend = useAppSelector((state) => selectRecentTrendDirection(state, pet.id, today));
   const unreadCount = useAppSelector((state) => selectUnreadAlertCount(state, pet.id));
   const summary = formatPetSummary(pet, today, localization);
+  const total = checkIn?.total;
+  const totalDate =
+    checkIn && checkIn.date !== today && formatRelativeDate(checkIn.date, today, localization);
 
   const accessibilityLabel = compact([
     pet.name,
     summary,
     total !== undefined && formatTotal(total, t),
+    totalDate,
     trend && t(`trend.${trend}`),
     unreadCount > 0 && t('alerts.unread', { count: unreadCount }),
   ]).join(', ');
@@ -53,6 +59,11 @@ export function PetCard({ pet }: { pet: Pet }): ReactNode {
         {trend && <Icon name={TREND_ICONS[trend]} color={getScoreBand(total)} />}
       </Row>
       <BandBadge total={total} />
+      {totalDate && (
+        <AppText variant="caption" weight="regular" color="textSecondary">
+          {totalDate}
+        </AppText>
+      )}
     </View>
   );
 
@@ -64,12 +75,16 @@ export function PetCard({ pet }: { pet: Pet }): ReactNode {
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={openDashboard}>
       <Card>
-        <Touchable aria-label={accessibilityLabel} onPress={openDashboard} style={styles.identity}>
-          <View>
+        <Touchable
+          aria-label={accessibilityLabel}
+          onPress={openDashboard}
+          style={isStacked ? styles.stackedIdentity : styles.identity}
+        >
+          <View style={isStacked && styles.stackedAvatar}>
             <PetAvatar pet={pet} size={68} />
             <CountBadge count={unreadCount} />
           </View>
-          <Column grow>
+          <Column grow={!isStacked}>
             <AppText variant="subtitle">{pet.name}</AppText>
             <AppText variant="secondary" color="textSecondary">
               {summary}
@@ -86,6 +101,8 @@ export function PetCard({ pet }: { pet: Pet }): ReactNode {
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  stackedIdentity: { gap: 8 },
+  stackedAvatar: { alignSelf: 'flex-start' },
   scoreColumn: { alignItems: 'flex-end' },
   scoreRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
 });

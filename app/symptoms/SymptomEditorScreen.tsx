@@ -25,6 +25,7 @@ import {
   type SymptomFormOutput,
 } from '@/lib/forms/symptom-form';
 import { playSaveHaptic } from '@/lib/haptics';
+import { getLastLivingDate } from '@/lib/rules/age';
 import { isUrgentSign } from '@/lib/rules/health-alerts';
 import { selectSymptoms } from '@/lib/store/selectors/health';
 import { deleteSymptom, saveSymptoms } from '@/lib/store/thunks/health';
@@ -72,19 +73,16 @@ function SymptomForm({ symptom }: { symptom: Symptom | undefined }): ReactNode {
   }
 
   const footer = (
-    <>
-      {isUrgent && <UrgentSignPanel />}
-      <Button
-        label={t('common.save')}
-        variant={isUrgent ? 'tonal' : 'primary'}
-        isBusy={formState.isSubmitting}
-        onPress={handleSubmit(saveForm)}
-      />
-    </>
+    <Button
+      label={t('common.save')}
+      variant={isUrgent ? 'tonal' : 'primary'}
+      isBusy={formState.isSubmitting}
+      onPress={handleSubmit(saveForm)}
+    />
   );
 
   return (
-    <ScreenBody footer={footer}>
+    <ScreenBody footer={footer} urgentNotice={isUrgent && <UrgentSignPanel />}>
       <SectionCaption
         icon="alert-outline"
         color="poor"
@@ -99,7 +97,7 @@ function SymptomForm({ symptom }: { symptom: Symptom | undefined }): ReactNode {
         control={control}
         name="date"
         label={t('entry.date')}
-        maximumDate={pet.deceasedDate ?? today}
+        maximumDate={getLastLivingDate(pet, today)}
       />
       {symptom && (
         <Button

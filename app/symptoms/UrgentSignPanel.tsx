@@ -1,11 +1,13 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import type { Theme } from '@/constants/palette';
 import { RADII } from '@/constants/spacing';
+import { PINNED_FONT_SCALE } from '@/constants/typography';
 import { useLocalization } from '@/contexts/LocalizationContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { useCurrentPet } from '../navigation/CurrentPetContext';
@@ -17,14 +19,18 @@ export function UrgentSignPanel(): ReactNode {
   const styles = useThemedStyles(createStyles);
   const { callVet } = useVetContact(useCurrentPet());
   const message = t('symptoms.urgentAdvice');
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View style={styles.panel}>
-      <AppText variant="label" weight="semibold" color="poor" align="center" role="alert">
+      <AppText
+        variant="label"
+        weight="semibold"
+        color="poor"
+        align="center"
+        role="alert"
+        maxFontSizeMultiplier={PINNED_FONT_SCALE}
+      >
         {message}
       </AppText>
       <Button label={t('vet.channels.phone.action')} icon="phone" size="small" onPress={callVet} />

@@ -13,6 +13,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
 import { useLocalization } from '@/contexts/LocalizationContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { createPairingCodeSchema, createServerUrlSchema } from '@/lib/forms/sync-forms';
@@ -47,6 +48,7 @@ export function JoinScreen({ navigation }: ScreenProps<'SyncJoin'>): ReactNode {
   });
   const { errors, isDirty, isSubmitting } = form.formState;
   const disableDiscardGuard = useDiscardGuard(isDirty);
+  useAnnouncement(errors.root?.message);
 
   const joinGroup = form.handleSubmit(async ({ secret, serverUrl }) => {
     try {

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { AccentTitle } from '@/components/AccentTitle';
-import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
-import { IconCircle } from '@/components/IconCircle';
+import { FeatureRow } from '@/components/FeatureRow';
 import { Illustration } from '@/components/Illustration';
-import { Column, Row } from '@/components/Stack';
 import { useLocalization } from '@/contexts/LocalizationContext';
 
 const BENEFITS = [
@@ -22,15 +20,13 @@ export function SyncIntro(): ReactNode {
       <AccentTitle markup={t('sync.intro.title')} />
       <Card>
         {BENEFITS.map(({ key, icon, tone }) => (
-          <Row key={key} gap={14} align="flex-start">
-            <IconCircle icon={icon} tone={tone} />
-            <Column grow gap={2}>
-              <AppText weight="semibold">{t(`sync.intro.${key}.title`)}</AppText>
-              <AppText variant="secondary" color="textSecondary">
-                {t(`sync.intro.${key}.message`)}
-              </AppText>
-            </Column>
-          </Row>
+          <FeatureRow
+            key={key}
+            icon={icon}
+            tone={tone}
+            title={t(`sync.intro.${key}.title`)}
+            message={t(`sync.intro.${key}.message`)}
+          />
         ))}
       </Card>
     </>

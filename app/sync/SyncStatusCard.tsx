@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { IconCircle } from '@/components/IconCircle';
 import { Column, Row } from '@/components/Stack';
 import { useLocalization } from '@/contexts/LocalizationContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import {
   selectHasQueuedChanges,
@@ -27,13 +28,15 @@ export function SyncStatusCard(): ReactNode {
   const isRunning = useAppSelector((state) => state.syncActivity.isRunning);
   const { keys, fullUpload } = useAppSelector((state) => state.syncQueue);
   const lastSyncedText = useLastSyncedText();
+  const title = t(`sync.status.${status}.title`);
+  useAnnouncement(title);
 
   return (
     <Card style={{ gap: 16 }}>
-      <Column gap={6} align="center" aria-live="polite">
+      <Column gap={6} align="center">
         <IconCircle {...SYNC_STATUS_ICONS[status]} size={72} />
         <AppText variant="subtitle" align="center" role="heading">
-          {t(`sync.status.${status}.title`)}
+          {title}
         </AppText>
         <AppText color="textSecondary" align="center">
           {t(`sync.status.${status}.message`)}

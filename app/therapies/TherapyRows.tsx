@@ -111,9 +111,10 @@ export function ActiveTherapyRow({
 
 export function EndedTherapyRow({ therapy }: { therapy: Therapy }): ReactNode {
   const period = formatTherapyPeriod(therapy, useToday(), useLocalization());
+  const isStacked = useStackedLayout();
   return (
     <TherapyLink therapy={therapy} tone="neutral" details={[period]}>
-      <Icon name="chevron-right" />
+      {!isStacked && <Icon name="chevron-right" />}
     </TherapyLink>
   );
 }

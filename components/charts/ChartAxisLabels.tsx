@@ -70,7 +70,8 @@ export function ChartAxisLabels({ geometry, endDate }: Props): ReactNode {
           key={tick}
           align="right"
           style={{
-            left: -LABEL_WIDTH - Y_LABEL_GAP,
+            left: -getYAxisWidth(axis),
+            width: getYAxisWidth(axis) - Y_LABEL_GAP,
             top: getY(tick) - TEXT_VARIANTS.axis.lineHeight / 2,
           }}
         >

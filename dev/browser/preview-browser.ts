@@ -4,8 +4,11 @@ import { launchChromium } from './chromium';
 import { startPreviewServer } from './preview-server';
 
 export type PageOptions = {
-  scenario?: 'demo' | 'own-server';
+  scenario?: 'demo' | 'own-server' | 'device-failures';
   viewport?: ViewportSize;
+  safeAreaInsets?: { top: number; bottom: number };
+  /** The phone's text size setting, where 2 is 200%. */
+  fontScale?: number;
   deviceScaleFactor?: number;
   colorScheme?: 'light' | 'dark';
   reducedMotion?: 'reduce' | 'no-preference';
@@ -27,13 +30,15 @@ export type PreviewBrowser = {
   close(): Promise<void>;
 };
 
-/** Without a GPU, Chromium itself logs this warning for any WebGL canvas. */
-const SOFTWARE_RENDERER_WARNING = 'GPU stall due to ReadPixels';
+const ACTION_TIMEOUT_MS = 90_000;
+
+/** Chromium logs the first without a GPU, and Reanimated the second with `reducedMotion`. */
+const ENVIRONMENT_WARNING = /GPU stall due to ReadPixels|Reduced motion setting is enabled/;
 
 function collectConsoleErrors(page: Page): string[] {
   const consoleErrors: string[] = [];
   page.on('console', (message) => {
-    if (message.text().includes(SOFTWARE_RENDERER_WARNING)) return;
+    if (ENVIRONMENT_WARNING.test(message.text())) return;
     if (['error', 'warning'].includes(message.type())) consoleErrors.push(message.text());
   });
   page.on('pageerror', (error) => consoleErrors.push(error.stack ?? error.message));
@@ -45,6 +50,8 @@ async function openPage(
   url: string,
   {
     scenario,
+    safeAreaInsets,
+    fontScale,
     viewport = { width: 390, height: 844 },
     locale = 'en-US',
     timeZone = 'Europe/Berlin',
@@ -56,7 +63,16 @@ async function openPage(
   const consoleErrors = collectConsoleErrors(page);
   // The clock keeps running, because `Animated` measures its progress with `Date.now()`.
   await page.clock.setSystemTime(time);
-  await page.goto(scenario ? `${url}?scenario=${scenario}` : url);
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  if (safeAreaInsets) {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+  }
+
+  const pageUrl = new URL(url);
+  if (scenario) pageUrl.searchParams.set('scenario', scenario);
+  if (fontScale) pageUrl.searchParams.set('fontScale', String(fontScale));
+  await page.goto(pageUrl.href);
   return { page, consoleErrors };
 }
 

@@ -4,14 +4,19 @@ import { App } from '@/app/App';
 import { DemoApp } from '@/dev/demo/DemoApp';
 import { createEmitter } from '@/dev/fakes/emitter';
 
+import { addDeviceFailures } from './device-failures';
+import { emulateFontScale } from './font-scale';
 import { LinkNotice } from './LinkNotice';
 import { NotificationTray } from './NotificationTray';
 import { createPreviewServices } from './preview-services';
 
 const openedUrls = createEmitter<string>();
 const services = createPreviewServices(openedUrls.emit);
-const scenario =
-  new URLSearchParams(window.location.search).get('scenario') ?? process.env.EXPO_PUBLIC_SCENARIO;
+const searchParams = new URLSearchParams(window.location.search);
+const scenario = searchParams.get('scenario') ?? process.env.EXPO_PUBLIC_SCENARIO;
+const appServices = scenario === 'device-failures' ? addDeviceFailures(services) : services;
+
+if (searchParams.has('fontScale')) emulateFontScale(Number(searchParams.get('fontScale')));
 
 export function PreviewRoot(): ReactElement {
   return (
@@ -19,7 +24,7 @@ export function PreviewRoot(): ReactElement {
       {scenario === 'demo' ? (
         <DemoApp services={services} notifier={services.notifier} />
       ) : (
-        <App services={services} />
+        <App services={appServices} />
       )}
       <NotificationTray notifier={services.notifier} />
       <LinkNotice openedUrls={openedUrls} />

@@ -1,11 +1,12 @@
 import type { Page } from 'playwright-core';
 
-const SETTLE_DURATION_MS = 450;
-const MAX_HEIGHT = 3200;
+import { waitForStablePage } from '../browser/wait-for-stable-page';
 
-/** Runs in the page. Returns how much of the tallest scrolling content is out of view. */
+const MAX_HEIGHT = 6000;
+
+/** Runs in the page. Returns how much of the frontmost scrolling content is out of view. */
 function resetScrollAndMeasureOverflow(): number {
-  const scrollViews = [...document.querySelectorAll('div')].filter(
+  const scrollViews = [...document.querySelectorAll('div:not([aria-hidden=true] *)')].filter(
     (element) => getComputedStyle(element).overflowY === 'auto',
   );
   for (const element of scrollViews) element.scrollTop = 0;
@@ -13,19 +14,18 @@ function resetScrollAndMeasureOverflow(): number {
 }
 
 export async function captureViewport(page: Page, path: string): Promise<void> {
-  await page.waitForTimeout(SETTLE_DURATION_MS);
-  await page.screenshot({ path });
+  await page.screenshot({ path, animations: 'disabled' });
 }
 
 export async function captureScreen(page: Page, path: string): Promise<void> {
   const viewport = page.viewportSize();
   if (!viewport) throw new Error('captureScreen needs a page with a fixed viewport.');
-  await page.waitForTimeout(SETTLE_DURATION_MS);
   const overflow = await page.evaluate(resetScrollAndMeasureOverflow);
   await page.setViewportSize({
     ...viewport,
     height: Math.min(viewport.height + overflow, MAX_HEIGHT),
   });
+  await waitForStablePage(page);
   await captureViewport(page, path);
   await page.setViewportSize(viewport);
 }

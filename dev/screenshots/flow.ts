@@ -18,5 +18,7 @@ export type FlowContext = PageActions & {
 export type Flow = {
   name: string;
   pageOptions?: PageOptions;
+  /** Matches the console errors that the flow causes on purpose. */
+  expectedConsoleError?: RegExp;
   run(context: FlowContext): Promise<void>;
 };

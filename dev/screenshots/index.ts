@@ -1,57 +1,46 @@
-import type { Language } from '@/data/settings';
-import { getI18nInstance } from '@/lib/i18n/translations';
+import times from 'lodash/times';
+import { rmSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { captureScreen, captureViewport } from './capture';
 import type { Flow } from './flow';
 import { FLOWS } from './flows';
-import { createPageActions } from '../browser/page-actions';
-import {
-  launchPreviewBrowser,
-  type PageOptions,
-  type PreviewBrowser,
-} from '../browser/preview-browser';
-
-type Variant = { name: string; language: Language; pageOptions: PageOptions };
+import { type Capture, runFlow } from './run-flow';
+import { type Variant, VARIANTS } from './variants';
+import { launchPreviewBrowser, type PreviewBrowser } from '../browser/preview-browser';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-const ACTION_TIMEOUT_MS = 15_000;
-const NARROW_VIEWPORT = { width: 320, height: 640 };
-const VARIANTS: Variant[] = [
-  { name: 'light', language: 'en', pageOptions: { colorScheme: 'light' } },
-  { name: 'dark', language: 'en', pageOptions: { colorScheme: 'dark' } },
-  { name: 'de', language: 'de', pageOptions: { locale: 'de-DE', viewport: NARROW_VIEWPORT } },
-  { name: 'fr', language: 'fr', pageOptions: { locale: 'fr-FR', viewport: NARROW_VIEWPORT } },
-];
 
-async function runFlow(browser: PreviewBrowser, flow: Flow, variant: Variant): Promise<void> {
-  const { page, consoleErrors } = await browser.openPage({
-    ...variant.pageOptions,
-    ...flow.pageOptions,
-  });
-  const getPath = (name: string): string =>
-    path.join(OUTPUT_DIRECTORY, variant.name, `${flow.name}-${name}.png`);
-  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  try {
-    await flow.run({
-      ...createPageActions(page),
-      page,
-      t: getI18nInstance(variant.language).t,
-      captureViewport: (name) => captureViewport(page, getPath(name)),
-      captureScreen: (name) => captureScreen(page, getPath(name)),
-    });
-  } catch (error) {
-    consoleErrors.push(String(error));
-    await captureViewport(page, getPath('failure'));
-  }
-  await page.close();
-  console.log([`${variant.name}/${flow.name}`, ...new Set(consoleErrors)].join('\n  '));
-  if (consoleErrors.length > 0) process.exitCode = 1;
+/** A sheet is always captured at its full height. */
+async function saveCapture({ page, name, extent }: Capture, directory: string): Promise<void> {
+  const imagePath = path.join(directory, `${name}.png`);
+  const hasSheet = (await page.getByRole('dialog').count()) > 0;
+  if (extent === 'screen' || hasSheet) await captureScreen(page, imagePath);
+  else await captureViewport(page, imagePath);
 }
 
-function filterByName<Item extends { name: string }>(items: Item[], names?: string[]): Item[] {
-  return names ? items.filter((item) => names.includes(item.name)) : items;
+/** Replaces the contents of `screenshots/<variant>/<flow>/`. */
+async function captureFlow(browser: PreviewBrowser, flow: Flow, variant: Variant): Promise<void> {
+  const directory = path.join(OUTPUT_DIRECTORY, variant.name, flow.name);
+  rmSync(directory, { recursive: true, force: true });
+  const problems = await runFlow(browser, {
+    flow,
+    variant,
+    onCapture: (capture) => saveCapture(capture, directory),
+  });
+  console.log([`${variant.name}/${flow.name}`, ...problems].join('\n  '));
+  if (problems.length > 0) process.exitCode = 1;
+}
+
+function selectByName<Item extends { name: string }>(items: Item[], names?: string[]): Item[] {
+  if (!names) return items;
+  return names.map((name) => {
+    const match = items.find((item) => item.name === name);
+    if (match) return match;
+    throw new Error(`"${name}" is not one of ${items.map((item) => item.name).join(', ')}.`);
+  });
 }
 
 async function captureScreenshots(): Promise<void> {
@@ -61,10 +50,20 @@ async function captureScreenshots(): Promise<void> {
       variant: { type: 'string', multiple: true },
     },
   });
+  const flows = selectByName(FLOWS, values.flow);
+  const variants = selectByName(VARIANTS, values.variant);
+  if (!values.flow) {
+    for (const { name } of variants) {
+      rmSync(path.join(OUTPUT_DIRECTORY, name), { recursive: true, force: true });
+    }
+  }
+
+  // The workers share this iterator, so each run is taken once.
+  const runs = variants.flatMap((variant) => flows.map((flow) => ({ flow, variant }))).values();
   const browser = await launchPreviewBrowser();
   await Promise.all(
-    filterByName(VARIANTS, values.variant).map(async (variant) => {
-      for (const flow of filterByName(FLOWS, values.flow)) await runFlow(browser, flow, variant);
+    times(availableParallelism(), async () => {
+      for (const { flow, variant } of runs) await captureFlow(browser, flow, variant);
     }),
   );
   await browser.close();

@@ -9,7 +9,9 @@ import { RecordSheet } from '@/components/RecordSheet';
 import { TextField } from '@/components/TextField';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
+import type { Pet } from '@/data/pet';
 import { SIDE_EFFECT_SEVERITIES, type SideEffect } from '@/data/therapy-effects';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import {
   createSideEffectFormSchema,
@@ -17,19 +19,23 @@ import {
 } from '@/lib/forms/therapy-effect-forms';
 import { deleteSideEffect, saveSideEffect } from '@/lib/store/thunks/therapy-effects';
 
-type Props = { therapyId: string; sideEffect?: SideEffect };
+import { useVetContact } from '../../vet/useVetContact';
 
-export function SideEffectSheet({ therapyId, sideEffect }: Props): ReactNode {
+type Props = { pet: Pet; therapyId: string; sideEffect?: SideEffect };
+
+export function SideEffectSheet({ pet, therapyId, sideEffect }: Props): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
   const dispatch = useAppDispatch();
   const today = useToday();
+  const { callVet } = useVetContact(pet);
   const form = useForm<SideEffectFormValues>({
     defaultValues: sideEffect ?? { date: today, description: '', severity: 'mild' },
     resolver: zodResolver(createSideEffectFormSchema(localization)),
   });
   const { control } = form;
   const isSevere = useWatch({ control, name: 'severity' }) === 'severe';
+  useAnnouncement(isSevere ? t('sideEffects.severeAdvice') : undefined);
 
   return (
     <RecordSheet
@@ -53,7 +59,13 @@ export function SideEffectSheet({ therapyId, sideEffect }: Props): ReactNode {
           label: t(`sideEffects.severities.${value}`),
         }))}
       />
-      {isSevere && <Banner icon="stethoscope" message={t('sideEffects.severeAdvice')} />}
+      {isSevere && (
+        <Banner
+          icon="stethoscope"
+          message={t('sideEffects.severeAdvice')}
+          action={{ label: t('vet.channels.phone.action'), onPress: callVet }}
+        />
+      )}
       <DateField control={control} name="date" label={t('entry.date')} maximumDate={today} />
     </RecordSheet>
   );

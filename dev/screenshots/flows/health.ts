@@ -10,7 +10,7 @@ export const healthFlow: Flow = {
     await pressControl(t('signs.labored_breathing'), 'checkbox');
     await captureViewport('02-urgent-sign');
     await pressControl(t('common.save'));
-    await page.getByText(t('symptoms.saved')).click();
+    await page.getByText(t('symptoms.saved')).waitFor();
     await captureViewport('03-urgent-alert');
 
     await pressControl(t('dashboard.editLabel'));
@@ -22,6 +22,9 @@ export const healthFlow: Flow = {
     await captureScreen('05-profile');
     await pressControl(`${t('common.edit')}: ${t('favoriteThings.caption')}`);
     await captureViewport('06-favorite-things');
+    await pressControl(t('common.close'));
+    await pressControl(`${t('common.edit')}: ${t('conditions.caption')}`);
+    await captureViewport('06-conditions');
     await pressControl(t('common.close'));
     await pressControl(t('weights.history'));
     await captureScreen('07-weights');

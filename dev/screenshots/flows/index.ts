@@ -1,9 +1,11 @@
 import { alertsFlow } from './alerts';
 import { backupFlow } from './backup';
 import { checkInFlow } from './check-in';
+import { deviceFailuresFlow } from './device-failures';
 import { firstRunFlow } from './first-run';
 import { healthFlow } from './health';
 import { insightsFlow } from './insights';
+import { longNamesFlow } from './long-names';
 import { recoveryFlow } from './recovery';
 import { remindersFlow } from './reminders';
 import { reportsFlow } from './reports';
@@ -27,4 +29,6 @@ export const FLOWS = [
   syncFlow,
   syncFailuresFlow,
   recoveryFlow,
+  deviceFailuresFlow,
+  longNamesFlow,
 ];

@@ -14,9 +14,9 @@ export const recoveryFlow: Flow = {
   async run({ page, t, pressControl, fillField, captureScreen, captureViewport }) {
     await pressControl(t('onboarding.skip'));
     await pressControl(t('petList.addFirstPet'));
-    await fillField(t('petEditor.name'), 'Sir Biscuit of Buttercup Hills the Third');
+    await fillField(t('petEditor.name'), 'Biscuit');
     await pressControl(t('common.save'));
-    await captureViewport('01-long-name');
+    await captureViewport('01-one-pet');
 
     await page.evaluate(FAIL_WRITES_SCRIPT);
     await pressControl(t('petList.addPet'));

@@ -12,9 +12,9 @@ export const remindersFlow: Flow = {
   async run({ page, t, pressControl, pressRow, fillField, captureScreen, captureViewport }) {
     await pressControl(t('onboarding.skip'));
     await pressControl(t('petList.addFirstPet'));
-    await fillField(t('petEditor.name'), 'Miso');
+    await fillField(t('petEditor.name'), 'Biscuit');
     await pressControl(t('common.save'));
-    await pressControl('Miso');
+    await pressControl('Biscuit');
     await pressControl(t('therapies.tab'), 'tab');
     await captureViewport('01-no-therapies');
 
@@ -23,6 +23,9 @@ export const remindersFlow: Flow = {
     await fillField(t('therapyEditor.amount'), '5');
     await pressControl('mg', 'radio');
     await pressControl(t('therapyEditor.frequencyOptions.twice_daily'), 'radio');
+    await pressControl(t('therapyEditor.startDate'));
+    await page.locator('input[type=date]').fill('2027-03-18');
+    await pressControl(t('common.done'));
     await pressControl(t('common.save'));
     await captureViewport('02-backfill');
     await pressControl(t('backfill.dismiss'));
@@ -33,14 +36,17 @@ export const remindersFlow: Flow = {
     await pressControl('Dismiss notification');
     await captureScreen('04-missed-dose');
 
-    await page.goto(`${page.url()}?notifications=denied`);
-    await pressControl('Miso');
+    const startUrl = page.url();
+    const deniedUrl = new URL(startUrl);
+    deniedUrl.searchParams.set('notifications', 'denied');
+    await page.goto(deniedUrl.href);
+    await pressControl('Biscuit');
     await pressControl(t('therapies.tab'), 'tab');
     await captureViewport('05-permission-denied');
 
     await page.evaluate(replaceStoredTimeZone);
-    await page.goto(new URL(page.url()).origin);
-    await pressControl('Miso');
+    await page.goto(startUrl);
+    await pressControl('Biscuit');
     await pressControl(t('therapies.tab'), 'tab');
     await captureViewport('06-time-zone-banner');
     await pressControl(t('timeZone.review'));

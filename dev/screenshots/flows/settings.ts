@@ -9,7 +9,13 @@ export const settingsFlow: Flow = {
     await pressControl(t('settings.language'));
     await captureViewport('02-language');
     await pressControl(t('common.close'));
+    await pressControl(t('settings.currency'));
+    await captureViewport('03-currency');
+    await pressControl(t('common.close'));
+    await pressControl(t('settings.weightUnit'));
+    await captureViewport('04-weight-unit');
+    await pressControl(t('common.close'));
     await pressControl(t('settings.deleteAll'));
-    await captureViewport('03-delete-all');
+    await captureViewport('05-delete-all');
   },
 };

@@ -6,14 +6,15 @@ import type { ServerErrorCode } from '@/lib/sync/protocol';
 import type { Flow } from '../flow';
 
 const UNUSED_CODE = '000G-40R4-0M30-E209-185G-R38E-1YKA-94MP';
+const PENDING_REQUESTS_SCRIPT = 'void (window.fetch = () => new Promise(() => {}))';
 
 /** Makes each request of the page fail with `errorCode`, or as if offline when that is null. */
 function stubRequests(page: Page, errorCode: ServerErrorCode | null): Promise<void> {
   return page.evaluate((code) => {
-    window.fetch = async () => {
-      if (code === null) throw new TypeError('Network request failed.');
-      return Response.json({ code, message: '' }, { status: 400 });
-    };
+    window.fetch = () =>
+      code === null
+        ? Promise.reject(new TypeError('Network request failed.'))
+        : Promise.resolve(Response.json({ code, message: '' }, { status: 400 }));
   }, errorCode);
 }
 
@@ -63,6 +64,10 @@ export const syncFailuresFlow: Flow = {
     await fillField(t('sync.address.label'), MEMORY_SYNC_ADDRESS);
     await pressControl(t('sync.join.submit'));
     await captureScreen('02-join-offline');
+    await page.evaluate(PENDING_REQUESTS_SCRIPT);
+    await pressControl(t('sync.join.submit'));
+    await captureScreen('02-join-pending');
+    await stubRequests(page, null);
     await pressControl(t('common.back'));
     await pressControl(t('discard.confirm'));
 
