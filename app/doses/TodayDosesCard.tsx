@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { SectionCaption } from '@/components/SectionCaption';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -70,6 +71,8 @@ export function TodayDosesCard(): ReactNode {
         <TodayDoseRow key={getDoseEntryKey(dose.entry)} {...dose} time={time} />
       ))}
       {doses.length === 0 && <NoDosesToday petId={petId} time={time} />}
+      {/* A logged row shrinks, which can move another dose's buttons to the position of the tap. */}
+      {loggedCount > 0 && <DoubleTapGuard key={loggedCount} />}
     </Card>
   );
 }

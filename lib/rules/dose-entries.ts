@@ -18,7 +18,7 @@ import {
   type TimeSpan,
 } from './dose-schedule';
 import { DAY_MS, HOUR_MS } from './durations';
-import { getDoseIntervalMs, getShortestIntervalMs } from './regimens';
+import { getDoseIntervalMs } from './regimens';
 import { getDayStartMs } from './wall-clock';
 
 export const MISSED_DOSE_THRESHOLD_MS = 3 * HOUR_MS;
@@ -53,15 +53,6 @@ export function getDoseEntryKey({ therapyId, timeMs, log }: DoseEntry): string {
 /** A dose that is further ahead can be logged too, but not with a single tap. */
 export function isReadyToLog({ log, timeMs }: DoseEntry, nowMs: number): boolean {
   return !log && timeMs - nowMs <= EARLY_LOGGING_WINDOW_MS;
-}
-
-/** True when `entry` is ready to log, but less than half an interval after the last dose given. */
-export function isSoonAfterLastDose(entry: DoseEntry, lastGivenMs: number, nowMs: number): boolean {
-  const { regimen, status, timeMs } = entry;
-  if (!regimen || !isReadyToLog(entry, nowMs)) return false;
-  // Logging a missed dose after a later one was given is a correction.
-  if (status === 'missed' && lastGivenMs > timeMs) return false;
-  return Math.max(nowMs, timeMs) - lastGivenMs < getShortestIntervalMs(regimen) / 2;
 }
 
 function createLoggedEntry(log: DoseLog): DoseEntry {
@@ -152,7 +143,11 @@ function getTodayListStartMs(nowMs: number, timeZone: string): number {
 }
 
 /** The last dose before `dayStartMs` while it is missed, or if it was logged since then. */
-function listOverdueEntries(history: TherapyHistory, dayStartMs: number, nowMs: number): DoseEntry[] {
+function listOverdueEntries(
+  history: TherapyHistory,
+  dayStartMs: number,
+  nowMs: number,
+): DoseEntry[] {
   const { therapy } = history;
   if (listNextDoses(therapy, nowMs, 1).length === 0) return [];
   const dose = findDoseBefore(therapy, dayStartMs);

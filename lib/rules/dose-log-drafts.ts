@@ -6,7 +6,7 @@ import { getCalendarDate } from './calendar-date';
 import { getDoseTimestamp, listDosesInSpan, type ScheduledDose } from './dose-schedule';
 import { DAY_MS } from './durations';
 import { formatTimestamp } from './records';
-import { getRegimenAt } from './regimens';
+import { getDoseIntervalMs, getRegimenAt } from './regimens';
 import { getImmediateChangeMs } from './schedule-change';
 import type { ZonedTime } from './wall-clock';
 
@@ -27,11 +27,12 @@ function getDosageFields({
 
 /**
  * The time to record for a dose logged with one tap. That is now, unless the dose is so old that
- * the tap must be a correction: a day has passed, or the next dose has come due.
+ * the tap must be a correction: a day and a full interval have passed, or the next dose has come due.
  */
 export function getDefaultGivenMs(therapy: Therapy, scheduledMs: number, nowMs: number): number {
+  const intervalMs = getDoseIntervalMs(getRegimenAt(therapy, scheduledMs));
   const isCorrection =
-    nowMs - scheduledMs >= DAY_MS ||
+    nowMs - scheduledMs >= Math.max(DAY_MS, intervalMs) ||
     listDosesInSpan(therapy, { startMs: scheduledMs + 1, endMs: nowMs + 1 }).length > 0;
   return isCorrection ? scheduledMs : nowMs;
 }

@@ -6,7 +6,7 @@ import type { Dosage, Regimen, Schedule, Therapy } from '@/data/therapy';
 import { addDays, getCalendarDate } from './calendar-date';
 import { DAY_MS, HOUR_MS } from './durations';
 import { formatTimestamp } from './records';
-import { getDayStartMs } from './wall-clock';
+import { getDayStartMs, parseWallTime } from './wall-clock';
 
 export function getDosage({ doseAmount, doseUnit, costPerDoseMinor, costPerUnit }: Dosage): Dosage {
   return { doseAmount, doseUnit, costPerDoseMinor, costPerUnit };
@@ -48,6 +48,16 @@ export function getDoseIntervalMs({
     case 'as_needed':
       return 0;
   }
+}
+
+/** Less than `getDoseIntervalMs` when two daily times are not 12 hours apart. */
+export function getShortestIntervalMs(schedule: Schedule): number {
+  if (schedule.frequencyType !== 'twice_daily') return getDoseIntervalMs(schedule);
+  const [firstMs, secondMs] = schedule.reminderTimes.map((time) =>
+    parseWallTime(`1970-01-01T${time}`),
+  );
+  const intervalMs = Math.abs(secondMs - firstMs);
+  return Math.min(intervalMs, DAY_MS - intervalMs);
 }
 
 export function isSameFrequency(left: Schedule, right: Schedule): boolean {

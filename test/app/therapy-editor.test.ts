@@ -62,7 +62,7 @@ describe('new therapy', () => {
     },
     {
       frequency: 'Every few days',
-      interval: ['Days between doses', '2'],
+      interval: ['Every how many days?', '2'],
       sentence: '100 mg every 2 days, at 08:00',
       doseTimes: ['Mar 21, 08:00', 'Mar 23, 08:00', 'Mar 25, 08:00'],
     },

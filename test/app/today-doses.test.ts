@@ -5,10 +5,11 @@ import {
   pickValue,
   readStoredDoseLogs,
   renderTherapyApp,
+  renderTherapyDetail,
   renderTodayDoses,
   setClockTime,
 } from '@/test/support/render-therapy';
-import { fillField, pressButton, pressControl } from '@/test/support/user-actions';
+import { advanceTimers, fillField, pressButton, pressControl } from '@/test/support/user-actions';
 
 const GIVEN_TODAY = { logs: { '2027-03-19T08:00+01:00': 'given' } };
 
@@ -73,6 +74,46 @@ describe('Today’s doses', () => {
 
     await setClockTime(app, '2027-03-20T02:00+01:00');
     expect(screen.queryByText('Yesterday, 23:00')).not.toBeOnTheScreen();
+  });
+
+  test('warns on the row of a dose that follows a very late one', async () => {
+    await renderTodayDoses({ frequencyType: 'twice_daily' }, { time: '2027-03-19T19:30+01:00' });
+
+    await pressButton('Late: Gabapentin, 08:00');
+
+    expect(
+      screen.getByText(/^The last dose was given only a short while ago \(19:30\)/),
+    ).toBeOnTheScreen();
+  });
+
+  test('logs yesterday’s missed every-2-days dose as given now', async () => {
+    const app = await renderTodayDoses({ frequencyType: 'every_n_days', frequencyN: 2 });
+    await setClockTime(app, '2027-03-20T09:00+01:00');
+
+    await pressButton('Late: Gabapentin, Yesterday, 08:00');
+
+    expect(screen.getByText('100 mg · given 09:00')).toBeOnTheScreen();
+  });
+
+  test('marks the first dose of a new amount', async () => {
+    await renderTherapyDetail({ ...GIVEN_TODAY, frequencyType: 'twice_daily' });
+
+    await pressButton('Edit therapy');
+    await fillField('Amount', '50');
+    await pressButton('Save');
+    await pressButton('Back');
+    await pressControl('tab', 'Check-in');
+
+    expect(screen.getByText('New amount: 50 mg')).toBeOnTheScreen();
+  });
+
+  test('guards against a double tap after a dose is logged', async () => {
+    await renderTodayDoses();
+    await advanceTimers(350);
+
+    await pressButton('Given: Gabapentin, 08:00');
+
+    expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
   });
 
   test('names the next dose on a day without one', async () => {
@@ -165,13 +206,19 @@ describe('dose sheet', () => {
 describe('backfill', () => {
   test('logs the doses from before the therapy was entered with one tap', async () => {
     const app = await renderTodayDoses({ startDate: '2027-03-17' });
-    expect(screen.getByText('Were the 3 earlier doses given?')).toBeOnTheScreen();
+    expect(screen.getByText('Were the 2 earlier doses given?')).toBeOnTheScreen();
 
     await pressButton('Yes, log them');
 
     expect(await readStoredDoseLogs(app)).toMatchObject(
-      [17, 18, 19].map((day) => ({ givenAt: `2027-03-${day}T07:00:00.000Z` })),
+      [17, 18].map((day) => ({ givenAt: `2027-03-${day}T07:00:00.000Z` })),
     );
+  });
+
+  test('does not ask about a dose that Today’s doses lists', async () => {
+    await renderTodayDoses();
+
+    expect(screen.queryByText(/earlier dose/)).not.toBeOnTheScreen();
   });
 
   test('logs nothing when it is dismissed', async () => {

@@ -160,7 +160,7 @@ describe('an as-needed dose', () => {
 });
 
 test.each([
-  [true, 3],
+  [true, 2],
   [false, 0],
 ])(
   'answering %s to the backfill prompt dismisses it and logs %i doses',
