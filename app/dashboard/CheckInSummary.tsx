@@ -12,6 +12,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useStackedLayout } from '@/hooks/useCompactLayout';
 import { formatRelativeDate } from '@/lib/i18n/date-text';
 import { getScoreBand } from '@/lib/rules/scores';
+import { selectHasConsultVetAlertOn } from '@/lib/store/selectors/alerts';
 import { selectWeeklyChange } from '@/lib/store/selectors/check-ins';
 
 function formatWeeklyChange(change: number, t: TFunction): string {
@@ -25,6 +26,12 @@ export function CheckInSummary({ checkIn }: { checkIn: CheckIn }): ReactNode {
   const today = useToday();
   const isStacked = useStackedLayout();
   const weeklyChange = useAppSelector((state) => selectWeeklyChange(state, checkIn));
+  const isUrgent = useAppSelector((state) =>
+    selectHasConsultVetAlertOn(state, checkIn.petId, today),
+  );
+  const band = getScoreBand(checkIn.total);
+  // One urgent score or sign can leave the total in the good or fair band.
+  const todayTitle = t(`dashboard.dayTitles.${isUrgent && band !== 'poor' ? 'urgent' : band}`);
   const Layout = isStacked ? Column : Row;
 
   return (
@@ -34,7 +41,7 @@ export function CheckInSummary({ checkIn }: { checkIn: CheckIn }): ReactNode {
         <BandBadge total={checkIn.total} />
         <AppText variant="subtitle">
           {checkIn.date === today
-            ? t(`dashboard.dayTitles.${getScoreBand(checkIn.total)}`)
+            ? todayTitle
             : formatRelativeDate(checkIn.date, today, localization)}
         </AppText>
         {weeklyChange !== null && (

@@ -57,7 +57,7 @@ export function TimelineRow({ event }: { event: TimelineEvent }): ReactNode {
         return openSheet(<WeightSheet pet={pet} entry={event.entry} />);
       case 'side_effect':
         return openSheet(
-          <SideEffectSheet therapyId={event.therapy.id} sideEffect={event.sideEffect} />,
+          <SideEffectSheet pet={pet} therapyId={event.therapy.id} sideEffect={event.sideEffect} />,
         );
       case 'symptom':
         return navigation.navigate('SymptomEditor', { petId, symptomId: event.symptom.id });

@@ -141,7 +141,7 @@ export function PetEditorScreen({ route, navigation }: ScreenProps<'PetEditor'>)
             />
           </FieldRow>
           <SectionCaption icon="stethoscope" title={t('vet.caption')} />
-          <VetContactFields />
+          <VetContactFields petId={pet?.id} />
           {pet && (
             <Button
               label={t('petEditor.delete')}

@@ -5,11 +5,15 @@ import { TextField } from '@/components/TextField';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import type { VetContactFormValues } from '@/lib/forms/vet-contact-form';
 
-export function VetContactFields(): ReactNode {
+import { CopyVetButton } from './CopyVetButton';
+
+/** `petId` is undefined for a new pet. */
+export function VetContactFields({ petId }: { petId: string | undefined }): ReactNode {
   const { t } = useLocalization();
   const { control } = useFormContext<VetContactFormValues>();
   return (
     <>
+      <CopyVetButton petId={petId} />
       <TextField
         control={control}
         name="vetName"

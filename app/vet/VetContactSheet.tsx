@@ -67,7 +67,7 @@ export function VetContactSheet({ pet, channel, onSaved, onSkip }: Props): React
       }
     >
       <FormProvider {...form}>
-        <VetContactFields />
+        <VetContactFields petId={pet.id} />
       </FormProvider>
     </FormSheet>
   );

@@ -11,6 +11,7 @@ import { formatWeight } from '@/lib/i18n/health-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { convertFromKg, getWeightAxis } from '@/lib/rules/weights';
 
+import { WeightLossBanner } from './WeightLossBanner';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
 
 /** The latest weight, its change since the first of `weights`, and their chart. */
@@ -59,6 +60,7 @@ export function WeightSummary({ weights }: { weights: WeightEntry[] }): ReactNod
           formatValue={(value) => `${formatNumber(value)} ${weightUnit}`}
         />
       )}
+      <WeightLossBanner />
     </>
   );
 }

@@ -35,6 +35,17 @@ describe('Dashboard', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
+  test('does not call a day fair on which a rabbit has stopped eating', async () => {
+    await renderDashboard({ species: 'rabbit', totals: [56, null] });
+
+    await pressButton('Quick check-in');
+    await dragSlider('Appetite', 1);
+    await pressButton('Save');
+
+    expect(screen.getByText('Call your vet')).toBeOnTheScreen();
+    expect(screen.queryByText('A fair day')).not.toBeOnTheScreen();
+  });
+
   test('dates the latest total and scores while today has no check-in', async () => {
     await renderDashboard({ totals: [44], endDate: '2026-12-24' });
 

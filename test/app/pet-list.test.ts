@@ -81,6 +81,12 @@ describe('Pet List', () => {
     expect(screen.getByRole('button', { name: expectedLabel })).toBeOnTheScreen();
   });
 
+  test('dates a latest total that is not today’s', async () => {
+    await renderApp({ pets: [{ totals: [54, null, null] }] });
+
+    expect(screen.getByText('Mar 17')).toBeOnTheScreen();
+  });
+
   test('lists a pet added with the floating button last', async () => {
     await renderApp({ pets: [{ name: 'Miso' }] });
 

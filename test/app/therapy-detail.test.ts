@@ -151,6 +151,16 @@ describe('side effects', () => {
     expect(getRow('Sleepy')).toHaveTextContent(/Severe$/);
   });
 
+  test('offers Call vet for a severe side effect', async () => {
+    const { services } = await renderTherapyDetail({}, { pet: { vetPhone: '555-0100' } });
+    await pressButton('Add a side effect');
+
+    await pressControl('radio', 'Severe');
+    await pressButton('Call vet');
+
+    expect(services.links.openedUrls).toEqual(['tel:5550100']);
+  });
+
   test('deletes a side effect after a confirmation', async () => {
     await addSideEffect('Sleepy');
 

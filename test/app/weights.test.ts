@@ -18,6 +18,16 @@ async function renderWeightHistory(weightsKgByDate) {
   return app;
 }
 
+test('shows the weight-loss alert on the profile where the weight was entered', async () => {
+  await renderCatProfile();
+
+  await pressButton('Add weight');
+  await fillField('Weight (kg)', '3.8');
+  await pressButton('Save');
+
+  expect(screen.getByText(/^Biscuit weighed 3\.8 kg, 5% less/)).toBeOnTheScreen();
+});
+
 describe('weight history', () => {
   test('shows the change after a backdated weight is added', async () => {
     const app = await renderWeightHistory();

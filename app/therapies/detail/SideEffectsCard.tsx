@@ -16,6 +16,7 @@ import { formatRelativeDate } from '@/lib/i18n/date-text';
 import { selectSideEffects } from '@/lib/store/selectors/therapies';
 
 import { SideEffectSheet } from './SideEffectSheet';
+import { useCurrentPet } from '../../navigation/CurrentPetContext';
 import { useCurrentTherapy } from '../../navigation/CurrentTherapyContext';
 
 const SEVERITY_TONES: Record<SideEffectSeverity, Tone> = {
@@ -29,11 +30,12 @@ export function SideEffectsCard(): ReactNode {
   const { t } = localization;
   const { openSheet } = useSheet();
   const today = useToday();
+  const pet = useCurrentPet();
   const therapyId = useCurrentTherapy().therapy.id;
   const sideEffects = useAppSelector((state) => selectSideEffects(state, therapyId));
 
   function openEditor(sideEffect?: SideEffect): void {
-    openSheet(<SideEffectSheet therapyId={therapyId} sideEffect={sideEffect} />);
+    openSheet(<SideEffectSheet pet={pet} therapyId={therapyId} sideEffect={sideEffect} />);
   }
 
   return (

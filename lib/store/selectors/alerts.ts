@@ -53,3 +53,9 @@ export function selectUnreadAlertCount(state: RootState, petId: string): number 
 export function selectHasConsultVetAlert(state: RootState, petId: string): boolean {
   return selectOpenAlerts(state, petId).some((alert) => alert.severity === 'consult_vet');
 }
+
+export function selectHasConsultVetAlertOn(state: RootState, petId: string, date: string): boolean {
+  return selectOpenAlerts(state, petId).some(
+    ({ severity, findingDate }) => severity === 'consult_vet' && findingDate === date,
+  );
+}

@@ -21,3 +21,13 @@ export const selectLivingPets = createSelector([selectPets], (pets) =>
 export const selectDeceasedPets = createSelector([selectPets], (pets) =>
   pets.filter((pet) => pet.deceasedDate),
 );
+
+/** The newest pet with a vet's phone number or email address, other than `excludedPetId`. */
+export function selectPetWithVet(
+  state: RootState,
+  excludedPetId: string | undefined,
+): Pet | undefined {
+  return selectPets(state)
+    .filter(({ id, vetPhone, vetEmail }) => id !== excludedPetId && (vetPhone || vetEmail))
+    .at(-1);
+}
