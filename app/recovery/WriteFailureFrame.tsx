@@ -10,7 +10,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { selectHasWriteFailure } from '@/lib/store/storage-slice';
-import { retryStorageWrite } from '@/lib/store/storage-thunks';
+import { flushStorage } from '@/lib/store/storage-thunks';
 
 /** Shows a banner above every screen for as long as a change is not written to storage. */
 export function WriteFailureFrame({ children }: PropsWithChildren): ReactNode {
@@ -29,7 +29,7 @@ export function WriteFailureFrame({ children }: PropsWithChildren): ReactNode {
             icon="content-save-alert-outline"
             title={t('writeFailure.title')}
             message={t('writeFailure.message')}
-            action={{ label: t('common.retry'), onPress: () => dispatch(retryStorageWrite()) }}
+            action={{ label: t('common.retry'), onPress: () => dispatch(flushStorage()) }}
           />
         </View>
       )}
