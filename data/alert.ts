@@ -98,6 +98,6 @@ export const alertSchema = baseRecordSchema
   })
   .and(alertFindingSchema);
 
-export type AlertFinding = z.infer<typeof alertFindingSchema>;
+type AlertFinding = z.infer<typeof alertFindingSchema>;
 export type AlertCondition = AlertFinding & { severity: AlertSeverity };
 export type Alert = z.infer<typeof alertSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { baseRecordSchema, calendarDateSchema } from './record';
+import { baseRecordSchema, calendarDateSchema, noteSchema } from './record';
 
 /** In check-in order. Pain is scored as `comfort`, so that 10 is best in every measure. */
 export const MEASURES = [
@@ -20,11 +20,9 @@ export type ScoreBand = (typeof SCORE_BANDS)[number];
 
 export const MAX_SCORE = 10;
 export const MAX_TOTAL = MAX_SCORE * MEASURES.length;
-export const MAX_NOTE_LENGTH = 2000;
 
 export const measureSchema = z.enum(MEASURES);
 export const scoreSchema = z.int().min(0).max(MAX_SCORE);
-export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
 
 export const checkInSchema = baseRecordSchema.extend({
   petId: z.string(),

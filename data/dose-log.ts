@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { noteSchema } from './check-in';
-import { baseRecordSchema, calendarDateSchema, timestampSchema } from './record';
+import { baseRecordSchema, calendarDateSchema, noteSchema, timestampSchema } from './record';
 
 /** `missed` is derived from the clock and never stored. */
 export const DOSE_LOG_STATUSES = ['given', 'late', 'skipped'] as const;

@@ -9,6 +9,9 @@ export const timeOfDaySchema = z.iso.time({ precision: -1 });
 /** A UTC instant in the form of `Date.toISOString`, so that string order is time order. */
 export const timestampSchema = z.iso.datetime({ precision: 3 });
 
+export const MAX_NOTE_LENGTH = 2000;
+export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
+
 export const baseRecordSchema = z.object({ id: z.string().min(1), updatedAt: timestampSchema });
 
 /** Replaces a deleted record, and keeps none of its content. */

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import { noteSchema } from './check-in';
 import type { Species } from './pet';
-import { baseRecordSchema, calendarDateSchema } from './record';
+import { baseRecordSchema, calendarDateSchema, noteSchema } from './record';
 
 const GENERAL_URGENT_SIGNS = [
   'labored_breathing',

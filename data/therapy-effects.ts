@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { noteSchema } from './check-in';
-import { baseRecordSchema, calendarDateSchema } from './record';
+import { baseRecordSchema, calendarDateSchema, noteSchema } from './record';
 
 export const MAX_RATING = 5;
 

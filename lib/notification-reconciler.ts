@@ -32,7 +32,7 @@ function getFingerprint(
   ]);
 }
 
-export type NotificationReconciler = {
+type NotificationReconciler = {
   /** Rejects with the first error of a `cancel` or `schedule` call, after making all others. */
   applyPlan(reconciliation: Reconciliation): Promise<void>;
   /** Makes the next `applyPlan` schedule every reminder again. */

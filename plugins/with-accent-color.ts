@@ -1,11 +1,11 @@
 import {
   AndroidConfig,
   type ConfigPlugin,
+  type Mod,
   withAndroidColors,
   withAndroidColorsNight,
   withAndroidStyles,
   withPlugins,
-  type Mod,
 } from 'expo/config-plugins';
 
 type ResourceMod = Mod<AndroidConfig.Resources.ResourceXML>;
@@ -30,7 +30,7 @@ const addColorToTheme: ResourceMod = (modConfig) => ({
   }),
 });
 
-/** Colours Android's date and time dialogs and text selection handles, which default to teal. */
+/** Colors Android's date and time dialogs and text selection handles, which default to teal. */
 const withAccentColor: ConfigPlugin<{ light: string; dark: string }> = (config, { light, dark }) =>
   withPlugins(config, [
     [withAndroidColors, createColorMod(light)],

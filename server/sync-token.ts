@@ -1,7 +1,7 @@
 import { SyncError } from '@/lib/sync/protocol';
 
 /** The highest values that the server has issued: per group, and per device. */
-export type SyncCounters = { lastSequence: number; revision: number };
+type SyncCounters = { lastSequence: number; revision: number };
 
 export function formatSyncToken(sequence: number, revision: number): string {
   return `${sequence}.${revision}`;

@@ -14,6 +14,7 @@ import { useToday } from '@/contexts/TodayContext';
 import { SCORE_BANDS } from '@/data/check-in';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useScrollContentStyle } from '@/hooks/useScrollContentStyle';
+import { getLastLivingDate } from '@/lib/rules/age';
 import { getMonth, getMonthRange } from '@/lib/rules/calendar-date';
 import { selectBandCounts } from '@/lib/store/selectors/check-ins';
 import { selectTimelineEvents } from '@/lib/store/selectors/timeline';
@@ -27,7 +28,7 @@ export function HistoryScreen(): ReactNode {
   const contentStyle = useScrollContentStyle();
   const today = useToday();
   const pet = useCurrentPet();
-  const [month, setMonth] = useState(getMonth(pet.deceasedDate ?? today));
+  const [month, setMonth] = useState(getMonth(getLastLivingDate(pet, today)));
   const isCurrentMonth = month === getMonth(today);
   const range = getMonthRange(month);
   const dayCounts = useAppSelector((state) => selectBandCounts(state, pet.id, range));

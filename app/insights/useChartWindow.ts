@@ -2,6 +2,7 @@ import { useToday } from '@/contexts/TodayContext';
 import type { CheckIn } from '@/data/check-in';
 import type { DateRange } from '@/data/record';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { getLastLivingDate } from '@/lib/rules/age';
 import { getTrailingRange } from '@/lib/rules/calendar-date';
 import type { TherapyMarker } from '@/lib/rules/therapy-markers';
 import { selectCheckInsInRange } from '@/lib/store/selectors/check-ins';
@@ -14,7 +15,7 @@ type ChartWindow = { range: DateRange; checkIns: CheckIn[]; markers: TherapyMark
 /** Today, or the current pet's `deceasedDate`, so that its history stays in view. */
 export function useWindowEndDate(): string {
   const today = useToday();
-  return useCurrentPet().deceasedDate ?? today;
+  return getLastLivingDate(useCurrentPet(), today);
 }
 
 /** The current pet's last `dayCount` days. */

@@ -11,6 +11,7 @@ import type { Pet } from '@/data/pet';
 import type { WeightEntry } from '@/data/weight';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { createWeightFormSchema, formatWeightInput } from '@/lib/forms/weight-form';
+import { getLastLivingDate } from '@/lib/rules/age';
 import { deleteWeight, saveWeight } from '@/lib/store/thunks/health';
 
 type Props = { pet: Pet; entry?: WeightEntry };
@@ -20,7 +21,7 @@ export function WeightSheet({ pet, entry }: Props): ReactNode {
   const { t, weightUnit } = localization;
   const dispatch = useAppDispatch();
   const today = useToday();
-  const lastDate = pet.deceasedDate ?? today;
+  const lastDate = getLastLivingDate(pet, today);
   const initialWeightText = formatWeightInput(entry?.weightKg, localization);
   const form = useForm({
     defaultValues: { date: entry?.date ?? lastDate, weightKg: initialWeightText },

@@ -17,7 +17,7 @@ import {
 import { createNoteSchema } from './field-schemas';
 import { createDoseAmountSchema } from './therapy-form';
 
-export type DoseLogFormValues = {
+type DoseLogFormValues = {
   status: DoseLogStatus;
   date: string;
   time: string;

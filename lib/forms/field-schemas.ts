@@ -1,7 +1,7 @@
 import size from 'lodash/size';
 import { z } from 'zod';
 
-import { MAX_NOTE_LENGTH } from '@/data/check-in';
+import { MAX_NOTE_LENGTH } from '@/data/record';
 import type { Localization } from '@/lib/i18n/localization';
 import { parseAmbiguousInput, parseDecimalInput } from '@/lib/rules/decimal-input';
 
@@ -32,11 +32,11 @@ export function createNoteSchema({ t }: Localization): z.ZodType<string | undefi
 }
 
 function getNumberError(text: string, { t, formatNumber }: Localization): string {
-  const readings = parseAmbiguousInput(text);
-  if (readings) {
+  const candidates = parseAmbiguousInput(text);
+  if (candidates) {
     return t('validation.ambiguousNumber', {
-      decimal: formatNumber(readings.decimal),
-      integer: formatNumber(readings.integer),
+      decimal: formatNumber(candidates.decimal),
+      integer: formatNumber(candidates.integer),
     });
   }
   return text.startsWith('-')

@@ -12,7 +12,7 @@ import {
 import { createWeightSchema, formatWeightInput } from './weight-form';
 
 /** At most one of the two is set. */
-export type PhotoSelection = { storedUri?: string; temporaryUri?: string };
+type PhotoSelection = { storedUri?: string; temporaryUri?: string };
 
 export type PetFormValues = VetContactFormValues & {
   name: string;

@@ -5,7 +5,7 @@ import type { Localization } from '@/lib/i18n/localization';
 
 import { createNoteSchema } from './field-schemas';
 
-export type SymptomFormValues = { signs: Sign[]; note: string; date: string };
+type SymptomFormValues = { signs: Sign[]; note: string; date: string };
 export type SymptomFormOutput = { signs: Sign[]; note?: string; date: string };
 
 export function getSymptomFormValues(

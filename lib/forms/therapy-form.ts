@@ -7,6 +7,7 @@ import { DOSE_FRACTION_DIGITS, parseDoseUnit } from '@/lib/i18n/therapy-text';
 import { convertToMinorUnits } from '@/lib/rules/money';
 import { isIntervalFrequency } from '@/lib/rules/regimens';
 import type { EditMode, TherapyEdit } from '@/lib/rules/therapy-edit';
+import { splitDateTime } from '@/lib/rules/wall-clock';
 
 import {
   convertBlankToUndefined,
@@ -16,7 +17,7 @@ import {
 } from './field-schemas';
 import type { TherapyFormValues } from './therapy-form-values';
 
-export type TherapyFormContext = {
+type TherapyFormContext = {
   mode: EditMode;
   currency: string;
   /** The date of the earliest dose log, which the start date cannot pass. */
@@ -136,7 +137,7 @@ function createScheduleSchema({
         reminderTimes,
       };
       // With a single reminder time, the owner chooses only the date of the first dose.
-      const [firstDoseDate, chosenTime] = firstDoseDateTime.split('T');
+      const { date: firstDoseDate, time: chosenTime } = splitDateTime(firstDoseDateTime);
       const firstDoseTime = reminderTimes.length === 1 ? firstTime : chosenTime;
       return {
         schedule,

@@ -8,7 +8,7 @@ import { DAYS_PER_WEEK } from '@/lib/rules/durations';
 import { formatWeight } from './health-text';
 import type { Localization } from './localization';
 
-export type AlertText = { title: string; message: string };
+type AlertText = { title: string; message: string };
 
 function formatCriticalTotal(totals: number[], name: string, t: TFunction): AlertText {
   const variant = (['oneDay', 'twoDays', 'threeDays'] as const)[totals.length - 1];

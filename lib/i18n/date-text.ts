@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import lowerFirst from 'lodash/lowerFirst';
 
-import { countDaysBetween, getCalendarDate } from '@/lib/rules/calendar-date';
+import { countDaysBetween, getCalendarDate, isSameYear } from '@/lib/rules/calendar-date';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/rules/durations';
 import { getLocalDateTime, splitDateTime, type ZonedTime } from '@/lib/rules/wall-clock';
 
@@ -12,10 +12,6 @@ function getRelativeDayName(date: string, today: string, { t }: Localization): s
   if (dayOffset === 0) return t('dates.today');
   if (dayOffset === -1) return t('dates.yesterday');
   return dayOffset === 1 ? t('dates.tomorrow') : undefined;
-}
-
-export function isSameYear(date: string, today: string): boolean {
-  return date.slice(0, 4) === today.slice(0, 4);
 }
 
 /** "Mar 17", with the year if that is not the current one. Fits inside a sentence. */

@@ -17,7 +17,7 @@ const DATE_STYLES = {
   longWeekday: { weekday: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 export type Formatters = {
   formatDate: (date: string, style: DateStyle) => string;

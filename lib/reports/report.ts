@@ -1,8 +1,7 @@
-import findLast from 'lodash/findLast';
 import orderBy from 'lodash/orderBy';
 import sortBy from 'lodash/sortBy';
 
-import { type Alert, ALERT_SEVERITIES } from '@/data/alert';
+import type { Alert } from '@/data/alert';
 import type { CheckIn } from '@/data/check-in';
 import type { Pet } from '@/data/pet';
 import type { DateRange } from '@/data/record';
@@ -11,7 +10,8 @@ import { type Regimen, type Therapy, THERAPY_KINDS } from '@/data/therapy';
 import { type EffectRating, SIDE_EFFECT_SEVERITIES, type SideEffect } from '@/data/therapy-effects';
 import type { WeightEntry } from '@/data/weight';
 import { type DoseSummary, summarizeDoses } from '@/lib/rules/adherence';
-import { addDays } from '@/lib/rules/calendar-date';
+import { getSeverityRank, isOpenAlert } from '@/lib/rules/alert-records';
+import { getDayEndMs } from '@/lib/rules/calendar-date';
 import { sliceByDateRange } from '@/lib/rules/dated-records';
 import { listDoseEntries } from '@/lib/rules/dose-entries';
 import type { TherapyHistory } from '@/lib/rules/dose-logs';
@@ -21,7 +21,7 @@ import {
   listConcurrentTherapies,
   type TherapyCorrelation,
 } from '@/lib/rules/therapy-correlation';
-import { getDayStartMs, type ZonedTime } from '@/lib/rules/wall-clock';
+import type { ZonedTime } from '@/lib/rules/wall-clock';
 import { calculateWeightChangeKg } from '@/lib/rules/weights';
 
 type TherapyEffects = { ratings: EffectRating[]; sideEffects: SideEffect[] };
@@ -68,11 +68,14 @@ export function isAlertInRange({ raisedDate, resolvedDate }: Alert, range: DateR
   return raisedDate <= range.endDate && (!resolvedDate || resolvedDate >= range.startDate);
 }
 
-function findLatest<T extends { date: string }>(records: T[], endDate: string): T | undefined {
-  return findLast(records, ({ date }) => date <= endDate);
+function findLatestRecord<T extends { date: string }>(
+  records: T[],
+  endDate: string,
+): T | undefined {
+  return records.findLast(({ date }) => date <= endDate);
 }
 
-function getSeverityRank(sideEffect: SideEffect | undefined): number {
+function getSideEffectRank(sideEffect: SideEffect | undefined): number {
   return sideEffect ? SIDE_EFFECT_SEVERITIES.indexOf(sideEffect.severity) : -1;
 }
 
@@ -81,7 +84,7 @@ function listTherapyReports(
   range: DateRange,
   { nowMs, timeZone }: ZonedTime,
 ): TherapyReport[] {
-  const endMs = Math.min(nowMs, getDayStartMs(addDays(range.endDate, 1), timeZone) - 1);
+  const endMs = Math.min(nowMs, getDayEndMs(range.endDate, timeZone) - 1);
   const startedTherapies = therapies
     .map(({ therapy }) => therapy)
     .filter(({ startDate }) => startDate <= range.endDate);
@@ -99,9 +102,9 @@ function listTherapyReports(
         correlation: calculateTherapyCorrelation(history, checkIns, range, nowMs),
         concurrentTherapies: listConcurrentTherapies(therapy, startedTherapies),
         ratings: sliceByDateRange(ratings, range),
-        latestRating: findLatest(ratings, range.endDate),
+        latestRating: findLatestRecord(ratings, range.endDate),
         sideEffects,
-        worstSideEffect: sortBy(sideEffects, getSeverityRank).at(-1),
+        worstSideEffect: sortBy(sideEffects, getSideEffectRank).at(-1),
       };
     });
 }
@@ -109,16 +112,12 @@ function listTherapyReports(
 export function createReport(records: PetRecords, range: DateRange, time: ZonedTime): Report {
   const therapies = sortBy(listTherapyReports(records, range, time), [
     ({ isActive }) => !isActive,
-    ({ worstSideEffect }) => -getSeverityRank(worstSideEffect),
+    ({ worstSideEffect }) => -getSideEffectRank(worstSideEffect),
     ({ therapy }) => THERAPY_KINDS.indexOf(therapy.kind),
   ]);
   const alerts = orderBy(
     records.alerts.filter((alert) => isAlertInRange(alert, range)),
-    [
-      ({ state }) => state !== 'resolved',
-      ({ severity }) => ALERT_SEVERITIES.indexOf(severity),
-      ({ findingDate }) => findingDate,
-    ],
+    [isOpenAlert, getSeverityRank, 'findingDate'],
     ['desc', 'desc', 'desc'],
   );
   return {
@@ -127,7 +126,7 @@ export function createReport(records: PetRecords, range: DateRange, time: ZonedT
     checkIns: sliceByDateRange(records.checkIns, range),
     symptoms: sliceByDateRange(records.symptoms, range),
     weights: sliceByDateRange(records.weights, range),
-    latestWeight: findLatest(records.weights, range.endDate),
+    latestWeight: findLatestRecord(records.weights, range.endDate),
     weightChangeKg: calculateWeightChangeKg(records.weights, range),
     therapies,
     alerts,

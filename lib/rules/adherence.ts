@@ -33,7 +33,7 @@ export function summarizeDoses(entries: DoseEntry[]): DoseSummary {
   return summary;
 }
 
-/** A whole percentage that is 100 only if no dose was lost, or null with nothing to count. */
+/** A whole percentage that is 100 only if every dose was given, or null with nothing to count. */
 export function getAdherencePercent({ adherentCount, expectedCount }: DoseSummary): number | null {
   if (expectedCount === 0) return null;
   const percent = Math.round((100 * adherentCount) / expectedCount);

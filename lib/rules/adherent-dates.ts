@@ -1,5 +1,3 @@
-import findLast from 'lodash/findLast';
-
 import type { DoseLog } from '@/data/dose-log';
 import type { DateRange } from '@/data/record';
 import type { Regimen, Therapy } from '@/data/therapy';
@@ -59,7 +57,7 @@ function countGivenDoses(logs: DoseLog[]): Map<string, number> {
 
 /** True if `date` lies within one dose interval of `doseDate`, and the therapy has not stopped. */
 function isCoveredByDose(therapy: Therapy, doseDate: string, date: string): boolean {
-  const regimen = findLast(therapy.regimens, ({ effectiveDate }) => effectiveDate <= doseDate);
+  const regimen = therapy.regimens.findLast(({ effectiveDate }) => effectiveDate <= doseDate);
   if (!regimen || (therapy.endDate && date > therapy.endDate)) return false;
   if (countDaysBetween(doseDate, date) * DAY_MS >= getDoseIntervalMs(regimen)) return false;
   const { stoppedAt, timeZone } = regimen;

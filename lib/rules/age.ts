@@ -1,8 +1,15 @@
 import { Temporal } from 'temporal-polyfill';
 
+import type { Pet } from '@/data/pet';
+
 import { countDaysBetween } from './calendar-date';
 
-export type Age = { unit: 'years' | 'months' | 'days'; count: number };
+type Age = { unit: 'years' | 'months' | 'days'; count: number };
+
+/** The last date that a record of `pet` can have: today, or the day that it died. */
+export function getLastLivingDate(pet: Pet | undefined, today: string): string {
+  return pet?.deceasedDate ?? today;
+}
 
 /** The age on `date`, in the largest unit that is complete. */
 export function calculateAge(birthDate: string, date: string): Age {

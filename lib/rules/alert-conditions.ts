@@ -9,20 +9,21 @@ import {
   listLowestMeasures,
   listMostChangedMeasures,
 } from './alert-measures';
-import { sliceDayWindow } from './alert-windows';
-import { MAX_POOR_TOTAL } from './scores';
+import { addDays } from './calendar-date';
+import { sliceByDateRange } from './dated-records';
+import { calculateMeanScore, calculateTotalSlope, MAX_POOR_TOTAL } from './scores';
 import {
-  calculateMean,
   calculateSampleVariance,
-  calculateSlope,
   convertToNumber,
   createFraction,
   isAtLeast,
   isAtMost,
-  listDayOffsets,
   multiplyFractions,
   subtractFractions,
 } from './statistics';
+
+/** Inclusive day offsets from the evaluated date, and the check-ins that a rule needs in them. */
+type DayWindow = { startOffset: number; endOffset: number; minCount: number };
 
 const RECENT_WINDOW = { startOffset: -13, endOffset: 0, minCount: 7 };
 const ANOMALY_BASELINE_WINDOW = { startOffset: -30, endOffset: -1, minCount: 10 };
@@ -79,7 +80,7 @@ function evaluateRapidDecline(latest: CheckIn, checkIns: CheckIn[]): AlertCondit
   const baseline = checkIns.slice(-RAPID_BASELINE_COUNT - 1, -1);
   if (baseline.length < RAPID_BASELINE_COUNT) return [];
 
-  const baselineMean = calculateMean(listTotals(baseline));
+  const baselineMean = calculateMeanScore(baseline, 'total');
   const drop = subtractFractions(baselineMean, createFraction(latest.total));
   if (!isAtLeast(drop, MIN_RAPID_DROP)) return [];
 
@@ -95,7 +96,7 @@ function evaluateSteadyDecline(latest: CheckIn, checkIns: CheckIn[]): AlertCondi
   const recent = sliceDayWindow(checkIns, latest.date, RECENT_WINDOW);
   if (recent.length < RECENT_WINDOW.minCount) return [];
 
-  const slope = calculateSlope(listDayOffsets(recent), listTotals(recent));
+  const slope = calculateTotalSlope(recent);
   if (!isAtMost(slope, MAX_DECLINE_SLOPE)) return [];
 
   const figures = {
@@ -111,8 +112,8 @@ function evaluateGradualDecline(latest: CheckIn, checkIns: CheckIn[]): AlertCond
   if (recent.length < RECENT_WINDOW.minCount) return [];
   if (baseline.length < GRADUAL_BASELINE_WINDOW.minCount) return [];
 
-  const recentMean = calculateMean(listTotals(recent));
-  const baselineMean = calculateMean(listTotals(baseline));
+  const recentMean = calculateMeanScore(recent, 'total');
+  const baselineMean = calculateMeanScore(baseline, 'total');
   if (!isAtLeast(subtractFractions(baselineMean, recentMean), MIN_GRADUAL_DROP)) return [];
 
   const figures = {
@@ -141,9 +142,8 @@ function evaluateAnomaly(latest: CheckIn, checkIns: CheckIn[]): AlertCondition[]
   const baseline = sliceDayWindow(checkIns, latest.date, ANOMALY_BASELINE_WINDOW);
   if (baseline.length < ANOMALY_BASELINE_WINDOW.minCount) return [];
 
-  const baselineTotals = listTotals(baseline);
-  const baselineMean = calculateMean(baselineTotals);
-  const variance = calculateSampleVariance(baselineTotals);
+  const baselineMean = calculateMeanScore(baseline, 'total');
+  const variance = calculateSampleVariance(listTotals(baseline));
   const deviation = subtractFractions(createFraction(latest.total), baselineMean);
   // Both sides are squared, because a standard deviation is not a ratio of integers.
   const squaredLimit = multiplyFractions(
@@ -176,6 +176,13 @@ function evaluateUrgentAppetite(latest: CheckIn, species: Species): AlertConditi
 
   const figures = { score: latest.appetite };
   return [{ rule: 'consult_vet', category: 'appetite', severity: 'consult_vet', figures }];
+}
+
+function sliceDayWindow(checkIns: CheckIn[], date: string, window: DayWindow): CheckIn[] {
+  return sliceByDateRange(checkIns, {
+    startDate: addDays(date, window.startOffset),
+    endDate: addDays(date, window.endOffset),
+  });
 }
 
 function isLowScore(score: number): boolean {

@@ -7,10 +7,11 @@ import { getAlertKey, getMonitoredScore, isMoreSevere } from './alert-records';
 import {
   findFirstOccurrence,
   findLastOccurrence,
+  type IndexRange,
   type Occurrence,
   type Timeline,
 } from './alert-timeline';
-import { countCheckInsBefore, countCheckInsThrough, type IndexRange } from './alert-windows';
+import { countRecordsBefore, countRecordsThrough } from './dated-records';
 
 /** An alert resolves itself after this many successive check-ins without its condition. */
 export const RECOVERY_CHECK_IN_COUNT = 3;
@@ -93,8 +94,8 @@ function sampleSegment(timeline: Timeline, alert: Alert, bounds: IndexRange): Se
   const key = getAlertKey(alert);
   const hasKey = (occurrence: Occurrence): boolean => occurrence.key === key;
   const getRangeThrough = (date: string): IndexRange => ({
-    startIndex: Math.max(bounds.startIndex, countCheckInsBefore(checkIns, alert.raisedDate)),
-    endIndex: Math.min(bounds.endIndex, countCheckInsThrough(checkIns, date)),
+    startIndex: Math.max(bounds.startIndex, countRecordsBefore(checkIns, alert.raisedDate)),
+    endIndex: Math.min(bounds.endIndex, countRecordsThrough(checkIns, date)),
   });
 
   const range = getRangeThrough(alert.lastMetDate);

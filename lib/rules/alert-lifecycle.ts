@@ -2,28 +2,22 @@ import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 
 import type { Alert } from '@/data/alert';
-import { type CheckIn, MAX_TOTAL } from '@/data/check-in';
+import type { CheckIn } from '@/data/check-in';
 import type { Pet } from '@/data/pet';
-import type { MonthlyPartitions, Tombstone } from '@/data/record';
+import type { MonthlyPartitions } from '@/data/record';
 
 import { type Episode, getPeakOccurrence, hasRecurredAfter, listEpisodes } from './alert-episodes';
 import {
+  type AlertChange,
   createAlertId,
   getAlertKey,
   getAlertMonth,
-  getMonitoredScore,
   isMoreSevere,
-  isOpenAlert,
   sortByMergePriority,
 } from './alert-records';
-import { selectScope } from './alert-scope';
+import { getReconciliationScope } from './alert-scope';
 import { createTimeline, listOccurrences } from './alert-timeline';
 import { createTombstone, formatTimestamp, getNextUpdatedAt } from './records';
-
-export { getAlertMonth, isOpenAlert };
-
-/** A record to write to `alerts[petId][month][record.id]`. */
-export type AlertChange = { month: string; record: Alert | Tombstone };
 
 type ReconcileInput = {
   pet: Pet;
@@ -38,8 +32,6 @@ type ReconcileInput = {
   nowMs: number;
 };
 
-type ResolveInput = { alert: Alert; checkIns: CheckIn[]; today: string; nowMs: number };
-
 type AlertStatus = Pick<Alert, 'state' | 'resolvedBy' | 'resolvedDate' | 'resolvedCheckIn'>;
 
 /**
@@ -50,7 +42,7 @@ type AlertStatus = Pick<Alert, 'state' | 'resolvedBy' | 'resolvedDate' | 'resolv
 export function reconcileAlerts(input: ReconcileInput): AlertChange[] {
   const { pet, checkIns, alerts, fromDate, throughDate, nowMs } = input;
   const timeline = createTimeline(checkIns, pet.species);
-  const scope = selectScope({ timeline, alerts, fromDate, throughDate });
+  const scope = getReconciliationScope({ timeline, alerts, fromDate, throughDate });
   const occurrencesByKey = groupBy(listOccurrences(timeline, scope.range), ({ key }) => key);
   const alertsByKey = groupBy(scope.alerts, getAlertKey);
 
@@ -64,29 +56,6 @@ export function reconcileAlerts(input: ReconcileInput): AlertChange[] {
     });
     return listChanges(episodes, storedAlerts, alerts, nowMs);
   });
-}
-
-/** Returns `alert` itself unless its state is `new`. */
-export function markAlertAcknowledged(alert: Alert, nowMs: number): Alert {
-  if (alert.state !== 'new') return alert;
-  return { ...alert, state: 'acknowledged', updatedAt: getNextUpdatedAt(alert, nowMs) };
-}
-
-/** Resolves `alert` on the owner's request. Returns `alert` itself if it is already resolved. */
-export function markAlertResolved({ alert, checkIns, today, nowMs }: ResolveInput): Alert {
-  if (!isOpenAlert(alert)) return alert;
-
-  const checkIn = checkIns.findLast(({ date }) => date === alert.lastMetDate);
-  // Sync can deliver an alert before its check-in. Any score for that date then counts as worse.
-  const score = checkIn ? getMonitoredScore(alert, checkIn) : MAX_TOTAL;
-  return {
-    ...alert,
-    state: 'resolved',
-    resolvedBy: 'owner',
-    resolvedDate: today,
-    resolvedCheckIn: { date: alert.lastMetDate, score },
-    updatedAt: getNextUpdatedAt(alert, nowMs),
-  };
 }
 
 /** Pairs the episodes and stored alerts of one key, and deletes each alert without an episode. */

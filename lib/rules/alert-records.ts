@@ -2,10 +2,13 @@ import sortBy from 'lodash/sortBy';
 
 import { type Alert, ALERT_SEVERITIES, type AlertCondition } from '@/data/alert';
 import type { CheckIn } from '@/data/check-in';
-import type { MonthlyPartitions } from '@/data/record';
+import type { MonthlyPartitions, Tombstone } from '@/data/record';
 
 import { getMonth } from './calendar-date';
 import { findLiveRecord } from './records';
+
+/** A record to write to `alerts[petId][month][record.id]`. */
+export type AlertChange = { month: string; record: Alert | Tombstone };
 
 const ID_DATE_PATTERN = /\d{4}-\d{2}-\d{2}/;
 const STATE_PRIORITY: Alert['state'][] = ['new', 'acknowledged', 'resolved'];
@@ -61,13 +64,18 @@ export function isCheckInAlert(alert: Alert): boolean {
       return true;
     case 'consult_vet':
       return alert.category === 'total' || alert.category === 'appetite';
-    default:
+    case 'weight_loss':
       return false;
   }
 }
 
+/** A more severe condition has a higher rank. */
+export function getSeverityRank({ severity }: AlertCondition): number {
+  return ALERT_SEVERITIES.indexOf(severity);
+}
+
 export function isMoreSevere(left: AlertCondition, right: AlertCondition): boolean {
-  return ALERT_SEVERITIES.indexOf(left.severity) > ALERT_SEVERITIES.indexOf(right.severity);
+  return getSeverityRank(left) > getSeverityRank(right);
 }
 
 /** The score in `checkIn` that `alert` is about: its measure if it has one, else the total. */

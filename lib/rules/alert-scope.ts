@@ -9,13 +9,13 @@ import type { MonthlyPartitions, RecordTable } from '@/data/record';
 import { ALERT_LOOKBACK_CHECK_IN_COUNT, ALERT_LOOKBACK_DAYS } from './alert-conditions';
 import { RECOVERY_CHECK_IN_COUNT } from './alert-episodes';
 import { getAlertKey, isCheckInAlert, isMoreSevere, isOpenAlert } from './alert-records';
-import { listOccurrences, type Occurrence, type Timeline } from './alert-timeline';
-import { countCheckInsBefore, countCheckInsThrough, type IndexRange } from './alert-windows';
+import { type IndexRange, listOccurrences, type Occurrence, type Timeline } from './alert-timeline';
 import { addDays, isDateInRange } from './calendar-date';
+import { countRecordsBefore, countRecordsThrough } from './dated-records';
 import { listLiveRecords } from './records';
 
 /** The check-ins to evaluate again, and the stored alerts that the result can change. */
-export type Scope = { range: IndexRange; alerts: Alert[] };
+type Scope = { range: IndexRange; alerts: Alert[] };
 
 type ScopeInput = {
   timeline: Timeline;
@@ -37,10 +37,15 @@ const partitionSummaryCache = new WeakMap<RecordTable<Alert>, PartitionSummary>(
  * earlier check-ins, so the scope is the whole history when those alerts are inconsistent, as they
  * can be after a sync merge or an interrupted write.
  */
-export function selectScope({ timeline, alerts, fromDate, throughDate }: ScopeInput): Scope {
+export function getReconciliationScope({
+  timeline,
+  alerts,
+  fromDate,
+  throughDate,
+}: ScopeInput): Scope {
   const { checkIns } = timeline;
   const scope = createScope(checkIns, alerts, {
-    startIndex: countCheckInsBefore(checkIns, fromDate),
+    startIndex: countRecordsBefore(checkIns, fromDate),
     endIndex: throughDate ? getFirstUnaffectedIndex(checkIns, throughDate) : checkIns.length,
   });
   return isScopeConsistent(timeline, scope)
@@ -51,8 +56,8 @@ export function selectScope({ timeline, alerts, fromDate, throughDate }: ScopeIn
 /** The index of the first check-in whose conditions read nothing on or before `changedDate`. */
 function getFirstUnaffectedIndex(checkIns: CheckIn[], changedDate: string): number {
   const index = Math.max(
-    countCheckInsThrough(checkIns, addDays(changedDate, ALERT_LOOKBACK_DAYS)),
-    countCheckInsThrough(checkIns, changedDate) + ALERT_LOOKBACK_CHECK_IN_COUNT,
+    countRecordsThrough(checkIns, addDays(changedDate, ALERT_LOOKBACK_DAYS)),
+    countRecordsThrough(checkIns, changedDate) + ALERT_LOOKBACK_CHECK_IN_COUNT,
   );
   return Math.min(index, checkIns.length);
 }

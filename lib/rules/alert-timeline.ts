@@ -6,7 +6,9 @@ import type { Species } from '@/data/pet';
 
 import { ALERT_LOOKBACK_DAYS, evaluateAlertConditions } from './alert-conditions';
 import { getAlertKey } from './alert-records';
-import type { IndexRange } from './alert-windows';
+
+/** Indexes into an array of check-ins. `endIndex` is exclusive. */
+export type IndexRange = { startIndex: number; endIndex: number };
 
 /** One condition met by the check-in at `index`. */
 export type Occurrence = {

@@ -4,7 +4,7 @@ import { Temporal } from 'temporal-polyfill';
 import type { DateRange } from '@/data/record';
 
 import { DAY_MS } from './durations';
-import { getLocalDateTime } from './wall-clock';
+import { getDayStartMs, getLocalDateTime } from './wall-clock';
 
 /**
  * Days from 1970-01-01 to `date`. Day arithmetic runs in loops over history, so it uses the
@@ -24,6 +24,10 @@ export function formatEpochDay(epochDay: number): string {
     datesByEpochDay.set(epochDay, date);
   }
   return date;
+}
+
+export function getUtcDate(timeMs: number): string {
+  return formatEpochDay(Math.floor(timeMs / DAY_MS));
 }
 
 export function addDays(date: string, dayCount: number): string {
@@ -58,6 +62,10 @@ export function getMonth(date: string): string {
   return date.slice(0, 7);
 }
 
+export function isSameYear(left: string, right: string): boolean {
+  return left.slice(0, 4) === right.slice(0, 4);
+}
+
 export function addMonths(month: string, monthCount: number): string {
   return Temporal.PlainYearMonth.from(month).add({ months: monthCount }).toString();
 }
@@ -69,4 +77,9 @@ export function getMonthRange(month: string): DateRange {
 /** The date that a calendar in `timeZone` shows at `timeMs`. */
 export function getCalendarDate(timeMs: number, timeZone: string): string {
   return getLocalDateTime(timeMs, timeZone).slice(0, 10);
+}
+
+/** The first instant after `date` in `timeZone`. */
+export function getDayEndMs(date: string, timeZone: string): number {
+  return getDayStartMs(addDays(date, 1), timeZone);
 }

@@ -8,7 +8,7 @@ export type ValueAxis = {
   min: number;
   max: number;
   ticks: number[];
-  /** Coloured value ranges behind the line. */
+  /** Colored value ranges behind the line. */
   zones: { band: ScoreBand; min: number; max: number }[];
 };
 

@@ -5,9 +5,10 @@ import type { DateRange } from '@/data/record';
 
 import { addDays, getTrailingRange } from './calendar-date';
 import { sliceByDateRange } from './dated-records';
+import { DAYS_PER_WEEK } from './durations';
 import { getScoreBand } from './scores';
 
-export const MAX_BACKDATE_DAYS = 30;
+const MAX_BACKDATE_DAYS = 30;
 export const MIN_INSIGHT_CHECK_IN_COUNT = 7;
 
 /** The dates for which a check-in can be created. An existing one can always be edited. */
@@ -16,7 +17,7 @@ export function getCreatableRange(today: string): DateRange {
 }
 
 function listPriorWeek(checkIns: CheckIn[], date: string): CheckIn[] {
-  return sliceByDateRange(checkIns, getTrailingRange(addDays(date, -1), 7));
+  return sliceByDateRange(checkIns, getTrailingRange(addDays(date, -1), DAYS_PER_WEEK));
 }
 
 /** The check-in whose scores a quick check-in on `date` starts from: at most 7 days older. */

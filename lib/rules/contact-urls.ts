@@ -6,10 +6,10 @@ const DIAL_STRING_PATTERN = /^\+?\d{3,17}$/;
 /** Numbers copied from a contacts app are wrapped in invisible direction marks. */
 const DIRECTION_MARK_PATTERN = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 
-/** The `(0)` in `+49 (0)30 …` is a trunk prefix, which is not dialled after a country code. */
+/** The `(0)` in `+49 (0)30 …` is a trunk prefix, which is not dialed after a country code. */
 const TRUNK_PREFIX_PATTERN = /^(\(?(?:\+|00)\d+\D*)\(0\)/;
 
-/** Returns null if `phone` cannot be dialled. An extension is dialled after a pause. */
+/** Returns null if `phone` cannot be dialed. An extension is dialed after a pause. */
 export function createPhoneUrl(phone: string): string | null {
   const match = PHONE_PATTERN.exec(phone.replace(DIRECTION_MARK_PATTERN, '').trim());
   if (!match) return null;

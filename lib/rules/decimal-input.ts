@@ -32,7 +32,7 @@ export function parseDecimalInput(text: string): number | null {
   return Number.isFinite(value) ? value : null;
 }
 
-/** Both readings of ambiguous text (1.25 and 1250 for `1,250`), or null for any other text. */
+/** Both values of ambiguous text (1.25 and 1250 for `1,250`), or null for any other text. */
 export function parseAmbiguousInput(text: string): { decimal: number; integer: number } | null {
   const input = normalizeInput(text);
   if (!AMBIGUOUS_PATTERN.test(input)) return null;

@@ -1,4 +1,3 @@
-import findLast from 'lodash/findLast';
 import max from 'lodash/max';
 import maxBy from 'lodash/maxBy';
 import takeRightWhile from 'lodash/takeRightWhile';
@@ -17,7 +16,7 @@ export function getLogTimestamp(log: DoseLog): string {
 }
 
 export function findLastGivenAt(logs: DoseLog[]): string | undefined {
-  const lastLog = findLast(logs, (log) => log.givenAt !== undefined);
+  const lastLog = logs.findLast((log) => log.givenAt !== undefined);
   if (!lastLog) return undefined;
   // An earlier dose may have been given late, after the one that follows it.
   const startDate = addDays(lastLog.date, -7);

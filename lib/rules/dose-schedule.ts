@@ -1,7 +1,7 @@
 import type { DateRange } from '@/data/record';
 import type { Regimen, Therapy } from '@/data/therapy';
 
-import { addDays, formatEpochDay } from './calendar-date';
+import { addDays, getUtcDate } from './calendar-date';
 import { DAY_MS } from './durations';
 import { formatTimestamp } from './records';
 import { getDoseIntervalMs, getRegimenStartMs, isIntervalFrequency } from './regimens';
@@ -91,7 +91,7 @@ function listRegimenDoses(
   for (const wallTimeMs of listWallTimes(regimen, wallSpan)) {
     const timeMs = resolveWallTime(wallTimeMs);
     if (timeMs < span.startMs || timeMs >= span.endMs) continue;
-    const date = formatEpochDay(Math.floor(wallTimeMs / DAY_MS));
+    const date = getUtcDate(wallTimeMs);
     insertDose(doses, { therapyId, date, timeMs, wallTimeMs, regimen });
   }
   return doses.filter(({ date }) => date <= range.endDate);
@@ -130,8 +130,8 @@ export function listScheduledDoses(therapy: Therapy, range: DateRange): Schedule
 /** The dates that `span` touches in any time zone. */
 export function getCoveringRange({ startMs, endMs }: TimeSpan): DateRange {
   return {
-    startDate: formatEpochDay(Math.floor(startMs / DAY_MS) - 1),
-    endDate: formatEpochDay(Math.floor(endMs / DAY_MS) + 1),
+    startDate: getUtcDate(startMs - DAY_MS),
+    endDate: getUtcDate(endMs + DAY_MS),
   };
 }
 

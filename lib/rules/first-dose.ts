@@ -14,7 +14,7 @@ import { formatWallTime, getDayStartMs, getLocalDateTime, resolveDateTime } from
 export type DoseTransition = { previousDoseMs?: number; firstDoseMs?: number };
 
 /** The last dose before `startMs`. One that was given late counts from when it was given. */
-export function findPreviousDoseMs(
+function findPreviousDoseMs(
   { therapy, logs }: TherapyHistory,
   startMs: number,
 ): number | undefined {

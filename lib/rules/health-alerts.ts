@@ -6,8 +6,12 @@ import type { MonthlyPartitions } from '@/data/record';
 import { type Symptom, URGENT_SIGNS, type UrgentSign } from '@/data/symptom';
 import type { WeightEntry } from '@/data/weight';
 
-import type { AlertChange } from './alert-lifecycle';
-import { getAlertMonth, isCheckInAlert, sortByMergePriority } from './alert-records';
+import {
+  type AlertChange,
+  getAlertMonth,
+  isCheckInAlert,
+  sortByMergePriority,
+} from './alert-records';
 import { createTombstone, formatTimestamp, getNextUpdatedAt, listLiveRecords } from './records';
 import { listWeightAlerts } from './weight-alerts';
 

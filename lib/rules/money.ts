@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize';
 import round from 'lodash/round';
 
 /** The decimal places of `currency`: 2 for EUR, 0 for JPY. */
-export const getMinorUnitDigits = memoize(
+const getMinorUnitDigits = memoize(
   (currency: string): number =>
     new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions()
       .maximumFractionDigits ?? 2,

@@ -14,8 +14,9 @@ export function stringifyWithSortedKeys(record: object): string {
 }
 
 /**
- * Whether `incoming` replaces `stored`: the later `updatedAt` wins. In a tie, a tombstone wins,
- * then the greater JSON text, so every phone picks the same version. False for equal versions.
+ * Whether `incoming` from a backup replaces `stored`: the later `updatedAt` wins, then a tombstone,
+ * then the greater JSON text. False for equal versions. Sync uses `isNewerVersion` instead, because
+ * the server must break a tie without the plaintext.
  */
 export function isNewerRecord(incoming: BaseRecord, stored: BaseRecord | undefined): boolean {
   if (!stored) return true;

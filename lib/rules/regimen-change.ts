@@ -124,9 +124,14 @@ export function changeRegimens(
 
   const immediateMs = Math.max(target.fromMs, getImmediateChangeMs(therapy, nowMs));
   const dosageStartMs = Math.min(immediateMs, changeWindow.nextDose?.timeMs ?? Infinity);
-  const dosed = changeDosage(therapy, dosage, dosageStartMs, target.referenceMs);
-  if (keepsSchedule) return { therapy: dosed };
+  const withDosage = changeDosage(therapy, dosage, dosageStartMs, target.referenceMs);
+  if (keepsSchedule) return { therapy: withDosage };
 
-  const changed = changeSchedule({ therapy: dosed, logs }, schedule, startMs, firstDoseDateTime);
+  const changed = changeSchedule(
+    { therapy: withDosage, logs },
+    schedule,
+    startMs,
+    firstDoseDateTime,
+  );
   return { therapy: changed, transition: getDoseTransition({ therapy: changed, logs }, startMs) };
 }

@@ -21,7 +21,7 @@ import { resolveDateTime } from './wall-clock';
 const MAX_NOTIFICATION_AGE_MS = 21 * DAY_MS;
 
 /** `logs` may omit those from before the previous month. */
-export type PetTherapy = TherapyHistory & { pet: Pet };
+type PetTherapy = TherapyHistory & { pet: Pet };
 
 export type ReminderPlanInput = {
   therapies: PetTherapy[];
@@ -63,7 +63,7 @@ function createRenewalReminder(timeMs: number): Reminder {
   };
 }
 
-/** If doses remain beyond the plan, a renewal reminder takes the place of the first of them. */
+/** If doses remain beyond the plan, a renewal reminder replaces the first of them. */
 function planDoseReminders(therapies: PetTherapy[], nowMs: number, capacity: number): Reminder[] {
   let doses: PetDose[] = [];
   let endMs = nowMs;
@@ -88,7 +88,10 @@ function planDoseReminders(therapies: PetTherapy[], nowMs: number, capacity: num
   ];
 }
 
-/** A daily repeat cannot skip today, so a week of one-time reminders stands in for it until its time has passed. */
+/**
+ * A daily repeat cannot skip today. Once today is complete, a week of one-time reminders replaces
+ * it until `checkIn.time` has passed.
+ */
 function planCheckInReminders({ checkIn, nowMs, timeZone }: ReminderPlanInput): Reminder[] {
   if (!checkIn) return [];
   const today = getCalendarDate(nowMs, timeZone);

@@ -1,11 +1,10 @@
 import dropWhile from 'lodash/dropWhile';
-import findLastIndex from 'lodash/findLastIndex';
 import takeWhile from 'lodash/takeWhile';
 
 import type { DoseLog } from '@/data/dose-log';
 import type { Dosage, Regimen, Schedule, Therapy } from '@/data/therapy';
 
-import { addDays, getCalendarDate } from './calendar-date';
+import { getCalendarDate, getDayEndMs } from './calendar-date';
 import { findLastLogMs, type TherapyHistory } from './dose-logs';
 import { MINUTE_MS } from './durations';
 import { getDefaultFirstDoseDateTime, spacePlannedSteps } from './first-dose';
@@ -20,7 +19,6 @@ import {
   joinRegimens,
   splitRegimens,
 } from './regimens';
-import { getDayStartMs } from './wall-clock';
 
 /**
  * The first instant after the doses that have come due. It is constant within a minute, so an
@@ -37,7 +35,7 @@ export function getUnloggedStartMs(logs: DoseLog[], nowMs: number): number {
 
 /** The start of a change that applies at once. It waits for a planned start or restart. */
 export function getImmediateChangeMs({ regimens }: Therapy, nowMs: number): number {
-  const restartIndex = findLastIndex(regimens.slice(0, -1), 'stoppedAt') + 1;
+  const restartIndex = regimens.slice(0, -1).findLastIndex(({ stoppedAt }) => stoppedAt) + 1;
   const regimen = regimens[Math.max(restartIndex, getRegimenIndexAt(regimens, nowMs))];
   return Math.max(getFutureStartMs(nowMs), getRegimenStartMs(regimen));
 }
@@ -57,7 +55,7 @@ export function getScheduleChangeMs(history: TherapyHistory, nowMs: number): num
   if (lastLogMs === undefined) return earliestMs;
 
   const { timeZone } = getRegimenAt(history.therapy, earliestMs);
-  const nextDayMs = getDayStartMs(addDays(getCalendarDate(lastLogMs, timeZone), 1), timeZone);
+  const nextDayMs = getDayEndMs(getCalendarDate(lastLogMs, timeZone), timeZone);
   const pendingStartMs = getRegimenStartMs(getRegimenAt(history.therapy, nextDayMs));
   return pendingStartMs > earliestMs ? pendingStartMs : Math.max(earliestMs, nextDayMs);
 }

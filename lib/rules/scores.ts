@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 
 import { type CheckIn, type Measure, MEASURES, type ScoreBand, type Scores } from '@/data/check-in';
 
-import { createFraction, type Fraction } from './statistics';
+import { calculateSlope, createFraction, type Fraction, listDayOffsets } from './statistics';
 
 export const MIN_GOOD_TOTAL = 50;
 export const MAX_POOR_TOTAL = 35;
@@ -26,12 +26,18 @@ export function calculateMeanScore(checkIns: CheckIn[], field: Measure | 'total'
   return createFraction(scoreSum, checkIns.length);
 }
 
+/** The least-squares slope of the totals per calendar day. `checkIns` holds at least two dates. */
+export function calculateTotalSlope(checkIns: CheckIn[]): Fraction {
+  const totals = checkIns.map(({ total }) => total);
+  return calculateSlope(listDayOffsets(checkIns), totals);
+}
+
 export function getScoreBand(total: number): ScoreBand {
   if (total >= MIN_GOOD_TOTAL) return 'good';
   return total > MAX_POOR_TOTAL ? 'fair' : 'poor';
 }
 
-/** The band that colours a single 0–10 score. No alert rule depends on it. */
+/** The band that colors a single 0–10 score. No alert rule depends on it. */
 export function getMeasureBand(score: number): ScoreBand {
   if (score >= MIN_GOOD_SCORE) return 'good';
   return score > MAX_POOR_SCORE ? 'fair' : 'poor';

@@ -35,11 +35,6 @@ export function convertToNumber(fraction: Fraction): number {
   return fraction.numerator / fraction.denominator;
 }
 
-/** `values` holds at least one integer. */
-export function calculateMean(values: number[]): Fraction {
-  return createFraction(sum(values), values.length);
-}
-
 /** `values` holds at least two integers. */
 export function calculateSampleVariance(values: number[]): Fraction {
   const count = values.length;

@@ -22,7 +22,7 @@ const MAX_CONCURRENT_START_DAYS = 14;
 type SampleSizes = { baselineDayCount: number; treatmentDayCount: number };
 
 /** In each `MeanChange`, the earlier mean is the baseline's and the later one the treatment's. */
-export type AvailableCorrelation = SampleSizes & {
+type AvailableCorrelation = SampleSizes & {
   status: 'available';
   total: MeanChange;
   measures: Record<Measure, MeanChange>;

@@ -144,14 +144,17 @@ export function applyTherapyEdit(
   }
 
   const target = getChangeTarget(history, edit, nowMs);
-  const detailed = { ...moveStartDate(history.therapy, edit.details.startDate), ...edit.details };
+  const withDetails = {
+    ...moveStartDate(history.therapy, edit.details.startDate),
+    ...edit.details,
+  };
   // Without a next dose or without a past, a new dosage can only be a correction.
   if (!isActive || isRewritable) {
-    return correctDosage({ therapy: detailed, logs }, edit.dosage, target.referenceMs);
+    return correctDosage({ therapy: withDetails, logs }, edit.dosage, target.referenceMs);
   }
 
   const { therapy, correctedLogs } = edit.correctsEarlierDoses
-    ? correctDosage({ therapy: detailed, logs }, edit.dosage, target.referenceMs)
-    : { therapy: detailed, correctedLogs: [] };
+    ? correctDosage({ therapy: withDetails, logs }, edit.dosage, target.referenceMs)
+    : { therapy: withDetails, correctedLogs: [] };
   return { ...changeRegimens({ therapy, logs }, edit, target, nowMs), correctedLogs };
 }

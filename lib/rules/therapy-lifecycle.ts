@@ -56,8 +56,9 @@ export function resumeTherapy(therapy: Therapy, startMs: number, timeZone: strin
 /** An earlier `startDate` extends the first regimen backwards. No remaining dose changes its time. */
 export function moveStartDate(therapy: Therapy, startDate: string): Therapy {
   const [first, ...rest] = therapy.regimens;
-  if (startDate >= therapy.startDate || startDate >= first.effectiveDate)
+  if (startDate >= therapy.startDate || startDate >= first.effectiveDate) {
     return { ...therapy, startDate };
+  }
 
   const dayStartMs = Date.parse(startDate);
   const phaseMs = isIntervalFrequency(first.frequencyType)

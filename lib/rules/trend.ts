@@ -1,13 +1,13 @@
 import type { CheckIn } from '@/data/check-in';
 
+import { countDaysBetween } from './calendar-date';
+import { calculateTotalSlope } from './scores';
 import {
-  calculateSlope,
   convertToNumber,
   createFraction,
   type Fraction,
   isAtLeast,
   isAtMost,
-  listDayOffsets,
   multiplyFractions,
 } from './statistics';
 
@@ -21,10 +21,9 @@ const MIN_FITTED_CHANGE = 3;
 export function calculateTrend(checkIns: CheckIn[]): Trend | null {
   if (checkIns.length < MIN_CHECK_IN_COUNT) return null;
 
-  const dayOffsets = listDayOffsets(checkIns);
-  const totals = checkIns.map((checkIn) => checkIn.total);
-  const slope = calculateSlope(dayOffsets, totals);
-  const fittedChange = multiplyFractions(slope, createFraction(dayOffsets[dayOffsets.length - 1]));
+  const slope = calculateTotalSlope(checkIns);
+  const daySpan = countDaysBetween(checkIns[0].date, checkIns[checkIns.length - 1].date);
+  const fittedChange = multiplyFractions(slope, createFraction(daySpan));
   return { direction: getTrendDirection(fittedChange), slopePerDay: convertToNumber(slope) };
 }
 

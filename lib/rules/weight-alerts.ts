@@ -37,7 +37,7 @@ function findLossFigures(
   const { date, weightKg } = weights[index];
   const startDate = addDays(date, -LOOKBACK_DAYS);
   let peakWeightKg = 0;
-  for (let priorIndex = index - 1; priorIndex >= 0; priorIndex--) {
+  for (let priorIndex = index - 1; priorIndex >= 0; priorIndex -= 1) {
     const prior = weights[priorIndex];
     if (prior.date < startDate) break;
     if (prior.date < date) peakWeightKg = Math.max(peakWeightKg, prior.weightKg);

@@ -17,6 +17,7 @@ import {
   RECORD_TABLE_NAMES,
   type RecordTableName,
 } from './located-records';
+import type { PhotoContents } from './pet-photos';
 
 const FORMAT_NAME = 'sunpatch-backup';
 
@@ -36,12 +37,12 @@ const bodySchema = z.object({
 });
 
 /** The validated content of a file. `records` lists owners first. */
-export type Backup = { date: string; records: LocatedRecord[]; photos: Record<string, string> };
+export type Backup = { date: string; records: LocatedRecord[]; photos: PhotoContents };
 
 export type RefusalCause =
   'too_large' | 'unreadable' | 'truncated' | 'foreign' | 'newer_version' | 'damaged';
 
-export type BackupReadResult =
+type BackupReadResult =
   { status: 'valid'; backup: Backup } | { status: 'refused'; cause: RefusalCause };
 
 export type BackupWriteResult =

@@ -10,8 +10,8 @@ import {
   findStoredRecord,
   getLocationKey,
   getOwnerLocation,
+  isFlatTable,
   type LocatedRecord,
-  RECORD_TABLES,
 } from './located-records';
 
 /** Gives the backup's record an `updatedAt` later than both versions, so that it wins any merge. */
@@ -47,7 +47,7 @@ function listRecordWrites(
     if (isDeletedHere && table === 'doseLogs') continue;
 
     if (isLiveRecord(record) && (isDeletedHere || hasRevivedOwner(located))) {
-      if (RECORD_TABLES[table].layout === 'flat') revivedOwnerKeys.add(getLocationKey(located));
+      if (isFlatTable(table)) revivedOwnerKeys.add(getLocationKey(located));
       writes.push(reviveRecord(located, stored, nowMs));
     } else if (isNewerRecord(record, stored)) {
       writes.push(located);

@@ -27,8 +27,8 @@ export const packedRowSchema = z.object({
   records: z.array(z.custom<unknown[]>(Array.isArray)).min(1),
 });
 
-export type PackedRow = z.infer<typeof packedRowSchema>;
-export type ValidRow = { path: RowPath; records: LocatedRecord[] };
+type PackedRow = z.infer<typeof packedRowSchema>;
+type ValidRow = { path: RowPath; records: LocatedRecord[] };
 
 export function countUtf8Bytes(text: string): number {
   return new TextEncoder().encode(text).length;
@@ -49,7 +49,7 @@ function unpackRecord(fields: string[], values: unknown[]): StateTree {
     throw new Error(`A record has ${values.length} values for ${fields.length} fields.`);
   }
   const record: StateTree = {};
-  for (let index = 0; index < fields.length; index++) {
+  for (let index = 0; index < fields.length; index += 1) {
     if (values[index] !== null) record[fields[index]] = values[index];
   }
   return record;

@@ -6,7 +6,7 @@ import { type Row, type StateTree, STORAGE_FORMAT, type TableDefinition } from '
 import { listChangedRows } from './state-rows';
 
 export type RecordTableName = Exclude<keyof StoredState, keyof LocalState>;
-export type RecordTableDefinition = Exclude<TableDefinition, { layout: 'single' }>;
+type RecordTableDefinition = Exclude<TableDefinition, { layout: 'single' }>;
 
 /** Only a partitioned table has `ownerId` and `month`. A record never changes its location. */
 export type RecordLocation = {
@@ -30,6 +30,11 @@ export function isRecordTableName(name: string): name is RecordTableName {
   return RECORD_TABLE_NAMES.includes(name as RecordTableName);
 }
 
+/** True for a table with one row per record, and false for one that is partitioned by month. */
+export function isFlatTable(table: RecordTableName): boolean {
+  return RECORD_TABLES[table].layout === 'flat';
+}
+
 /** A string that is unique to `location`. */
 export function getLocationKey({ table, ownerId, month, id }: RecordLocation): string {
   return month === undefined ? `${table}/${id}` : `${table}/${ownerId}/${month}/${id}`;
@@ -37,7 +42,7 @@ export function getLocationKey({ table, ownerId, month, id }: RecordLocation): s
 
 export function parseLocationKey(key: string): RecordLocation {
   const [table, ...path] = key.split('/') as [RecordTableName, ...string[]];
-  if (RECORD_TABLES[table].layout === 'flat') return { table, id: path[0] };
+  if (isFlatTable(table)) return { table, id: path[0] };
   const [ownerId, month, id] = path;
   return { table, ownerId, month, id };
 }
@@ -65,7 +70,7 @@ export function listRecordRows(
 
 export function listRowRecords({ path, value }: Row): LocatedRecord[] {
   const table = path[0] as RecordTableName;
-  if (RECORD_TABLES[table].layout === 'flat') {
+  if (isFlatTable(table)) {
     return [{ table, id: path[1], record: value as BaseRecord }];
   }
   const [, ownerId, month] = path;
@@ -93,7 +98,7 @@ export function findStoredRecord(
 
 /** Whether `located` is a live pet or therapy of which `state` holds a tombstone. */
 export function isOwnerRevival(state: StoredState, located: LocatedRecord): boolean {
-  if (RECORD_TABLES[located.table].layout !== 'flat') return false;
+  if (!isFlatTable(located.table)) return false;
   const stored = findStoredRecord(state, located);
   return stored !== undefined && !isLiveRecord(stored) && isLiveRecord(located.record);
 }

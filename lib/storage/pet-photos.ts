@@ -2,15 +2,19 @@ import difference from 'lodash/difference';
 import intersection from 'lodash/intersection';
 
 import type { StoredState } from '@/data/stored-state';
+import { listLiveRecords } from '@/lib/rules/records';
 import type { PhotoService } from '@/lib/services';
 
 import type { LocatedRecord } from './located-records';
-import { listPhotoUris } from './photo-cleaner';
 
-type PetTable = StoredState['pets'];
+export type PetTable = StoredState['pets'];
 
 /** JPEG files in base64, by a pet's `photoUri`. */
 export type PhotoContents = Record<string, string>;
+
+export function listPhotoUris(pets: PetTable): string[] {
+  return listLiveRecords(pets).flatMap((pet) => pet.photoUri ?? []);
+}
 
 export async function readPetPhotos(photos: PhotoService, pets: PetTable): Promise<PhotoContents> {
   const contents: PhotoContents = {};

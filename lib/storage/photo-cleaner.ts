@@ -1,21 +1,15 @@
 import attempt from 'lodash/attempt';
 
-import type { StoredState } from '@/data/stored-state';
-import { listLiveRecords } from '@/lib/rules/records';
 import type { PhotoService } from '@/lib/services';
 
-type PetTable = StoredState['pets'];
+import { listPhotoUris, type PetTable } from './pet-photos';
 
-export type PhotoCleaner = {
+type PhotoCleaner = {
   /** Makes every existing file a candidate. Call it only while no pet is being edited. */
   trackStoredPhotos(): void;
   /** Deletes the candidates that neither the storage nor the current state references. */
   deleteUnreferencedPhotos(writtenPets: PetTable, currentPets: PetTable): void;
 };
-
-export function listPhotoUris(pets: PetTable): string[] {
-  return listLiveRecords(pets).flatMap((pet) => pet.photoUri ?? []);
-}
 
 /**
  * The Pet Editor stores a photo before it saves the pet, so an unreferenced file may be a new one.

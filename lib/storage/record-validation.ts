@@ -17,6 +17,7 @@ import {
 
 import type { StateTree } from './format';
 import {
+  isFlatTable,
   isRecordTableName,
   type LocatedRecord,
   RECORD_TABLES,
@@ -24,7 +25,7 @@ import {
   type RecordTableName,
 } from './located-records';
 
-export type UntrustedRecord = Omit<RecordLocation, 'table'> & { table: string; record: unknown };
+type UntrustedRecord = Omit<RecordLocation, 'table'> & { table: string; record: unknown };
 
 // Ids become object keys and storage keys, so a name such as `__proto__` must not pass.
 const UUID_SOURCE = '[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}';
@@ -54,7 +55,7 @@ const INVARIANT_CHECKS: Record<RecordTableName, (record: never) => boolean> = {
 };
 
 function isValidLocation({ table, ownerId, month, id }: RecordLocation): boolean {
-  if (RECORD_TABLES[table].layout === 'flat') {
+  if (isFlatTable(table)) {
     return ownerId === undefined && month === undefined && UUID_PATTERN.test(id);
   }
   return (

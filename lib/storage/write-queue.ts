@@ -2,9 +2,9 @@ const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
 /** It runs again after a failure, so it must be idempotent. */
-export type WriteTask = () => Promise<void> | void;
+type WriteTask = () => Promise<void> | void;
 
-export type WriteQueueListener = {
+type WriteQueueListener = {
   onFailure(): void;
   /** Runs before each retry. If it rejects, the retry has failed. */
   onRetry(): Promise<void>;
@@ -12,7 +12,7 @@ export type WriteQueueListener = {
   onEmpty(): void;
 };
 
-export type WriteQueue = {
+type WriteQueue = {
   /** Appends `task` without starting the queue. */
   enqueue(task: WriteTask): void;
   /** Drops every task. One that is running still finishes before the next starts. */

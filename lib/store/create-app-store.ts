@@ -10,8 +10,8 @@ import type { Services } from '@/lib/services';
 
 import { rootReducer, type RootState } from './root-reducer';
 import { createStorageController } from './storage-controller';
-import type { StoreServices } from './storage-thunks';
 import { syncQueueMiddleware } from './sync/queue-middleware';
+import type { StoreServices } from './types';
 
 export type AppDispatch = ThunkDispatch<RootState, StoreServices, UnknownAction>;
 export type AppStore = { dispatch: AppDispatch } & Store<RootState>;

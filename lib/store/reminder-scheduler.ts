@@ -5,9 +5,9 @@ import { getToday, getZonedTime } from '@/lib/clock';
 import { getLocalization, type Localization } from '@/lib/i18n/localization';
 import { getNotificationLabels } from '@/lib/i18n/reminder-text';
 import { createNotificationReconciler } from '@/lib/notification-reconciler';
-import { addDays, getCalendarDate } from '@/lib/rules/calendar-date';
+import { getCalendarDate, getDayEndMs } from '@/lib/rules/calendar-date';
 import { isAwaitingResponse, planReminders } from '@/lib/rules/reminder-plan';
-import { getDayStartMs, type ZonedTime } from '@/lib/rules/wall-clock';
+import type { ZonedTime } from '@/lib/rules/wall-clock';
 import { createSerialTask } from '@/lib/serial-task';
 import type { Services, Unsubscribe } from '@/lib/services';
 
@@ -21,7 +21,7 @@ import { selectStorageStatus } from './storage-slice';
 
 /** A plan is renewed when its first dose frees a slot, and at midnight for the check-in reminder. */
 function getPlanExpiryMs(plan: Reminder[], { nowMs, timeZone }: ZonedTime): number {
-  const midnightMs = getDayStartMs(addDays(getCalendarDate(nowMs, timeZone), 1), timeZone);
+  const midnightMs = getDayEndMs(getCalendarDate(nowMs, timeZone), timeZone);
   const firstDose = plan.find(({ subject }) => subject.kind === 'dose');
   return firstDose ? Math.min(Date.parse(firstDose.fireAt), midnightMs) : midnightMs;
 }

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { NotificationPermission } from '@/lib/services';
 
-export type ReminderStatus = {
+type ReminderStatus = {
   /** Undefined until the first reconciliation. */
   permission?: NotificationPermission;
   hasPlannedReminders: boolean;

@@ -1,4 +1,3 @@
-import type { Store, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import { type PersistConfig, type Persistor, persistStore, REHYDRATE } from 'redux-persist';
 
 import type { StoredState } from '@/data/stored-state';
@@ -9,6 +8,7 @@ import { createPhotoCleaner } from '@/lib/storage/photo-cleaner';
 import { createStorageEngine } from '@/lib/storage/storage-engine';
 
 import { allDataDeleted } from './actions';
+import type { AppStore } from './create-app-store';
 import type { RootState } from './root-reducer';
 import {
   quarantinedRowsFound,
@@ -21,15 +21,11 @@ import { reconcileRecentAlerts } from './thunks/alerts';
 
 const PERSIST_KEY = 'root';
 
-type ThunkStore = Store<RootState> & {
-  dispatch: ThunkDispatch<RootState, Services, UnknownAction>;
-};
-
 export type StorageController = {
   /** redux-persist's types omit its `deserialize` option. */
   persistConfig: PersistConfig<RootState> & { deserialize: false };
   /** Starts the first load. Call it once, before any other method. */
-  start(store: ThunkStore): void;
+  start(store: AppStore): void;
   waitForLoad(): Promise<void>;
   reload(recovery?: RecoveryOptions): Promise<void>;
   flush(): Promise<void>;
@@ -38,7 +34,7 @@ export type StorageController = {
 
 /** Connects the storage engine to a store through redux-persist. */
 export function createStorageController(services: Services): StorageController {
-  let store: ThunkStore;
+  let store: AppStore;
   let persistor: Persistor;
   let lastLoad: Promise<void>;
   // A copy of the status: redux-persist flushes inside its reducer, where `getState` throws.

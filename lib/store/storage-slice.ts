@@ -5,7 +5,7 @@ import { getReadFailure, type ReadFailure } from '@/lib/storage/read-failure';
 
 import { allDataDeleted } from './actions';
 
-export type StorageStatus = 'loading' | 'ready' | 'read_failed';
+type StorageStatus = 'loading' | 'ready' | 'read_failed';
 
 type StorageState = {
   /** `loading` only at launch. It stays `read_failed` while a retry runs. */

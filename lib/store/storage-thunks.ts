@@ -1,31 +1,23 @@
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
-
 import { getToday } from '@/lib/clock';
-import type { Services } from '@/lib/services';
 import type { RecoveryOptions } from '@/lib/storage/load-state';
 import { listAppKeys, readRawRows } from '@/lib/storage/raw-rows';
 import { deleteCredentials } from '@/lib/sync/credentials';
 
-import type { RootState } from './root-reducer';
-import type { StorageController } from './storage-controller';
 import { selectReadFailure, selectStorageStatus } from './storage-slice';
 import { resetSyncProgress } from './sync/reset-progress';
-
-export type StoreServices = Services & { storageController: StorageController };
-
-export type StorageThunk = ThunkAction<Promise<void>, RootState, StoreServices, UnknownAction>;
+import type { AppThunk } from './types';
 
 /** Resolves when the status is `ready` or `read_failed` and no retry is running. */
-export function waitForStorageLoad(): StorageThunk {
+export function waitForStorageLoad(): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { storageController }) => storageController.waitForLoad();
 }
 
-export function retryStorageRead(): StorageThunk {
+export function retryStorageRead(): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { storageController }) => storageController.reload();
 }
 
 /** Loads the readable rows and quarantines the rest. Does nothing for any other failure. */
-export function continueWithReadableRows(recovery: RecoveryOptions): StorageThunk {
+export function continueWithReadableRows(recovery: RecoveryOptions): AppThunk<Promise<void>> {
   return async (dispatch, getState, { storageController }) => {
     if (selectReadFailure(getState())?.cause !== 'damaged_rows') return;
     await storageController.reload(recovery);
@@ -35,18 +27,16 @@ export function continueWithReadableRows(recovery: RecoveryOptions): StorageThun
   };
 }
 
-/** Resolves when every change is written or a write has failed: see `selectHasWriteFailure`. */
-export function flushStorage(): StorageThunk {
+/**
+ * Writes every change at once, even during the backoff after a failed write. Resolves when that is
+ * done or a write has failed: see `selectHasWriteFailure`.
+ */
+export function flushStorage(): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { storageController }) => storageController.flush();
 }
 
-/** Repeats a failed write at once, instead of after its backoff. */
-export function retryStorageWrite(): StorageThunk {
-  return flushStorage();
-}
-
 /** Empties the state at once, then removes every row, photo and secret. Needs the status `ready`. */
-export function deleteAllData(): StorageThunk {
+export function deleteAllData(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { secrets, storageController }) => {
     if (selectStorageStatus(getState()) !== 'ready') return;
     await Promise.all([storageController.deleteAllData(), deleteCredentials(secrets)]);
@@ -54,7 +44,7 @@ export function deleteAllData(): StorageThunk {
 }
 
 /** Shares the text of every row. Rejects when the storage is unavailable or sharing fails. */
-export function exportRawRows(): StorageThunk {
+export function exportRawRows(): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { clock, fileSharer, storage }) => {
     const keys = await listAppKeys(storage);
     const rawRows = await readRawRows(storage, keys.sort());

@@ -3,5 +3,9 @@ import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
 import type { Services } from '@/lib/services';
 
 import type { RootState } from './root-reducer';
+import type { StorageController } from './storage-controller';
 
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
+/** The extra argument of every thunk. */
+export type StoreServices = Services & { storageController: StorageController };
+
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, StoreServices, UnknownAction>;

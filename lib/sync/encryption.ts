@@ -18,7 +18,7 @@ const ID_KEY_BYTE_COUNT = 32;
 const ENCRYPTION_KEY_BYTE_COUNT = 16;
 const NONCE_BYTE_COUNT = 12;
 
-export type PlainRecord = {
+type PlainRecord = {
   /** Unique across all record types. It is hashed, so `plaintext` must identify the record too. */
   key: string;
   updatedAt: string;

@@ -11,10 +11,10 @@ const CHECKSUM_BYTE_COUNT = 4;
 /** The number of characters in a code, without separators. */
 export const PAIRING_CODE_LENGTH = 32;
 
-export type PairingCodeResult =
+type PairingCodeResult =
   { status: 'valid'; secret: Uint8Array } | { status: 'too_short' | 'too_long' | 'mistyped' };
 
-function computeChecksum(secret: Uint8Array): Uint8Array {
+function calculateChecksum(secret: Uint8Array): Uint8Array {
   return blake3(secret, { dkLen: CHECKSUM_BYTE_COUNT });
 }
 
@@ -24,7 +24,7 @@ export function createGroupSecret(getRandomBytes: RandomByteSource): Uint8Array 
 
 /** `secret` and its checksum in Crockford's Base32, as eight groups of four characters. */
 export function formatPairingCode(secret: Uint8Array): string {
-  const characters = base32crockford.encode(concatBytes(secret, computeChecksum(secret)));
+  const characters = base32crockford.encode(concatBytes(secret, calculateChecksum(secret)));
   return characters.replace(/.{4}(?!$)/g, '$&-');
 }
 
@@ -38,7 +38,7 @@ export function parsePairingCode(text: string): PairingCodeResult {
 
   const bytes = base32crockford.decode(characters);
   const secret = bytes.slice(0, SECRET_BYTE_COUNT);
-  return equalBytes(bytes.slice(SECRET_BYTE_COUNT), computeChecksum(secret))
+  return equalBytes(bytes.slice(SECRET_BYTE_COUNT), calculateChecksum(secret))
     ? { status: 'valid', secret }
     : { status: 'mistyped' };
 }

@@ -129,12 +129,9 @@ export function isNewerVersion(candidate: RecordVersion, current: RecordVersion)
     : candidate.updatedAt > current.updatedAt;
 }
 
-/**
- * The longest prefix of `records` within the batch limits. It reads one record past that prefix,
- * so `records` may be a generator that encrypts on demand. Empty if the first record is too large.
- */
-export function takeBatch<T extends EncryptedRecord>(records: Iterable<T>): T[] {
-  const batch: T[] = [];
+/** The longest prefix of `records` within the batch limits. Empty if the first one is too large. */
+export function takeBatch(records: EncryptedRecord[]): EncryptedRecord[] {
+  const batch: EncryptedRecord[] = [];
   let ciphertextLength = 0;
   for (const record of records) {
     ciphertextLength += record.ciphertext.length;

@@ -3,7 +3,7 @@ import * as ipaddr from 'ipaddr.js';
 const PRIVATE_IP_RANGES = ['loopback', 'private', 'uniqueLocal'];
 
 /** `insecure` is an `http://` address outside loopback and private networks. */
-export type ServerAddressResult =
+type ServerAddressResult =
   { status: 'valid'; serverUrl: string } | { status: 'invalid' | 'insecure' };
 
 /** Expo replaces React Native's partial `URL` with a WHATWG one that lacks only Punycode. */

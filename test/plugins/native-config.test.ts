@@ -59,7 +59,7 @@ describe('Android', () => {
     ]);
   });
 
-  test('gives the app theme a light and a dark accent colour', () => {
+  test('gives the app theme a light and a dark accent color', () => {
     const theme = android.styles.resources.style.find((style) => style.$.name === 'AppTheme');
 
     expect(findResourceValue(theme.item, 'colorAccent')).toBe('@color/colorAccent');

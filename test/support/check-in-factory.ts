@@ -4,7 +4,12 @@ import { getCheckInId } from '@/lib/rules/records';
 import { calculateTotal } from '@/lib/rules/scores';
 
 export const DEFAULT_PET_ID = 'pet-1';
-export const DEFAULT_START_DATE = '2027-03-01';
+const DEFAULT_START_DATE = '2027-03-01';
+
+/** Day 1 is 2027-03-01, so a day number up to 31 is also the day of the month. */
+export function getDateOfDay(day: number): string {
+  return addDays(DEFAULT_START_DATE, day - 1);
+}
 
 /** Spreads `total` evenly. The remainder goes to the last measures, `comfort` first. */
 export function createScores(total: number): Scores {

@@ -6,7 +6,7 @@ import { launchJoinedPhone, launchSyncedPhone, type Phone, syncPhones } from './
 import { seedPet } from './test-store';
 import { seedTherapy } from './therapy-factory';
 
-export type OtherPhone = Phone & { petId: string; therapyId: string };
+type OtherPhone = Phone & { petId: string; therapyId: string };
 
 /** A phone without screens that has synced Biscuit and a daily Prednisolone at 08:00. */
 export async function launchOtherPhone(overrides = {}, serverUrl?: string): Promise<OtherPhone> {

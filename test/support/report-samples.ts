@@ -37,7 +37,7 @@ const LONG_THERAPY_NAMES = [
 ];
 
 /** The report of the store's first pet at `TEST_TIME`. */
-export function createTestReport(store: AppStore, preset: RangePreset = 30): Report {
+function createTestReport(store: AppStore, preset: RangePreset = 30): Report {
   const state = store.getState();
   const [pet] = selectPets(state);
   return createReport(

@@ -4,7 +4,7 @@ import { Client } from 'pg';
 
 import { DEFAULT_DATABASE_URL } from '@/dev/database/database-url';
 
-export type ScratchDatabase = { url: string; drop(): Promise<void> };
+type ScratchDatabase = { url: string; drop(): Promise<void> };
 
 export async function connectToDatabase(databaseUrl: string): Promise<Client> {
   const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });

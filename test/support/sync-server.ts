@@ -6,7 +6,7 @@ import { createScratchDatabase } from './scratch-database';
 
 type Environment = Record<string, string>;
 
-export type ServerProcess = {
+type ServerProcess = {
   /** Standard output and standard error so far. */
   getOutput(): string;
   /** Rejects if the process exits before its output matches `pattern`. */
@@ -19,7 +19,7 @@ export type ServerProcess = {
   terminate(): Promise<number | null>;
 };
 
-export type SyncServer = ServerProcess & {
+type SyncServer = ServerProcess & {
   url: string;
   databaseUrl: string;
   /** Ends the process and drops its database. */

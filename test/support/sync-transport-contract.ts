@@ -5,7 +5,7 @@ import { createCredential, createRecord, pairDevices } from './sync-devices';
 const LATER_TIMESTAMP = '2027-03-19T09:00:00.001Z';
 
 /**
- * The behaviour that the fake and the real server share. `createDevice` returns an unregistered
+ * The behavior that the fake and the real server share. `createDevice` returns an unregistered
  * transport. `backUpServer` copies the server's data and returns a function that restores it.
  */
 export function describeTransportContract({ createDevice, backUpServer }) {

@@ -26,6 +26,11 @@ export async function createTestStore(
   return store;
 }
 
+/** Saves a check-in whose scores add up to `total`. */
+export function saveTotal(store: AppStore, petId: string, date: string, total: number): void {
+  store.dispatch(saveCheckIn({ petId, date, scores: createScores(total) }));
+}
+
 /** Adds a pet, by default the dog Biscuit, with its check-ins. Returns the pet's id. */
 export function seedPet(
   store: AppStore,
@@ -33,7 +38,7 @@ export function seedPet(
 ): string {
   const petId = store.dispatch(addPet({ name: 'Biscuit', species: 'dog', ...fields }));
   for (const { date, total } of createCheckIns({ totals, endDate })) {
-    store.dispatch(saveCheckIn({ petId, date, scores: createScores(total) }));
+    saveTotal(store, petId, date, total);
   }
   return petId;
 }

@@ -5,7 +5,7 @@ import type { Alert } from '@/data/alert';
 import { formatAlert, formatAlertSeverity } from '@/lib/i18n/alert-text';
 
 import type { PdfContext } from './context';
-import { type Markup, markup } from './markup';
+import { markup, type Markup } from './markup';
 import { renderSummaryTable } from './summary-table';
 import { type Column, renderDetailedCell, renderHeading, renderPagedTable } from './table';
 

@@ -1,6 +1,6 @@
 import type { Species } from '@/data/pet';
 
-import { type Markup, markup } from './markup';
+import { markup, type Markup } from './markup';
 
 /** The outlines of the app's species icons, from Material Design Icons (Apache 2.0). */
 const ICON_PATHS: Record<Species, string> = {

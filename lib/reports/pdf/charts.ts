@@ -9,7 +9,7 @@ import { DAYS_PER_WEEK } from '@/lib/rules/durations';
 
 import type { PdfContext } from './context';
 import { type ChartMarker, MARKER_LABELS_HEIGHT, renderMarkers } from './markers';
-import { type Markup, markup } from './markup';
+import { markup, type Markup } from './markup';
 
 type Chart = {
   label: string;
@@ -86,18 +86,16 @@ function renderAxisLabels(axis: ValueAxis, { getX, getY }: Plot, context: PdfCon
   const { startDate, endDate } = context.report.range;
   const middleDate = addDays(startDate, Math.round(countDaysBetween(startDate, endDate) / 2));
   const anchors = startDate === endDate ? {} : { [startDate]: 'start', [endDate]: 'end' };
-  return [
-    ...axis.ticks.map(
-      (tick) => markup`<text x="-4" y="${getY(tick)}%" dy="3" text-anchor="end">${tick}</text>`,
-    ),
-    ...uniq([startDate, middleDate, endDate]).map(
-      (
-        date,
-      ) => markup`<text x="${getX(date)}" y="100%" dy="12" text-anchor="${anchors[date] ?? 'middle'}">
-        ${context.formatReportDate(date)}
-      </text>`,
-    ),
-  ];
+  const valueLabels = axis.ticks.map(
+    (tick) => markup`<text x="-4" y="${getY(tick)}%" dy="3" text-anchor="end">${tick}</text>`,
+  );
+  const dateLabels = uniq([startDate, middleDate, endDate]).map((date) => {
+    const anchor = anchors[date] ?? 'middle';
+    return markup`<text x="${getX(date)}" y="100%" dy="12" text-anchor="${anchor}">
+      ${context.formatReportDate(date)}
+    </text>`;
+  });
+  return [...valueLabels, ...dateLabels];
 }
 
 export function renderChart(
@@ -122,13 +120,13 @@ export function renderChart(
   </div>`;
 }
 
-/** The course of one measure, without axes. */
+/** The line chart of one measure, without axes. */
 export function renderSparkline(points: ChartPoint[], range: DateRange): Markup {
   const plot = createPlot(SPARKLINE_WIDTH, range, MEASURE_AXIS);
   const linePoints = showsWeeklyMeans(range) ? listWeeklyMeans(points) : points;
-  const course =
+  const series =
     linePoints.length === 1
       ? renderDots(linePoints, plot)
       : renderLine('sparkline', linePoints, plot);
-  return markup`<svg aria-hidden="true" width="${SPARKLINE_WIDTH}" height="16">${course}</svg>`;
+  return markup`<svg aria-hidden="true" width="${SPARKLINE_WIDTH}" height="16">${series}</svg>`;
 }

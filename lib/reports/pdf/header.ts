@@ -6,10 +6,10 @@ import { formatPetAge } from '@/lib/i18n/pet-text';
 import { countDaysBetween } from '@/lib/rules/calendar-date';
 import { isUrgentSign } from '@/lib/rules/health-alerts';
 
+import { formatReportRange } from '../report-range';
 import { renderAvatar } from './avatar';
 import type { PdfContext } from './context';
-import { type Markup, markup } from './markup';
-import { formatReportRange } from '../report-range';
+import { markup, type Markup } from './markup';
 
 const MAX_LARGE_NAME_LENGTH = 24;
 

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import truncate from 'lodash/truncate';
 
-import { type Markup, markup } from './markup';
+import { markup, type Markup } from './markup';
 
 export type ChartMarker = { date: string; name: string; detail?: string };
 
@@ -9,7 +9,7 @@ const LABEL_ROW_COUNT = 2;
 const LABEL_ROW_HEIGHT = 11;
 const MAX_NAME_LENGTH = 20;
 
-/** A generous mean, because text cannot be measured before it is printed. */
+/** An overestimate in pixels, because text cannot be measured before it is printed. */
 const CHARACTER_WIDTH = 6;
 
 export const MARKER_LABELS_HEIGHT = LABEL_ROW_COUNT * LABEL_ROW_HEIGHT + 1;

@@ -1,21 +1,22 @@
-import { formatShortDate, isSameYear } from '@/lib/i18n/date-text';
+import { formatShortDate } from '@/lib/i18n/date-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import type { Localization } from '@/lib/i18n/localization';
+import { isSameYear } from '@/lib/rules/calendar-date';
 import type { FontUrls, PageFormat } from '@/lib/services';
 
+import type { Report } from '../report';
+import { formatReportRange } from '../report-range';
 import { renderAlertTable } from './alerts';
 import type { PdfContext } from './context';
 import { renderHealthRecords } from './health';
-import { type Markup, markup } from './markup';
+import { markup, type Markup } from './markup';
 import { getContentSize } from './page-format';
 import { renderDailyTable, renderMeasureCharts } from './scores';
 import { renderStyles } from './styles';
 import { renderSummaryPage } from './summary-page';
 import { renderCosts, renderTherapyDetails } from './therapy-details';
-import type { Report } from '../report';
-import { formatReportRange } from '../report-range';
 
-export type PdfOptions = { pageFormat: PageFormat; fontUrls: FontUrls; photoBase64?: string };
+type PdfOptions = { pageFormat: PageFormat; fontUrls: FontUrls; photoBase64?: string };
 
 function renderFooter({ t }: Localization): Markup {
   return markup`<footer>

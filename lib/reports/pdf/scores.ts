@@ -11,7 +11,7 @@ import { listTherapyMarkers } from '@/lib/rules/therapy-markers';
 
 import { renderChart, renderSparkline, showsWeeklyMeans } from './charts';
 import type { PdfContext } from './context';
-import { type Content, type Markup, markup } from './markup';
+import { type Content, markup, type Markup } from './markup';
 import {
   type Column,
   createDateColumn,

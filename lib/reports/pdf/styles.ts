@@ -1,6 +1,6 @@
 import type { FontUrls, PageFormat } from '@/lib/services';
 
-import { type Markup, markup } from './markup';
+import { markup, type Markup } from './markup';
 import { getContentSize } from './page-format';
 
 /** Absorbs rounding in the print engine, which would otherwise add a blank page. */

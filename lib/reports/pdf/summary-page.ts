@@ -1,3 +1,4 @@
+import type { Report } from '../report';
 import { renderAlertSummary } from './alerts';
 import type { PdfContext } from './context';
 import { renderConditions, renderIdentity, renderUrgentSigns } from './header';
@@ -7,7 +8,6 @@ import { SUMMARY_ROW_HEIGHT } from './summary-table';
 import { renderHeading } from './table';
 import { renderTherapySummary } from './therapy-summary';
 import { renderTiles } from './tiles';
-import type { Report } from '../report';
 
 // Heights are upper bounds in CSS pixels, which the line limits in styles.ts guarantee.
 
@@ -16,14 +16,14 @@ const FIXED_HEIGHT = 650;
 const CONDITIONS_HEIGHT = 34;
 const URGENT_SIGNS_HEIGHT = 60;
 
-/** Alerts are entitled to this share of the rows, and get more where therapies need less. */
-const ALERT_SHARE = 1 / 3;
+/** The fraction of the rows' height reserved for alerts. They get more if therapies need less. */
+const ALERT_HEIGHT_FRACTION = 1 / 3;
 
 function getAlertRowsHeight(rowsHeight: number, { alerts, therapies }: Report): number {
   const heightAfterTherapies = rowsHeight - therapies.length * SUMMARY_ROW_HEIGHT;
   return Math.min(
     alerts.length * SUMMARY_ROW_HEIGHT,
-    Math.max(rowsHeight * ALERT_SHARE, heightAfterTherapies),
+    Math.max(rowsHeight * ALERT_HEIGHT_FRACTION, heightAfterTherapies),
   );
 }
 

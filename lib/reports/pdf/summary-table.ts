@@ -1,11 +1,11 @@
 import takeWhile from 'lodash/takeWhile';
 
 import type { PdfContext } from './context';
-import { type Markup, markup } from './markup';
+import { markup, type Markup } from './markup';
 import { type Column, renderHeading, renderTable } from './table';
 
 /** A table on page 1. `rows` is ordered by relevance. */
-export type SummaryTable<Row> = {
+type SummaryTable<Row> = {
   title: string;
   columns: Column<Row>[];
   rows: Row[];
@@ -18,15 +18,15 @@ export const SUMMARY_ROW_HEIGHT = 33;
 
 const LINE_HEIGHT = 14;
 
-/** A low estimate, because text cannot be measured before it is printed. */
+/** An underestimate, because text cannot be measured before it is printed. */
 const CHARACTERS_PER_LINE = 120;
 
-/** Room for the opening "Others" and the closing "and 12 more". */
+/** The characters of the opening "Others" and the closing "and 12 more". */
 const RESERVED_LENGTH = 25;
 
 const SEPARATOR = '; ';
 
-/** The leading `summaries` that fit whole in `height`, so that no dose is ever cut short. */
+/** The leading `summaries` that fit whole in `height`, so that no dose is truncated. */
 function listFittingSummaries(summaries: string[], height: number): string[] {
   let freeLength = Math.floor(height / LINE_HEIGHT) * CHARACTERS_PER_LINE - RESERVED_LENGTH;
   return takeWhile(summaries, (summary) => {

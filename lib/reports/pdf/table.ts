@@ -1,7 +1,7 @@
 import chunk from 'lodash/chunk';
 
 import type { PdfContext } from './context';
-import { type Content, type Markup, markup } from './markup';
+import { type Content, markup, type Markup } from './markup';
 
 export type Column<Row> = {
   title: string;

@@ -14,10 +14,10 @@ import { formatAdherence, formatRegimen } from '@/lib/i18n/therapy-text';
 import { getCalendarDate } from '@/lib/rules/calendar-date';
 import { listTherapyMarkers } from '@/lib/rules/therapy-markers';
 
-import type { PdfContext } from './context';
-import { type Content, type Markup, markup } from './markup';
-import { type Column, createDateColumn, renderHeading, renderPagedTable } from './table';
 import type { TherapyReport } from '../report';
+import type { PdfContext } from './context';
+import { type Content, markup, type Markup } from './markup';
+import { type Column, createDateColumn, renderHeading, renderPagedTable } from './table';
 
 type TherapyEvent = { date: string; label: string; detail?: string };
 type CostRow = { label: Content; doseCount?: number; cost: Content };

@@ -9,11 +9,11 @@ import {
 } from '@/lib/i18n/therapy-text';
 import { listTherapyMarkers } from '@/lib/rules/therapy-markers';
 
+import type { TherapyReport } from '../report';
 import type { PdfContext } from './context';
-import { type Content, type Markup, markup } from './markup';
+import { type Content, markup, type Markup } from './markup';
 import { renderSummaryTable } from './summary-table';
 import { type Column, renderDetailedCell } from './table';
-import type { TherapyReport } from '../report';
 
 /** The date since which the listed dose applies, or the date on which the therapy ended. */
 function renderPeriod({ therapy, isActive }: TherapyReport, context: PdfContext): Content {

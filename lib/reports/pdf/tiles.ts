@@ -11,7 +11,7 @@ import { getScoreBand } from '@/lib/rules/scores';
 import { calculateTrend } from '@/lib/rules/trend';
 
 import type { PdfContext } from './context';
-import { type Markup, markup } from './markup';
+import { markup, type Markup } from './markup';
 
 /** A slower trend is stated as its change across all check-ins. */
 const MIN_WEEKLY_CHANGE = 0.5;

@@ -30,7 +30,7 @@ import {
 export type TodayDose = { therapy: Therapy; entry: DoseEntry; lastGivenAt: string | undefined };
 
 /** Ascending by time. */
-export const selectDoseEntries = createSelector(
+const selectDoseEntries = createSelector(
   [
     (state: RootState, therapyId: string) => selectTherapyHistory(state, therapyId),
     (_state: RootState, _therapyId: string, range: DateRange) => range.startDate,

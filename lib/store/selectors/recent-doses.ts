@@ -1,13 +1,11 @@
 // Reading a month of dose logs unpacks it, so whatever runs at launch reads only a few months.
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import findLastIndex from 'lodash/findLastIndex';
 import pick from 'lodash/pick';
 
 import type { DoseLog } from '@/data/dose-log';
 import type { DateRange, MonthlyPartitions } from '@/data/record';
-import { formatEpochDay, getMonth } from '@/lib/rules/calendar-date';
+import { getMonth, getUtcDate } from '@/lib/rules/calendar-date';
 import type { TherapyHistory } from '@/lib/rules/dose-logs';
-import { DAY_MS } from '@/lib/rules/durations';
 import { listLiveRecords } from '@/lib/rules/records';
 
 import type { RootState } from '../root-reducer';
@@ -27,8 +25,7 @@ export function listLogsOfMonths(
 const listRecentLogs = weakMapMemoize(
   (partitions: MonthlyPartitions<DoseLog> = {}, currentMonth: string): DoseLog[] => {
     const months = Object.keys(partitions).sort();
-    const lastGivenIndex = findLastIndex(
-      months,
+    const lastGivenIndex = months.findLastIndex(
       (month) =>
         month <= currentMonth && listLiveRecords(partitions[month]).some((log) => log.givenAt),
     );
@@ -44,8 +41,7 @@ export const selectRecentHistories = createSelector(
   [
     (state: RootState, petId: string) => selectEffectiveTherapies(state, petId),
     (state: RootState) => state.doseLogs,
-    (_state: RootState, _petId: string, nowMs: number) =>
-      getMonth(formatEpochDay(Math.floor(nowMs / DAY_MS))),
+    (_state: RootState, _petId: string, nowMs: number) => getMonth(getUtcDate(nowMs)),
   ],
   (therapies, doseLogs, currentMonth): TherapyHistory[] =>
     therapies.map((therapy) => ({

@@ -5,14 +5,15 @@ import type { Pet } from '@/data/pet';
 import type { DateRange } from '@/data/record';
 import { isAlertInRange, isTherapyInRange, type PetRecords } from '@/lib/reports/report';
 import type { RangePreset } from '@/lib/reports/report-range';
+import { getLastLivingDate } from '@/lib/rules/age';
 import { getTrailingRange } from '@/lib/rules/calendar-date';
-import { limitToLifetime } from '@/lib/rules/therapy-lifecycle';
 
 import type { RootState } from '../root-reducer';
 import { selectAlerts } from './alerts';
 import { selectCheckIns } from './check-ins';
 import { selectSymptoms, selectWeights } from './health';
 import {
+  selectEffectiveTherapies,
   selectEffectRatings,
   selectPetTherapies,
   selectSideEffects,
@@ -26,7 +27,7 @@ export function selectPresetRange(
   preset: RangePreset,
   today: string,
 ): DateRange {
-  const endDate = pet.deceasedDate ?? today;
+  const endDate = getLastLivingDate(pet, today);
   if (preset !== 'all') return getTrailingRange(endDate, preset);
 
   const firstDates = [
@@ -41,15 +42,12 @@ export function selectPresetRange(
 /** Depends on neither the clock nor the dose logs. */
 export const selectReportCounts = createSelector(
   [
-    (state: RootState, pet: Pet) => selectPetTherapies(state, pet.id),
+    (state: RootState, pet: Pet) => selectEffectiveTherapies(state, pet.id),
     (state: RootState, pet: Pet) => selectAlerts(state, pet.id),
-    (_state: RootState, pet: Pet) => pet.deceasedDate,
     (_state: RootState, _pet: Pet, range: DateRange) => range,
   ],
-  (therapies, alerts, deceasedDate, range) => ({
-    therapyCount: therapies.filter((therapy) =>
-      isTherapyInRange(limitToLifetime(therapy, deceasedDate), range),
-    ).length,
+  (therapies, alerts, range) => ({
+    therapyCount: therapies.filter((therapy) => isTherapyInRange(therapy, range)).length,
     alertCount: alerts.filter((alert) => isAlertInRange(alert, range)).length,
   }),
 );

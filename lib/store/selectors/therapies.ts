@@ -36,9 +36,8 @@ function getEffectiveHistory(
   );
 }
 
-export const selectAllTherapies = createSelector(
-  [(state: RootState) => state.therapies],
-  (therapies) => sortBy(listLiveRecords(therapies), 'createdAt', 'name'),
+const selectAllTherapies = createSelector([(state: RootState) => state.therapies], (therapies) =>
+  sortBy(listLiveRecords(therapies), 'createdAt', 'name'),
 );
 
 /** The therapies of all pets, in the order in which they were entered. */

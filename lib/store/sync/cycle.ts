@@ -1,6 +1,6 @@
 import { formatTimestamp } from '@/lib/rules/records';
 
-import type { StorageThunk } from '../storage-thunks';
+import type { AppThunk } from '../types';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
 import { resetSyncProgress } from './reset-progress';
@@ -39,7 +39,7 @@ async function exchangeWithRecovery(session: SyncSession): Promise<void> {
  * Pulls, then pushes. It never rejects: the outcome is in `syncActivity`. It does nothing while
  * sync is off or another cycle is running. A new `appVersion` reads skipped records again.
  */
-export function runSyncCycle(appVersion: string): StorageThunk {
+export function runSyncCycle(appVersion: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, services) => {
     const { pairing } = getState().sync;
     if (!pairing || getState().syncActivity.isRunning) return;

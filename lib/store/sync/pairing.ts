@@ -3,13 +3,13 @@ import { type Credentials, deleteCredentials, saveCredentials } from '@/lib/sync
 import { createDeviceToken } from '@/lib/sync/encryption';
 import { createGroupSecret, formatPairingCode } from '@/lib/sync/pairing-code';
 
-import { flushStorage, type StorageThunk } from '../storage-thunks';
+import { flushStorage } from '../storage-thunks';
 import type { AppThunk } from '../types';
 import { resetSyncProgress } from './reset-progress';
 import { createGroupClient, getSyncFailure, requireCredentials } from './session';
 import { pairingEnded, pairingStarted } from './slices';
 
-function startPairing(serverUrl: string, credentials: Credentials): StorageThunk {
+function startPairing(serverUrl: string, credentials: Credentials): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { createUuid, secrets }) => {
     const id = createUuid();
     await saveCredentials(secrets, id, credentials);
@@ -20,7 +20,7 @@ function startPairing(serverUrl: string, credentials: Credentials): StorageThunk
 }
 
 /** Turns sync on with a new secret. It makes no request, so it works offline. */
-export function enableSync(serverUrl: string): StorageThunk {
+export function enableSync(serverUrl: string): AppThunk<Promise<void>> {
   return (dispatch, _getState, { getRandomBytes }) =>
     dispatch(
       startPairing(serverUrl, {
@@ -31,7 +31,7 @@ export function enableSync(serverUrl: string): StorageThunk {
 }
 
 /** Turns sync on with another phone's secret. If the server refuses, it rejects without a change. */
-export function joinSyncGroup(serverUrl: string, secret: Uint8Array): StorageThunk {
+export function joinSyncGroup(serverUrl: string, secret: Uint8Array): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
     const credentials = { secret, deviceToken: createDeviceToken(services.getRandomBytes) };
     const { cipher, transport } = createGroupClient(services, serverUrl, credentials);
@@ -41,7 +41,7 @@ export function joinSyncGroup(serverUrl: string, secret: Uint8Array): StorageThu
 }
 
 /** Keeps this phone's records and the cloud copy. */
-export function disableSync(): StorageThunk {
+export function disableSync(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { secrets }) => {
     // First, so that a kill cannot leave a usable pairing whose queue was already emptied.
     await deleteCredentials(secrets);
@@ -51,7 +51,7 @@ export function disableSync(): StorageThunk {
 }
 
 /** Deletes the group from the server, then turns sync off. After a rejection, sync is still on. */
-export function deleteCloudCopy(pairing: Pairing): StorageThunk {
+export function deleteCloudCopy(pairing: Pairing): AppThunk<Promise<void>> {
   return async (dispatch, _getState, services) => {
     const credentials = await requireCredentials(services, pairing);
     const { cipher, transport } = createGroupClient(services, pairing.serverUrl, credentials);

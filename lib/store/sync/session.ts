@@ -1,4 +1,3 @@
-import type { ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import pick from 'lodash/pick';
 
 import type { Pairing } from '@/data/sync';
@@ -9,12 +8,13 @@ import { type Credentials, loadCredentials } from '@/lib/sync/credentials';
 import { createGroupCipher, type GroupCipher } from '@/lib/sync/encryption';
 import { SyncError } from '@/lib/sync/protocol';
 
+import type { AppDispatch } from '../create-app-store';
 import type { RootState } from '../root-reducer';
 import { selectHasWriteFailure } from '../storage-slice';
-import { flushStorage, type StoreServices } from '../storage-thunks';
+import { flushStorage } from '../storage-thunks';
 import type { SyncFailure } from './slices';
 
-export type GroupClient = { cipher: GroupCipher; transport: SyncTransport };
+type GroupClient = { cipher: GroupCipher; transport: SyncTransport };
 
 /** The context of one cycle. Its functions throw once the pairing has ended, which aborts it. */
 export type SyncSession = GroupClient & {
@@ -22,7 +22,7 @@ export type SyncSession = GroupClient & {
   photos: PhotoService;
   assertActive(): void;
   getState(): RootState;
-  dispatch: ThunkDispatch<RootState, StoreServices, UnknownAction>;
+  dispatch: AppDispatch;
 };
 
 class MissingCredentialsError extends Error {}

@@ -3,13 +3,9 @@ import maxBy from 'lodash/maxBy';
 import type { Alert } from '@/data/alert';
 import { RECORD_DATE_RANGE } from '@/data/record';
 import { getToday } from '@/lib/clock';
-import {
-  type AlertChange,
-  getAlertMonth,
-  markAlertAcknowledged,
-  markAlertResolved,
-  reconcileAlerts,
-} from '@/lib/rules/alert-lifecycle';
+import { reconcileAlerts } from '@/lib/rules/alert-lifecycle';
+import { markAlertAcknowledged, markAlertResolved } from '@/lib/rules/alert-owner-actions';
+import { type AlertChange, getAlertMonth } from '@/lib/rules/alert-records';
 import { getCreatableRange } from '@/lib/rules/check-in-history';
 import { reconcileHealthAlerts } from '@/lib/rules/health-alerts';
 

@@ -6,7 +6,7 @@ import { readPetPhotos, writeMissingPhotos } from '@/lib/storage/pet-photos';
 
 import { settingsChanged } from '../settings-slice';
 import { selectHasWriteFailure } from '../storage-slice';
-import { flushStorage, type StorageThunk } from '../storage-thunks';
+import { flushStorage } from '../storage-thunks';
 import type { AppThunk } from '../types';
 import { applyLocatedRecords } from './located-records';
 
@@ -36,7 +36,7 @@ export function previewRestore(backup: Backup): AppThunk<BackupSummary> {
 }
 
 /** Merges `backup`, and resolves once it is written. After a rejection, it is safe to repeat. */
-export function restoreBackup(backup: Backup): StorageThunk {
+export function restoreBackup(backup: Backup): AppThunk<Promise<void>> {
   return async (dispatch, getState, { clock, photos }) => {
     const writes = listRestoreWrites(getState(), backup.records, clock.getCurrentTime());
     writeMissingPhotos(photos, getState().pets, writes, backup.photos);

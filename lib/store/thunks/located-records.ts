@@ -16,10 +16,10 @@ import {
 import {
   getLocationKey,
   getOwnerLocation,
+  isFlatTable,
   listLocatedRecords,
   type LocatedRecord,
   RECORD_TABLE_NAMES,
-  RECORD_TABLES,
   type RecordTableName,
 } from '@/lib/storage/located-records';
 
@@ -27,10 +27,6 @@ import { recordsWritten, type RecordWrites, type WriteOrigin } from '../actions'
 import { keysEnqueued } from '../sync/slices';
 import type { AppThunk } from '../types';
 import { reconcilePetAlerts, reconcilePetHealthAlerts } from './alerts';
-
-function isFlatTable(table: RecordTableName): boolean {
-  return RECORD_TABLES[table].layout === 'flat';
-}
 
 /**
  * Leaves nothing under an owner that is deleted once `batch` is written. A flat record, stored or

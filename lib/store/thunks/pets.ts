@@ -1,18 +1,18 @@
 import { type PetInput, petSchema } from '@/data/pet';
-import { createTombstone, getNextUpdatedAt } from '@/lib/rules/records';
+import { createTombstone, formatTimestamp, getNextUpdatedAt } from '@/lib/rules/records';
 
-import { setCurrentWeight } from './health';
 import { recordsWritten } from '../actions';
 import { selectCheckIns } from '../selectors/check-ins';
 import { selectPet } from '../selectors/pets';
+import { selectPetTherapies } from '../selectors/therapies';
 import type { AppThunk } from '../types';
 import { reconcilePetAlerts } from './alerts';
-import { selectTherapyHistories } from '../selectors/therapies';
+import { setCurrentWeight } from './health';
 
 /** Returns the new pet's id. */
 export function addPet({ weightKg, ...input }: PetInput): AppThunk<string> {
   return (dispatch, _getState, { clock, createUuid }) => {
-    const createdAt = getNextUpdatedAt(undefined, clock.getCurrentTime());
+    const createdAt = formatTimestamp(clock.getCurrentTime());
     const pet = petSchema.parse({ ...input, id: createUuid(), createdAt, updatedAt: createdAt });
     dispatch(recordsWritten({ pets: [pet] }));
     if (weightKg !== undefined) dispatch(setCurrentWeight(pet.id, weightKg));
@@ -42,7 +42,7 @@ export function deletePet(petId: string): AppThunk {
     const pet = selectPet(getState(), petId);
     if (!pet) return;
     const nowMs = clock.getCurrentTime();
-    const therapies = selectTherapyHistories(getState(), petId).map(({ therapy }) =>
+    const therapies = selectPetTherapies(getState(), petId).map((therapy) =>
       createTombstone(therapy, nowMs),
     );
     dispatch(recordsWritten({ pets: [createTombstone(pet, nowMs)], therapies }));

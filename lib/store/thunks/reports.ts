@@ -13,7 +13,7 @@ import { selectPetRecords } from '../selectors/reports';
 import { selectTherapyHistories } from '../selectors/therapies';
 import type { AppThunk } from '../types';
 
-export type ExportRequest = { pet: Pet; range: DateRange; localization: Localization };
+type ExportRequest = { pet: Pet; range: DateRange; localization: Localization };
 
 /** `empty` means that no file was made. The thunk rejects if writing, printing or sharing fails. */
 type ExportThunk = AppThunk<Promise<'shared' | 'empty'>>;

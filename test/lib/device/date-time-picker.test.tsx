@@ -18,8 +18,8 @@ const TIME_REQUEST = { mode: 'time', value: '02:30' };
 const CURRENT_TIME = '2027-03-28T10:00:00Z';
 
 function openDialog(request, timeZone = 'Europe/Berlin') {
-  const answer = createDialogPicker(createFakeClock(CURRENT_TIME, timeZone)).openDialog(request);
-  return { answer, nativeProps: DateTimePickerAndroid.open.mock.lastCall[0] };
+  const result = createDialogPicker(createFakeClock(CURRENT_TIME, timeZone)).openDialog(request);
+  return { result, nativeProps: DateTimePickerAndroid.open.mock.lastCall[0] };
 }
 
 function renderInlinePicker(props) {
@@ -45,11 +45,11 @@ describe('dialog', () => {
     });
 
     test('returns the local date of the picked instant', async () => {
-      const { answer, nativeProps } = openDialog({ mode: 'date', value: '2027-01-01' }, timeZone);
+      const { result, nativeProps } = openDialog({ mode: 'date', value: '2027-01-01' }, timeZone);
 
       nativeProps.onValueChange({}, new Date(localNoon));
 
-      expect(await answer).toBe('2027-03-19');
+      expect(await result).toBe('2027-03-19');
     });
   });
 
@@ -67,35 +67,35 @@ describe('dialog', () => {
   });
 
   test('keeps a time that daylight saving skips today', async () => {
-    const { answer, nativeProps } = openDialog(TIME_REQUEST);
+    const { result, nativeProps } = openDialog(TIME_REQUEST);
 
     nativeProps.onValueChange({}, nativeProps.value);
 
-    expect(await answer).toBe('02:30');
+    expect(await result).toBe('02:30');
   });
 
   test('returns the local time of the picked instant', async () => {
-    const { answer, nativeProps } = openDialog(TIME_REQUEST);
+    const { result, nativeProps } = openDialog(TIME_REQUEST);
 
     nativeProps.onValueChange({}, new Date('2025-01-15T19:05:00Z'));
 
-    expect(await answer).toBe('20:05');
+    expect(await result).toBe('20:05');
   });
 
   test('returns null when dismissed', async () => {
-    const { answer, nativeProps } = openDialog(DATE_REQUEST);
+    const { result, nativeProps } = openDialog(DATE_REQUEST);
 
     nativeProps.onDismiss();
 
-    expect(await answer).toBeNull();
+    expect(await result).toBeNull();
   });
 
   test('rejects on a native error', async () => {
-    const { answer, nativeProps } = openDialog(DATE_REQUEST);
+    const { result, nativeProps } = openDialog(DATE_REQUEST);
 
     nativeProps.onError(new Error('No activity'));
 
-    await expect(answer).rejects.toThrow('No activity');
+    await expect(result).rejects.toThrow('No activity');
   });
 });
 

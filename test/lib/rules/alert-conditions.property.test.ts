@@ -7,9 +7,7 @@ import {
   ALERT_LOOKBACK_DAYS,
   evaluateAlertConditions,
 } from '@/lib/rules/alert-conditions';
-import { createCheckIn } from '@/test/support/check-in-factory';
-
-import { getDate } from './alert-harness';
+import { createCheckIn, getDateOfDay } from '@/test/support/check-in-factory';
 
 const PROPERTY_OPTIONS = { seed: 20270301, numRuns: 1500 };
 
@@ -73,8 +71,9 @@ function evaluateReferenceConditions(checkIns, species) {
       sumDeviationProducts(days, listTotals(recent)),
       sumDeviationProducts(days, days),
     );
-    if (compareRationals(slope, createRational(-1, 2)) <= 0)
+    if (compareRationals(slope, createRational(-1, 2)) <= 0) {
       conditions.push('steady_decline warning');
+    }
   }
 
   const oldTotals = listTotals(filterByAge(30, 89));
@@ -133,7 +132,7 @@ const historyArbitrary = fc
     return steps.map(({ dayCount, totalChange, scores }) => {
       day += dayCount;
       total = Math.min(70, Math.max(0, total + totalChange));
-      return createCheckIn({ date: getDate(day), total, ...scores });
+      return createCheckIn({ date: getDateOfDay(day), total, ...scores });
     });
   });
 

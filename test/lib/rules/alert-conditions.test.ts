@@ -1,7 +1,5 @@
 import { evaluateAlertConditions } from '@/lib/rules/alert-conditions';
-import { createCheckIn, createCheckIns } from '@/test/support/check-in-factory';
-
-import { getDate } from './alert-harness';
+import { createCheckIn, createCheckIns, getDateOfDay } from '@/test/support/check-in-factory';
 
 function repeatValue(value, count) {
   return Array(count).fill(value);
@@ -15,7 +13,7 @@ function evaluateTotals(totals, rule) {
 /** One entry a day. A measure that an entry omits scores 8, and `null` skips a day. */
 function evaluateScores(dailyScores, rule, species = 'dog') {
   const checkIns = dailyScores.flatMap((scores, index) =>
-    scores ? [createCheckIn({ date: getDate(index + 1), ...scores })] : [],
+    scores ? [createCheckIn({ date: getDateOfDay(index + 1), ...scores })] : [],
   );
   return evaluateAlertConditions(checkIns, species).filter((condition) => condition.rule === rule);
 }

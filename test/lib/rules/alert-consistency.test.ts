@@ -1,4 +1,4 @@
-import { getAlertMonth } from '@/lib/rules/alert-lifecycle';
+import { getAlertMonth } from '@/lib/rules/alert-records';
 
 import { AlertHarness } from './alert-harness';
 
@@ -127,7 +127,7 @@ describe('after a phone without the latest check-ins overwrote an alert', () => 
   });
 });
 
-describe.each([{ rule: 'consult_vet', category: 'collapse' }, { rule: 'weight_loss' }])(
+describe.each([{ rule: 'consult_vet', category: 'bleeding' }, { rule: 'weight_loss' }])(
   'an alert that no check-in raised: %j',
   (fields) => {
     const date = '2027-03-01';

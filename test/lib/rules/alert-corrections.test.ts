@@ -1,12 +1,6 @@
-import { AlertHarness } from './alert-harness';
+import { AlertHarness, createAcknowledgedHarness } from './alert-harness';
 
 const RULE = 'critical_total';
-
-function createAcknowledgedHarness(totals) {
-  const harness = new AlertHarness({ totals });
-  harness.acknowledgeAlert(harness.getOpenAlert(RULE));
-  return harness;
-}
 
 describe('removing the cause', () => {
   test('replaces the alert of a corrected typo with a tombstone', () => {

@@ -2,21 +2,11 @@ import sortBy from 'lodash/sortBy';
 
 import { alertSchema } from '@/data/alert';
 import { tombstoneSchema } from '@/data/record';
-import {
-  getAlertMonth,
-  isOpenAlert,
-  markAlertAcknowledged,
-  markAlertResolved,
-  reconcileAlerts,
-} from '@/lib/rules/alert-lifecycle';
-import { addDays } from '@/lib/rules/calendar-date';
+import { reconcileAlerts } from '@/lib/rules/alert-lifecycle';
+import { markAlertAcknowledged, markAlertResolved } from '@/lib/rules/alert-owner-actions';
+import { getAlertMonth, isOpenAlert } from '@/lib/rules/alert-records';
 import { isLiveRecord, listLiveRecords } from '@/lib/rules/records';
-import { createCheckIn, DEFAULT_PET_ID } from '@/test/support/check-in-factory';
-
-/** Day 1 is 2027-03-01, so a day number up to 31 is also the day of the month. */
-export function getDate(day) {
-  return addDays('2027-03-01', day - 1);
-}
+import { createCheckIn, DEFAULT_PET_ID, getDateOfDay } from '@/test/support/check-in-factory';
 
 /** One pet on one phone. It calls the lifecycle in the way that the store does. */
 export class AlertHarness {
@@ -42,14 +32,14 @@ export class AlertHarness {
   }
 
   deleteCheckIn(day) {
-    this.checkIns = this.checkIns.filter(({ date }) => date !== getDate(day));
+    this.checkIns = this.checkIns.filter(({ date }) => date !== getDateOfDay(day));
     return this.reconcileDays(day, day);
   }
 
   /** Stores a check-in without reconciling. */
   writeCheckIn(day, fields) {
     const updatedAt = new Date(this.advanceClock()).toISOString();
-    this.storeCheckIn(createCheckIn({ date: getDate(day), updatedAt, ...fields }));
+    this.storeCheckIn(createCheckIn({ date: getDateOfDay(day), updatedAt, ...fields }));
   }
 
   reconcileDays(fromDay, throughDay) {
@@ -57,8 +47,8 @@ export class AlertHarness {
       pet: this.pet,
       checkIns: this.checkIns,
       alerts: this.alerts,
-      fromDate: getDate(fromDay),
-      throughDate: throughDay === undefined ? undefined : getDate(throughDay),
+      fromDate: getDateOfDay(fromDay),
+      throughDate: throughDay === undefined ? undefined : getDateOfDay(throughDay),
       nowMs: this.advanceClock(),
     });
     for (const { month, record } of changes) {
@@ -122,4 +112,11 @@ export class AlertHarness {
     this.nowMs += 1000;
     return this.nowMs;
   }
+}
+
+/** A harness whose open `critical_total` alert is acknowledged. */
+export function createAcknowledgedHarness(totals) {
+  const harness = new AlertHarness({ totals });
+  harness.acknowledgeAlert(harness.getOpenAlert('critical_total'));
+  return harness;
 }

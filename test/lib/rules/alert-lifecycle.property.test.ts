@@ -6,8 +6,9 @@ import { ALERT_SEVERITIES } from '@/data/alert';
 import { evaluateAlertConditions } from '@/lib/rules/alert-conditions';
 import { getAlertKey } from '@/lib/rules/alert-records';
 import { countDaysBetween } from '@/lib/rules/calendar-date';
+import { getDateOfDay } from '@/test/support/check-in-factory';
 
-import { AlertHarness, getDate } from './alert-harness';
+import { AlertHarness } from './alert-harness';
 
 const PROPERTY_OPTIONS = { seed: 20270301, numRuns: 100 };
 const FIRST_DAY = -3;
@@ -52,7 +53,7 @@ const actionsArbitrary = createSequenceArbitrary(
 );
 
 function getDay(checkIn) {
-  return countDaysBetween(getDate(0), checkIn.date);
+  return countDaysBetween(getDateOfDay(0), checkIn.date);
 }
 
 function applyAction(harness, action) {

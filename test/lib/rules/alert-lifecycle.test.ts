@@ -1,4 +1,4 @@
-import { AlertHarness } from './alert-harness';
+import { AlertHarness, createAcknowledgedHarness } from './alert-harness';
 
 const RULE = 'critical_total';
 
@@ -75,12 +75,6 @@ describe('raising', () => {
 });
 
 describe('an acknowledged alert', () => {
-  function createAcknowledgedHarness(totals) {
-    const harness = new AlertHarness({ totals });
-    harness.acknowledgeAlert(harness.getOpenAlert(RULE));
-    return harness;
-  }
-
   test('stays acknowledged while its condition continues', () => {
     const harness = createAcknowledgedHarness([30]);
 

@@ -1,4 +1,4 @@
-import { markAlertAcknowledged, markAlertResolved } from '@/lib/rules/alert-lifecycle';
+import { markAlertAcknowledged, markAlertResolved } from '@/lib/rules/alert-owner-actions';
 
 import { AlertHarness } from './alert-harness';
 

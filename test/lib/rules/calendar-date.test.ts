@@ -15,15 +15,20 @@ test('getEpochDay counts from 1970-01-01', () => {
   expect(getEpochDay('1970-01-11')).toBe(10);
 });
 
-test.each([
+describe.each([
   ['a year end', '2026-12-31', 1, '2027-01-01'],
   ['a leap day', '2028-02-28', 2, '2028-03-01'],
   ['the start of daylight saving', '2027-03-27', 2, '2027-03-29'],
   ['the end of daylight saving', '2027-10-30', 2, '2027-11-01'],
   ['a month start, backwards', '2027-03-01', -1, '2027-02-28'],
-])('day arithmetic crosses %s', (_boundary, startDate, dayCount, endDate) => {
-  expect(addDays(startDate, dayCount)).toBe(endDate);
-  expect(countDaysBetween(startDate, endDate)).toBe(dayCount);
+])('across %s', (_boundary, startDate, dayCount, endDate) => {
+  test('addDays adds calendar days', () => {
+    expect(addDays(startDate, dayCount)).toBe(endDate);
+  });
+
+  test('countDaysBetween counts calendar days', () => {
+    expect(countDaysBetween(startDate, endDate)).toBe(dayCount);
+  });
 });
 
 test('getTrailingRange of 30 days is endDate and the 29 days before it', () => {

@@ -83,8 +83,9 @@ describe('a correction', () => {
 
 test('a new amount, frequency and cost leave earlier adherence and cost unchanged', () => {
   const harness = new TherapyHarness({ doseAmount: '5', cost: '0.40' });
-  for (let day = 1; day <= 10; day += 1)
+  for (let day = 1; day <= 10; day += 1) {
     harness.giveDose(`01-${String(day).padStart(2, '0')} 08:00`);
+  }
 
   harness.setTime('01-11 07:00').saveEdit({ ...TWICE_DAILY, doseAmount: '2.5', cost: '0.25' });
 

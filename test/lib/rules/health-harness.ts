@@ -4,22 +4,12 @@ import { type Alert, alertSchema } from '@/data/alert';
 import type { MonthlyPartitions, RecordTable } from '@/data/record';
 import type { Sign, Symptom } from '@/data/symptom';
 import type { WeightEntry } from '@/data/weight';
-import {
-  type AlertChange,
-  markAlertAcknowledged,
-  markAlertResolved,
-} from '@/lib/rules/alert-lifecycle';
-import { getAlertMonth, isOpenAlert } from '@/lib/rules/alert-records';
-import { addDays } from '@/lib/rules/calendar-date';
+import { markAlertAcknowledged, markAlertResolved } from '@/lib/rules/alert-owner-actions';
+import { type AlertChange, getAlertMonth, isOpenAlert } from '@/lib/rules/alert-records';
 import { reconcileHealthAlerts } from '@/lib/rules/health-alerts';
 import { isNewerRecord } from '@/lib/rules/record-precedence';
 import { createTombstone, getNextUpdatedAt, listLiveRecords } from '@/lib/rules/records';
-import { DEFAULT_PET_ID as petId } from '@/test/support/check-in-factory';
-
-/** Day 1 is 2027-03-01. */
-function getDate(day: number): string {
-  return addDays('2027-02-28', day);
-}
+import { DEFAULT_PET_ID as petId, getDateOfDay } from '@/test/support/check-in-factory';
 
 /** One phone's weights, symptoms and alerts. As in the store, each write reconciles the alerts. */
 export class HealthHarness {
@@ -37,7 +27,7 @@ export class HealthHarness {
   /** Without `id`, saving a day again corrects its entry. */
   saveWeight(day: number, weightKg: number, id = `weight-${day}`): void {
     const updatedAt = getNextUpdatedAt(this.weights[id], this.nowMs);
-    this.weights[id] = { id, petId, date: getDate(day), weightKg, updatedAt };
+    this.weights[id] = { id, petId, date: getDateOfDay(day), weightKg, updatedAt };
     this.reconcileAlerts();
   }
 
@@ -48,7 +38,7 @@ export class HealthHarness {
 
   saveSymptom(day: number, sign: Sign | undefined, id = 'symptom-1'): void {
     const updatedAt = getNextUpdatedAt(this.symptoms[id], this.nowMs);
-    this.symptoms[id] = { id, petId, date: getDate(day), sign, updatedAt };
+    this.symptoms[id] = { id, petId, date: getDateOfDay(day), sign, updatedAt };
     this.reconcileAlerts();
   }
 

@@ -150,14 +150,21 @@ test('a due dose takes the smaller amount of a new frequency', () => {
 });
 
 describe('as needed', () => {
-  test('replaces a schedule at once', () => {
-    const harness = new TherapyHarness(TWICE_DAILY)
+  function changeToAsNeeded() {
+    return new TherapyHarness(TWICE_DAILY)
       .giveDose('01-01 08:00')
       .saveEdit(AS_NEEDED)
       .setTime('01-01 08:01');
+  }
 
-    expect(harness.listDoses('01-01', '01-02')).toEqual(['01-01 08:00 10mg']);
-    expect(isAvailableAsNeeded(harness.therapy, harness.nowMs)).toBe(true);
+  test('cancels the remaining doses of the schedule that it replaces', () => {
+    expect(changeToAsNeeded().listDoses('01-01', '01-02')).toEqual(['01-01 08:00 10mg']);
+  });
+
+  test('is available as soon as it replaces a schedule', () => {
+    const { therapy, nowMs } = changeToAsNeeded();
+
+    expect(isAvailableAsNeeded(therapy, nowMs)).toBe(true);
   });
 
   test('gets no missed doses when it becomes scheduled without ever being logged', () => {

@@ -1,4 +1,12 @@
-import { calculateTotal, getMeasureBand, getScoreBand, mapMeasures } from '@/lib/rules/scores';
+import {
+  calculateMeanScore,
+  calculateTotal,
+  getMeasureBand,
+  getScoreBand,
+  mapMeasures,
+} from '@/lib/rules/scores';
+import { convertToNumber } from '@/lib/rules/statistics';
+import { createCheckIns } from '@/test/support/check-in-factory';
 
 test('mapMeasures has one key per measure, in check-in order', () => {
   expect(Object.keys(mapMeasures(() => 0))).toEqual([
@@ -14,6 +22,12 @@ test('mapMeasures has one key per measure, in check-in order', () => {
 
 test('calculateTotal adds the seven measures and no other field', () => {
   expect(calculateTotal({ ...mapMeasures(() => 8), appetite: 5, total: 99 })).toBe(53);
+});
+
+test('calculateMeanScore averages the given field', () => {
+  const checkIns = createCheckIns({ totals: [1, 2, 6, 9] });
+
+  expect(convertToNumber(calculateMeanScore(checkIns, 'total'))).toBe(4.5);
 });
 
 test.each([

@@ -54,8 +54,9 @@ const scenarioArbitrary = fc.record({
 /** The form that `action` submits, if any. An ended therapy is restarted. */
 function getSubmission(harness, { type, fields, dayCount }) {
   const datedFields = { ...fields, changeDate: addDays(harness.getToday(), dayCount) };
-  if (!isTherapyActive(harness.therapy, harness.nowMs))
+  if (!isTherapyActive(harness.therapy, harness.nowMs)) {
     return { mode: 'restart', fields: datedFields };
+  }
   return type === 'edit' || type === 'step' ? { mode: type, fields: datedFields } : undefined;
 }
 
@@ -63,13 +64,15 @@ function applyAction(harness, action) {
   const { type, dayCount, timeZone } = action;
   const { nowMs, therapy } = harness;
   const submission = getSubmission(harness, action);
-  if (submission) harness.saveEdit(submission.fields, submission.mode);
-  else if (type === 'end') harness.endTherapy();
-  else if (type === 'remove')
+  if (submission) {
+    harness.saveEdit(submission.fields, submission.mode);
+  } else if (type === 'end') {
+    harness.endTherapy();
+  } else if (type === 'remove') {
     harness.removeStep(Math.max(0, therapy.regimens.length - 1 - dayCount));
-  else if (type === 'move' && isScheduledInOtherZone(harness, timeZone, nowMs))
+  } else if (type === 'move' && isScheduledInOtherZone(harness, timeZone, nowMs)) {
     harness.moveToTimeZone(timeZone);
-  else if (type === 'log') {
+  } else if (type === 'log') {
     const [dose] = listUnloggedDoses(harness, {
       startMs: nowMs - 7 * HOUR_MS,
       endMs: nowMs + 7 * HOUR_MS,
@@ -176,8 +179,9 @@ test('a step or restart changes nothing before its effective date', () => {
 
     applyAction(harness, action);
 
-    if (mode !== 'edit' && isLocal)
+    if (mode !== 'edit' && isLocal) {
       expect(listTimesAndAmounts(harness, effectiveMs)).toEqual(expectedDoses);
+    }
   });
 });
 

@@ -28,10 +28,13 @@ test.each([
 });
 
 test('ending a therapy cancels the rest of the day', () => {
-  const harness = createEndedTherapy();
+  expect(createEndedTherapy().listDoses('01-01', '01-02')).toEqual(['01-01 08:00 10mg']);
+});
 
-  expect(harness.listDoses('01-01', '01-02')).toEqual(['01-01 08:00 10mg']);
-  expect(isTherapyActive(harness.therapy, harness.nowMs)).toBe(false);
+test('an ended therapy is inactive at once', () => {
+  const { therapy, nowMs } = createEndedTherapy();
+
+  expect(isTherapyActive(therapy, nowMs)).toBe(false);
 });
 
 test('the pause before a restart has no doses', () => {

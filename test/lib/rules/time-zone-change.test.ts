@@ -6,7 +6,7 @@ const BERLIN = 'Europe/Berlin';
 const NEW_YORK = 'America/New_York';
 
 describe('a phone that reaches Berlin after the 22:00 dose in New York', () => {
-  function arriveInBerlin() {
+  function createHarnessInBerlin() {
     const harness = new TherapyHarness(EVERY_8_HOURS, '06-10 00:00', NEW_YORK).giveDose(
       '06-10 22:00',
     );
@@ -15,17 +15,22 @@ describe('a phone that reaches Berlin after the 22:00 dose in New York', () => {
   }
 
   test('keeps the instants of its doses', () => {
-    expect(arriveInBerlin().listDoses('06-11')).toEqual([
+    expect(createHarnessInBerlin().listDoses('06-11')).toEqual([
       '06-11 12:00 10mg',
       '06-11 20:00 10mg',
       '06-12 04:00 10mg',
     ]);
   });
 
-  test('is offered a move, with the doses on both sides of it', () => {
-    const harness = arriveInBerlin();
+  test('is offered a move', () => {
+    const harness = createHarnessInBerlin();
 
     expect(isScheduledInOtherZone(harness, BERLIN, harness.nowMs)).toBe(true);
+  });
+
+  test('previews the doses on both sides of the move', () => {
+    const harness = createHarnessInBerlin();
+
     expect(moveToTimeZone(harness, BERLIN, harness.nowMs).transition).toEqual({
       previousDoseMs: Date.parse('2027-06-11T04:00+02:00'),
       firstDoseMs: Date.parse('2027-06-11T14:00+02:00'),
@@ -33,7 +38,7 @@ describe('a phone that reaches Berlin after the 22:00 dose in New York', () => {
   });
 
   test('omits the local dose that would follow two hours later', () => {
-    expect(arriveInBerlin().moveToTimeZone(BERLIN).listDoses('06-11')).toEqual([
+    expect(createHarnessInBerlin().moveToTimeZone(BERLIN).listDoses('06-11')).toEqual([
       '06-11 14:00 10mg',
       '06-11 22:00 10mg',
     ]);

@@ -13,6 +13,7 @@ import { addPet, deletePet } from '@/lib/store/thunks/pets';
 import { addTherapy, deleteTherapy, endTherapy } from '@/lib/store/thunks/therapies';
 import { saveEffectRating, saveSideEffect } from '@/lib/store/thunks/therapy-effects';
 import { createScores } from '@/test/support/check-in-factory';
+import { TEST_DATE } from '@/test/support/test-store';
 
 import {
   createBackupText,
@@ -21,11 +22,11 @@ import {
   MORNING_DOSE_TIME,
   restoreBackupText,
 } from './backup-harness';
-import { launchApp, restartApp, TODAY } from './storage-harness';
+import { launchApp, restartApp } from './storage-harness';
 
 jest.useFakeTimers();
 
-const RUN_PARAMETERS = { seed: 20270319, numRuns: 60 };
+const PROPERTY_OPTIONS = { seed: 20270319, numRuns: 60 };
 
 /** Each returns a thunk, or undefined when its target does not exist. */
 const OPERATIONS = {
@@ -56,7 +57,7 @@ const OPERATIONS = {
 const stepsArbitrary = fc.array(
   fc.record({
     operation: fc.constantFrom(...Object.keys(OPERATIONS)),
-    date: fc.nat(5).map((index) => addDays(TODAY, -5 * index)),
+    date: fc.nat(5).map((index) => addDays(TEST_DATE, -5 * index)),
     total: fc.nat(70),
     text: fc.string({ unit: 'binary', minLength: 1 }),
     elapsedMs: fc.nat(2),
@@ -95,7 +96,7 @@ test('a backup restores equal data on a new phone', async () => {
 
       expect(getRecordTables(await restartApp(newApp))).toEqual(getRecordTables(oldApp));
     }),
-    RUN_PARAMETERS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -113,6 +114,6 @@ test('a second restore changes nothing, whatever was edited before the first', a
 
       expect(getRecordTables(app)).toEqual(expectedTables);
     }),
-    RUN_PARAMETERS,
+    PROPERTY_OPTIONS,
   );
 });

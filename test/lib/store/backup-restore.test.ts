@@ -13,6 +13,7 @@ import { deleteDoseLog, logScheduledDose } from '@/lib/store/thunks/doses';
 import { saveSymptom } from '@/lib/store/thunks/health';
 import { addPet, deletePet, updatePet } from '@/lib/store/thunks/pets';
 import { addTherapy, deleteTherapy } from '@/lib/store/thunks/therapies';
+import { saveTotal, TEST_DATE } from '@/test/support/test-store';
 
 import {
   createBackupText,
@@ -22,7 +23,7 @@ import {
   parseValidBackup,
   restoreBackupText,
 } from './backup-harness';
-import { launchApp, restartApp, saveTotal, TODAY } from './storage-harness';
+import { launchApp, restartApp } from './storage-harness';
 
 jest.useFakeTimers();
 
@@ -39,7 +40,7 @@ beforeEach(async () => {
   store = app.store;
   const photoUri = await app.photos.savePhoto('file:///cache/picked.jpg');
   petId = store.dispatch(addPet({ name: 'Biscuit', species: 'dog', photoUri }));
-  saveTotal(store, petId, TODAY, 56);
+  saveTotal(store, petId, TEST_DATE, 56);
   therapyId = store.dispatch(addTherapy(petId, createTwiceDailyEdit('Carprofen')));
   doseLog = store.dispatch(
     logScheduledDose({ therapyId, scheduledAt: MORNING_DOSE_TIME }, { status: 'given' }),
@@ -61,7 +62,7 @@ function listOpenAlerts(currentApp = app) {
 
 describe('merging', () => {
   test('keeps an edit that is newer than the backup', async () => {
-    saveTotal(store, petId, TODAY, 60);
+    saveTotal(store, petId, TEST_DATE, 60);
 
     await restoreBackupText(app, backupText);
 
@@ -70,7 +71,7 @@ describe('merging', () => {
 
   test('replaces a record that is older than the backup', async () => {
     const otherApp = await launchRestoredApp();
-    saveTotal(store, petId, TODAY, 60);
+    saveTotal(store, petId, TEST_DATE, 60);
 
     await restoreBackupText(otherApp, await createBackupText(app));
 
@@ -143,9 +144,10 @@ describe('merging', () => {
 describe('alerts', () => {
   test('are evaluated over the check-ins of both phones', async () => {
     const otherApp = await launchRestoredApp();
-    for (const date of ['2027-03-16', '2027-03-17', '2027-03-18'])
+    for (const date of ['2027-03-16', '2027-03-17', '2027-03-18']) {
       saveTotal(otherApp.store, petId, date, 56);
-    saveTotal(store, petId, TODAY, 44);
+    }
+    saveTotal(store, petId, TEST_DATE, 44);
 
     await restoreBackupText(otherApp, await createBackupText(app));
 
@@ -153,10 +155,10 @@ describe('alerts', () => {
   });
 
   test('stay acknowledged when their check-in is revived', async () => {
-    saveTotal(store, petId, TODAY, 30);
+    saveTotal(store, petId, TEST_DATE, 30);
     store.dispatch(acknowledgeAlert(listOpenAlerts()[0]));
     const text = await createBackupText(app);
-    store.dispatch(deleteCheckIn(petId, TODAY));
+    store.dispatch(deleteCheckIn(petId, TEST_DATE));
 
     await restoreBackupText(app, text);
 
@@ -164,9 +166,9 @@ describe('alerts', () => {
   });
 
   test('do not return after their check-in was corrected', async () => {
-    saveTotal(store, petId, TODAY, 30);
+    saveTotal(store, petId, TEST_DATE, 30);
     const text = await createBackupText(app);
-    saveTotal(store, petId, TODAY, 56);
+    saveTotal(store, petId, TEST_DATE, 56);
 
     await restoreBackupText(app, text);
 
@@ -174,7 +176,7 @@ describe('alerts', () => {
   });
 
   test('are resolved again after an interrupted restore lost their row', async () => {
-    store.dispatch(saveSymptom({ petId, date: TODAY, sign: 'labored_breathing' }));
+    store.dispatch(saveSymptom({ petId, date: TEST_DATE, sign: 'labored_breathing' }));
     store.dispatch(resolveAlert(listOpenAlerts()[0]));
     const text = await createBackupText(app);
     const { storage } = await launchRestoredApp(text);

@@ -140,13 +140,25 @@ describe('a call that throws', () => {
     expect(listFireTimes()).toEqual(['2027-03-20T13:00:00.000Z', '2027-03-21T13:00:00.000Z']);
   });
 
-  test('is reported as a failure until a retry on foreground succeeds', async () => {
-    const { store, enterForeground, listFireTimes } = await addTherapyWithOneFailure();
+  test('is reported as a failure', async () => {
+    const { store } = await addTherapyWithOneFailure();
+
     expect(selectReminderStatus(store.getState()).hasFailure).toBe(true);
+  });
+
+  test('is retried on foreground', async () => {
+    const { enterForeground, listFireTimes } = await addTherapyWithOneFailure();
 
     await enterForeground();
 
     expect(listFireTimes()).toHaveLength(3);
+  });
+
+  test('is no longer reported once a retry succeeds', async () => {
+    const { store, enterForeground } = await addTherapyWithOneFailure();
+
+    await enterForeground();
+
     expect(selectReminderStatus(store.getState()).hasFailure).toBe(false);
   });
 

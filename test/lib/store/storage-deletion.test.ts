@@ -1,6 +1,6 @@
 import { selectCheckIns } from '@/lib/store/selectors/check-ins';
 import { selectPets } from '@/lib/store/selectors/pets';
-import { deleteAllData, flushStorage, retryStorageWrite } from '@/lib/store/storage-thunks';
+import { deleteAllData, flushStorage } from '@/lib/store/storage-thunks';
 import { addPet, deletePet } from '@/lib/store/thunks/pets';
 import { listInterruptedStorages } from '@/test/lib/storage/interrupted-storages';
 
@@ -95,7 +95,7 @@ describe('deleteAllData', () => {
     await store.dispatch(deleteAllData());
     storage.shouldFailWrites = false;
 
-    await store.dispatch(retryStorageWrite());
+    await store.dispatch(flushStorage());
 
     expect([...storage.rows.keys()]).toEqual([SETTINGS_KEY]);
   });

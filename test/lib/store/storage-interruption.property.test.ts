@@ -12,15 +12,16 @@ import { acknowledgeAlert } from '@/lib/store/thunks/alerts';
 import { deleteCheckIn } from '@/lib/store/thunks/check-ins';
 import { addPet, deletePet, updatePet } from '@/lib/store/thunks/pets';
 import { listInterruptedStorages } from '@/test/lib/storage/interrupted-storages';
+import { saveTotal, TEST_DATE } from '@/test/support/test-store';
 
-import { getStoredState, launchApp, restartApp, saveTotal, TODAY } from './storage-harness';
+import { getStoredState, launchApp, restartApp } from './storage-harness';
 
 jest.useFakeTimers();
 
 const PROPERTY_OPTIONS = { seed: 20270319, numRuns: 100 };
 
 /** In two months, so that a pet has several rows. */
-const DATES = [0, -1, -2, -20, -21].map((dayOffset) => addDays(TODAY, dayOffset));
+const DATES = [0, -1, -2, -20, -21].map((dayOffset) => addDays(TEST_DATE, dayOffset));
 
 const OPERATIONS = {
   addPet: (store) => store.dispatch(addPet({ name: 'Miso', species: 'cat' })),

@@ -1,4 +1,5 @@
-import { MAX_NOTE_LENGTH, MEASURES } from '@/data/check-in';
+import { MEASURES } from '@/data/check-in';
+import { MAX_NOTE_LENGTH } from '@/data/record';
 import { createAppStore } from '@/lib/store/create-app-store';
 import { selectOpenAlerts } from '@/lib/store/selectors/alerts';
 import { selectCheckIns } from '@/lib/store/selectors/check-ins';
@@ -8,8 +9,9 @@ import { saveCheckIn } from '@/lib/store/thunks/check-ins';
 import { addPet } from '@/lib/store/thunks/pets';
 import { createScores } from '@/test/support/check-in-factory';
 import { createTestServices } from '@/test/support/test-services';
+import { saveTotal, TEST_DATE } from '@/test/support/test-store';
 
-import { createStoredHistory, launchApp, restartApp, saveTotal, TODAY } from './storage-harness';
+import { createStoredHistory, launchApp, restartApp } from './storage-harness';
 
 jest.useFakeTimers();
 
@@ -63,7 +65,7 @@ test('ignores the keys of other libraries', async () => {
 test('recomputes an alert whose row was never written', async () => {
   const app = await launchApp();
   const petId = app.store.dispatch(addPet({ name: 'Biscuit', species: 'dog' }));
-  saveTotal(app.store, petId, TODAY, 30);
+  saveTotal(app.store, petId, TEST_DATE, 30);
   await app.store.dispatch(flushStorage());
   app.storage.rows.delete(`sunpatch/rows/alerts/${petId}/2027-03`);
 
@@ -76,7 +78,7 @@ test('does not make Immer visit other months on the first save', async () => {
   const { storage, petId } = await createStoredHistory();
   const { store } = await launchApp({ storage });
 
-  saveTotal(store, petId, TODAY, 55);
+  saveTotal(store, petId, TEST_DATE, 55);
 
   expect(Object.isFrozen(store.getState().checkIns[petId]['2027-01'])).toBe(false);
 });

@@ -12,15 +12,9 @@ import {
   flushStorage,
 } from '@/lib/store/storage-thunks';
 import { listInterruptedStorages } from '@/test/lib/storage/interrupted-storages';
+import { saveTotal, TEST_DATE } from '@/test/support/test-store';
 
-import {
-  createStoredHistory,
-  launchApp,
-  restartApp,
-  saveTotal,
-  TODAY,
-  UNREADABLE_TEXT,
-} from './storage-harness';
+import { createStoredHistory, launchApp, restartApp, UNREADABLE_TEXT } from './storage-harness';
 
 jest.useFakeTimers();
 
@@ -59,7 +53,7 @@ describe.each([
   test('a save in that month leaves the damaged row as it is', async () => {
     const { app, petId, marchKey } = await quarantineMarch(damagedText);
 
-    saveTotal(app.store, petId, TODAY, 55);
+    saveTotal(app.store, petId, TEST_DATE, 55);
     await app.store.dispatch(flushStorage());
 
     expect(app.storage.writeLog.map(({ key }) => key)).not.toContain(marchKey);
@@ -67,12 +61,12 @@ describe.each([
 
   test('a save in that month survives a restart', async () => {
     const { app, petId } = await quarantineMarch(damagedText);
-    saveTotal(app.store, petId, TODAY, 55);
+    saveTotal(app.store, petId, TEST_DATE, 55);
     await app.store.dispatch(flushStorage());
 
     const { store } = await restartApp(app);
 
-    expect(selectCheckIn(store.getState(), petId, TODAY).total).toBe(55);
+    expect(selectCheckIn(store.getState(), petId, TEST_DATE).total).toBe(55);
   });
 });
 
@@ -98,7 +92,7 @@ describe('quarantined rows', () => {
     app.storage.rows.set(`${marchKey}#`, 'second damage');
     const { store, storage } = await launchAndContinue(app.storage);
 
-    saveTotal(store, petId, TODAY, 55);
+    saveTotal(store, petId, TEST_DATE, 55);
     await store.dispatch(flushStorage());
 
     expect(Object.fromEntries(storage.rows)).toMatchObject({
@@ -114,6 +108,13 @@ describe('quarantined rows', () => {
     await app.store.dispatch(deleteAllData());
 
     expect([...app.storage.rows.keys()]).toEqual(['sunpatch/rows/settings']);
+  });
+
+  test('are no longer reported after deleteAllData', async () => {
+    const { app } = await quarantineMarch();
+
+    await app.store.dispatch(deleteAllData());
+
     expect(selectHasQuarantinedRows(app.store.getState())).toBe(false);
   });
 });

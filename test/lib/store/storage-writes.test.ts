@@ -1,16 +1,10 @@
 import { selectCheckIn } from '@/lib/store/selectors/check-ins';
 import { selectHasWriteFailure } from '@/lib/store/storage-slice';
-import { flushStorage, retryStorageWrite } from '@/lib/store/storage-thunks';
+import { flushStorage } from '@/lib/store/storage-thunks';
 import { addPet } from '@/lib/store/thunks/pets';
+import { saveTotal, TEST_DATE } from '@/test/support/test-store';
 
-import {
-  createStoredHistory,
-  getStoredState,
-  launchApp,
-  restartApp,
-  saveTotal,
-  TODAY,
-} from './storage-harness';
+import { createStoredHistory, getStoredState, launchApp, restartApp } from './storage-harness';
 
 jest.useFakeTimers({ doNotFake: ['setImmediate'] });
 afterEach(() => jest.clearAllTimers());
@@ -23,7 +17,7 @@ function waitForPromises() {
 async function launchWithUnwrittenSave() {
   const history = await createStoredHistory();
   const app = await launchApp({ storage: history.storage });
-  saveTotal(app.store, history.petId, TODAY, 55);
+  saveTotal(app.store, history.petId, TEST_DATE, 55);
   return { ...history, ...app };
 }
 
@@ -36,7 +30,7 @@ async function launchWithFailedSave() {
 
 async function readStoredTotal(app) {
   const { store } = await restartApp(app);
-  return selectCheckIn(store.getState(), app.petId, TODAY).total;
+  return selectCheckIn(store.getState(), app.petId, TEST_DATE).total;
 }
 
 test('writes a save without being flushed', async () => {
@@ -70,7 +64,7 @@ test('coalesces the saves made during a write into one further write', async () 
   setItem.mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 1_000)));
 
   for (const total of [55, 56, 57, 55]) {
-    saveTotal(store, petId, TODAY, total);
+    saveTotal(store, petId, TEST_DATE, total);
     await jest.advanceTimersByTimeAsync(100);
   }
   await jest.runAllTimersAsync();
@@ -85,19 +79,19 @@ describe('after a failed write', () => {
     expect(selectHasWriteFailure(store.getState())).toBe(true);
   });
 
-  test('still reports the failure when retryStorageWrite fails too', async () => {
+  test('still reports the failure when a retry fails too', async () => {
     const { store } = await launchWithFailedSave();
 
-    await store.dispatch(retryStorageWrite());
+    await store.dispatch(flushStorage());
 
     expect(selectHasWriteFailure(store.getState())).toBe(true);
   });
 
-  test('clears the failure when retryStorageWrite succeeds', async () => {
+  test('clears the failure when a retry succeeds', async () => {
     const { store, storage } = await launchWithFailedSave();
     storage.shouldFailWrites = false;
 
-    await store.dispatch(retryStorageWrite());
+    await store.dispatch(flushStorage());
 
     expect(selectHasWriteFailure(store.getState())).toBe(false);
   });
@@ -127,7 +121,7 @@ describe('after a failed write', () => {
     app.store.dispatch(addPet({ name: 'Miso', species: 'cat' }));
     await app.store.dispatch(flushStorage());
     app.storage.shouldFailWrites = false;
-    await app.store.dispatch(retryStorageWrite());
+    await app.store.dispatch(flushStorage());
 
     const { store } = await restartApp(app);
 

@@ -4,7 +4,7 @@ import { createMemorySyncServer, type MemorySyncServer } from '@/dev/fakes/memor
 import type { SyncConnection, SyncTransport } from '@/lib/services';
 import { SyncError, type SyncErrorCode } from '@/lib/sync/protocol';
 
-export type SyncRequestLogEntry = {
+type SyncRequestLogEntry = {
   operation: keyof SyncTransport;
   serverUrl: string;
   /** The number of pushed records, and 0 for other operations. */

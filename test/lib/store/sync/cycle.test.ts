@@ -19,11 +19,10 @@ import {
   restartPhone,
   syncPhones,
 } from '@/test/support/sync-phones';
-import { seedPet } from '@/test/support/test-store';
+import { saveTotal, seedPet, TEST_DATE } from '@/test/support/test-store';
 import { seedTherapy } from '@/test/support/therapy-factory';
 
 import { createBackupText, MORNING_DOSE_TIME, restoreBackupText } from '../backup-harness';
-import { saveTotal, TODAY } from '../storage-harness';
 
 let first;
 let second;
@@ -97,8 +96,8 @@ describe('a cycle', () => {
 describe('two check-ins for one date', () => {
   test('become the later one', async () => {
     first.clock.advanceTime(1);
-    saveTotal(first.store, petId, TODAY, 60);
-    saveTotal(second.store, petId, TODAY, 50);
+    saveTotal(first.store, petId, TEST_DATE, 60);
+    saveTotal(second.store, petId, TEST_DATE, 50);
 
     await syncPhones(first, second, first);
 
@@ -108,8 +107,8 @@ describe('two check-ins for one date', () => {
   test.each([50, 51, 52, 53])(
     'converge with equal timestamps and totals of 60 and %i',
     async (total) => {
-      saveTotal(first.store, petId, TODAY, 60);
-      saveTotal(second.store, petId, TODAY, total);
+      saveTotal(first.store, petId, TEST_DATE, 60);
+      saveTotal(second.store, petId, TEST_DATE, total);
 
       await syncPhones(first, second, first);
 
@@ -188,7 +187,7 @@ describe('a history of two batches', () => {
 describe('a deleted owner', () => {
   test('as a pet, removes the records that another phone added meanwhile', async () => {
     first.store.dispatch(deletePet(petId));
-    saveTotal(second.store, petId, TODAY, 30);
+    saveTotal(second.store, petId, TEST_DATE, 30);
     const therapyId = seedTherapy(second.store, petId);
     logDose(second, therapyId);
 
@@ -213,7 +212,7 @@ describe('a deleted owner', () => {
   test('returns from a backup on every phone, with the records added after that backup', async () => {
     logDose(first, seedTherapy(first.store, petId));
     const backupText = await createBackupText(first);
-    saveTotal(first.store, petId, TODAY, 56);
+    saveTotal(first.store, petId, TEST_DATE, 56);
     await syncPhones(first);
     const expectedKeys = Object.keys(getRecords(first));
     first.store.dispatch(deletePet(petId));
@@ -227,7 +226,7 @@ describe('a deleted owner', () => {
   });
 
   test('returns with its check-ins after a later edit on another phone', async () => {
-    saveTotal(first.store, petId, TODAY, 56);
+    saveTotal(first.store, petId, TEST_DATE, 56);
     await syncPhones(first, second);
     first.store.dispatch(deletePet(petId));
     second.clock.advanceTime(1000);

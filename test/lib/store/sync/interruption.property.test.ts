@@ -16,7 +16,7 @@ import {
 import { applyEdit, editArbitrary, seedTreatedPet } from './random-edits';
 
 const editsArbitrary = fc.array(editArbitrary, { minLength: 1, maxLength: 8 });
-const PARAMETERS = { seed: 20270319, numRuns: 20 };
+const PROPERTY_OPTIONS = { seed: 20270319, numRuns: 20 };
 
 async function launchPairedPhones() {
   const first = await launchSyncedPhone();
@@ -62,7 +62,7 @@ test('every change that survives a kill reaches the server', async () => {
         },
       );
     }),
-    PARAMETERS,
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -85,6 +85,6 @@ test('a kill during a pull neither loses nor alters a pulled record', async () =
         },
       );
     }),
-    PARAMETERS,
+    PROPERTY_OPTIONS,
   );
 });

@@ -10,10 +10,8 @@ import { deleteDoseLog, logScheduledDose } from '@/lib/store/thunks/doses';
 import { saveSymptom, saveWeight } from '@/lib/store/thunks/health';
 import { deletePet, updatePet } from '@/lib/store/thunks/pets';
 import { deleteTherapy } from '@/lib/store/thunks/therapies';
-import { seedPet } from '@/test/support/test-store';
+import { saveTotal, seedPet } from '@/test/support/test-store';
 import { seedTherapy } from '@/test/support/therapy-factory';
-
-import { saveTotal } from '../storage-harness';
 
 export const EDIT_RANGE = { startDate: '2027-02-26', endDate: '2027-03-03' };
 

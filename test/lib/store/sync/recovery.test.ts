@@ -22,9 +22,7 @@ import {
   restartPhone,
   syncPhones,
 } from '@/test/support/sync-phones';
-import { seedPet } from '@/test/support/test-store';
-
-import { saveTotal, TODAY } from '../storage-harness';
+import { saveTotal, seedPet, TEST_DATE } from '@/test/support/test-store';
 
 const FORMAT_VERSION = getFormatVersion(STORAGE_FORMAT);
 
@@ -65,12 +63,15 @@ describe.each([
 ])('a record %s', (_name, createRecord) => {
   beforeEach(async () => {
     await pushRecord(await createRecord());
-    saveTotal(first.store, petId, TODAY, 56);
+    saveTotal(first.store, petId, TEST_DATE, 56);
     await syncPhones(first, second);
   });
 
-  test('is skipped and reported', () => {
+  test('is skipped', () => {
     expect(listPetNames(second)).toEqual(['Biscuit']);
+  });
+
+  test('is reported', () => {
     expect(getStatus(second)).toBe('incomplete');
   });
 
@@ -101,7 +102,7 @@ describe('a skipped record', () => {
   ])(
     'is read again only after an update: version %s shows %s',
     async (appVersion, expectedName) => {
-      // Replacing the row without a new sequence number stands in for an app that can now read it.
+      // Replacing the row without a new sequence number simulates an app that can now read it.
       const [group] = first.syncNetwork.server.data.groups.values();
       const readableRecord = await encryptPet();
       group.rows.get(readableRecord.id).record = readableRecord;
@@ -127,7 +128,7 @@ describe('a skipped record', () => {
 describe('a server that lost data', () => {
   test('receives the records that its backup lacks', async () => {
     const restoreServer = backUpSyncServer(first.syncNetwork.server);
-    saveTotal(first.store, petId, TODAY, 56);
+    saveTotal(first.store, petId, TEST_DATE, 56);
     await syncPhones(first);
     restoreServer();
 
@@ -220,10 +221,15 @@ describe('Delete all data', () => {
 describe('after the cloud copy is deleted', () => {
   beforeEach(() => first.store.dispatch(deleteCloudCopy(first.store.getState().sync.pairing)));
 
-  test('the other phone reports it and keeps its records', async () => {
+  test('the other phone reports it', async () => {
     await syncPhones(second);
 
     expect(getStatus(second)).toBe('group_deleted');
+  });
+
+  test('the other phone keeps its records', async () => {
+    await syncPhones(second);
+
     expect(listPetNames(second)).toEqual(['Biscuit']);
   });
 

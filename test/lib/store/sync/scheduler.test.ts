@@ -27,12 +27,20 @@ async function collectOperations(durationMs = 0) {
   return phone.syncNetwork.requests.splice(0).map(({ operation }) => operation);
 }
 
-test('makes no request and keeps no timer while sync is off', async () => {
+test('makes no request while sync is off', async () => {
   seedPet(phone.store, { totals: [56] });
   phone.lifecycle.emit('background');
   phone.lifecycle.emit('foreground');
 
   expect(await collectOperations(HOUR_MS)).toEqual([]);
+});
+
+test('keeps no timer while sync is off', async () => {
+  seedPet(phone.store);
+  phone.lifecycle.emit('foreground');
+
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
   expect(jest.getTimerCount()).toBe(0);
 });
 
