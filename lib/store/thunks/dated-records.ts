@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import type { BaseRecord, PartitionedTable } from '@/data/record';
 import { getMonth } from '@/lib/rules/calendar-date';
-import { createTombstone, getNextUpdatedAt } from '@/lib/rules/records';
+import { createTombstone, findLiveRecord, getNextUpdatedAt } from '@/lib/rules/records';
 
 import { type PartitionWrite, recordsWritten } from '../actions';
 import type { RootState } from '../root-reducer';
@@ -10,26 +10,31 @@ import type { AppThunk } from '../types';
 
 type DatedRecord = BaseRecord & { date: string };
 
-export type RecordInput<T extends BaseRecord> = Omit<T, keyof BaseRecord>;
+type RecordInput<T extends BaseRecord> = Omit<T, keyof BaseRecord>;
 
 type DatedTable<T extends DatedRecord> = {
   name: 'doseLogs' | 'effectRatings' | 'sideEffects' | 'weights' | 'symptoms';
   schema: z.ZodType<T>;
+  ownerTable: 'pets' | 'therapies';
   getOwnerId: (record: T) => string;
   /** Updates what is derived from the owner's records, after each write. */
   reconcileOwner?: (ownerId: string) => AppThunk;
 };
 
 type DatedRecordThunks<T extends DatedRecord> = {
-  /** Adds a record, or replaces `previous`. Returns the stored record. */
+  /** Adds a record, or replaces `previous`. Returns the new version. */
   saveRecord: (input: RecordInput<T>, previous?: T) => AppThunk<T>;
   deleteRecord: (record: T) => AppThunk;
 };
 
-/** Creates the thunks of a table that is partitioned by the month of each record's date. */
+/**
+ * Creates the thunks of a table that is partitioned by the month of each record's date. They write
+ * nothing for a deleted owner, which an open sheet or an Undo toast can outlive.
+ */
 export function createDatedRecordThunks<T extends DatedRecord>({
   name,
   schema,
+  ownerTable,
   getOwnerId,
   reconcileOwner,
 }: DatedTable<T>): DatedRecordThunks<T> {
@@ -51,32 +56,37 @@ export function createDatedRecordThunks<T extends DatedRecord>({
     };
   }
 
-  return {
-    saveRecord:
-      (input, previous) =>
-      (dispatch, getState, { clock, createUuid }) => {
-        const nowMs = clock.getCurrentTime();
-        // An id never changes its partition, so a record that moves to another month gets a new one.
-        const keepsId = previous !== undefined && getMonth(previous.date) === getMonth(input.date);
-        const record = schema.parse({
-          ...input,
-          id: keepsId ? previous.id : createUuid(),
-          updatedAt: getNextUpdatedAt(previous && getStoredVersion(getState(), previous), nowMs),
-        });
-        const deletions = previous && !keepsId ? [createDeletion(getState(), previous, nowMs)] : [];
-        dispatch(
-          recordsWritten({ [name]: [{ ...getPartitionKey(record), record }, ...deletions] }),
-        );
-        if (reconcileOwner) dispatch(reconcileOwner(getOwnerId(record)));
-        return record;
-      },
+  function writeRecords(ownerId: string, writes: PartitionWrite<T>[]): AppThunk {
+    return (dispatch, getState) => {
+      if (!findLiveRecord<BaseRecord>(getState()[ownerTable], ownerId)) return;
+      dispatch(recordsWritten({ [name]: writes }));
+      if (reconcileOwner) dispatch(reconcileOwner(ownerId));
+    };
+  }
 
-    deleteRecord:
-      (record) =>
-      (dispatch, getState, { clock }) => {
-        const deletion = createDeletion(getState(), record, clock.getCurrentTime());
-        dispatch(recordsWritten({ [name]: [deletion] }));
-        if (reconcileOwner) dispatch(reconcileOwner(getOwnerId(record)));
-      },
-  };
+  function saveRecord(input: RecordInput<T>, previous?: T): AppThunk<T> {
+    return (dispatch, getState, { clock, createUuid }) => {
+      const nowMs = clock.getCurrentTime();
+      // An id never changes its partition, so a record that moves to another month gets a new one.
+      const keepsId = previous !== undefined && getMonth(previous.date) === getMonth(input.date);
+      const record = schema.parse({
+        ...input,
+        id: keepsId ? previous.id : createUuid(),
+        updatedAt: getNextUpdatedAt(previous && getStoredVersion(getState(), previous), nowMs),
+      });
+      const writes: PartitionWrite<T>[] = [{ ...getPartitionKey(record), record }];
+      if (previous && !keepsId) writes.push(createDeletion(getState(), previous, nowMs));
+      dispatch(writeRecords(getOwnerId(record), writes));
+      return record;
+    };
+  }
+
+  function deleteRecord(record: T): AppThunk {
+    return (dispatch, getState, { clock }) => {
+      const deletion = createDeletion(getState(), record, clock.getCurrentTime());
+      dispatch(writeRecords(getOwnerId(record), [deletion]));
+    };
+  }
+
+  return { saveRecord, deleteRecord };
 }

@@ -19,6 +19,7 @@ export type DoseKey = { therapyId: string; scheduledAt: string };
 const { saveRecord, deleteRecord } = createDatedRecordThunks({
   name: 'doseLogs',
   schema: doseLogSchema,
+  ownerTable: 'therapies',
   getOwnerId: (log) => log.therapyId,
 });
 

@@ -1,9 +1,8 @@
-import findLast from 'lodash/findLast';
-
 import { type Symptom, symptomSchema } from '@/data/symptom';
 import { weightEntrySchema } from '@/data/weight';
 import { getToday } from '@/lib/clock';
 import type { SymptomFormOutput } from '@/lib/forms/symptom-form';
+import { getLastLivingDate } from '@/lib/rules/age';
 
 import { selectWeights } from '../selectors/health';
 import { selectPet } from '../selectors/pets';
@@ -14,6 +13,7 @@ import { createDatedRecordThunks } from './dated-records';
 export const { saveRecord: saveWeight, deleteRecord: deleteWeight } = createDatedRecordThunks({
   name: 'weights',
   schema: weightEntrySchema,
+  ownerTable: 'pets',
   getOwnerId: (entry) => entry.petId,
   reconcileOwner: reconcilePetHealthAlerts,
 });
@@ -21,6 +21,7 @@ export const { saveRecord: saveWeight, deleteRecord: deleteWeight } = createDate
 export const { saveRecord: saveSymptom, deleteRecord: deleteSymptom } = createDatedRecordThunks({
   name: 'symptoms',
   schema: symptomSchema,
+  ownerTable: 'pets',
   getOwnerId: (symptom) => symptom.petId,
   reconcileOwner: reconcilePetHealthAlerts,
 });
@@ -28,8 +29,8 @@ export const { saveRecord: saveSymptom, deleteRecord: deleteSymptom } = createDa
 /** Records `weightKg` for today, or for the pet's `deceasedDate`, replacing that day's last entry. */
 export function setCurrentWeight(petId: string, weightKg: number): AppThunk {
   return (dispatch, getState, { clock }) => {
-    const date = selectPet(getState(), petId)?.deceasedDate ?? getToday(clock);
-    const previous = findLast(selectWeights(getState(), petId), { date });
+    const date = getLastLivingDate(selectPet(getState(), petId), getToday(clock));
+    const previous = selectWeights(getState(), petId).findLast((entry) => entry.date === date);
     dispatch(saveWeight({ petId, date, weightKg }, previous));
   };
 }

@@ -6,6 +6,7 @@ export const { saveRecord: saveEffectRating, deleteRecord: deleteEffectRating } 
   createDatedRecordThunks({
     name: 'effectRatings',
     schema: effectRatingSchema,
+    ownerTable: 'therapies',
     getOwnerId: (rating) => rating.therapyId,
   });
 
@@ -13,5 +14,6 @@ export const { saveRecord: saveSideEffect, deleteRecord: deleteSideEffect } =
   createDatedRecordThunks({
     name: 'sideEffects',
     schema: sideEffectSchema,
+    ownerTable: 'therapies',
     getOwnerId: (sideEffect) => sideEffect.therapyId,
   });
