@@ -25,6 +25,7 @@ import {
   type PetFormValues,
 } from '@/lib/forms/pet-form';
 import { playSaveHaptic } from '@/lib/haptics';
+import { getLastLivingDate } from '@/lib/rules/age';
 import { addMonths, getMonth } from '@/lib/rules/calendar-date';
 import { selectLatestWeight } from '@/lib/store/selectors/health';
 import { selectPet } from '@/lib/store/selectors/pets';
@@ -130,7 +131,7 @@ export function PetEditorScreen({ route, navigation }: ScreenProps<'PetEditor'>)
               label={t('petEditor.birthDate')}
               initialDate={`${addMonths(getMonth(today), -TYPICAL_AGE_MONTHS)}-01`}
               minimumDate={MIN_BIRTH_DATE}
-              maximumDate={pet?.deceasedDate ?? today}
+              maximumDate={getLastLivingDate(pet, today)}
               isOptional
             />
             <TextField

@@ -14,6 +14,7 @@ import {
   getRegimenStartMs,
   isSameDosage,
   isSameFrequency,
+  isSameQuantity,
   isTimeShift,
   joinRegimens,
   splitRegimens,
@@ -46,7 +47,7 @@ export function changeDosage(
 /** A log whose amount the owner set individually keeps it, at a proportional cost. */
 function correctLog(log: DoseLog, mistyped: Dosage, dosage: Dosage): DoseLog {
   const { doseAmount, doseUnit, costPerDoseMinor } = dosage;
-  if (log.doseAmount === mistyped.doseAmount && log.doseUnit === mistyped.doseUnit) {
+  if (isSameQuantity(log, mistyped)) {
     return { ...log, doseAmount, doseUnit, costMinor: costPerDoseMinor };
   }
   if (log.doseUnit !== doseUnit) return log;

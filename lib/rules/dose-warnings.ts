@@ -1,7 +1,7 @@
 import type { Therapy } from '@/data/therapy';
 
 import { type DoseEntry, isReadyToLog } from './dose-entries';
-import { getRegimenAt, getShortestIntervalMs } from './regimens';
+import { getRegimenAt, getShortestIntervalMs, isSameQuantity } from './regimens';
 
 /** True when `entry` is ready to log, but less than half an interval after the last dose given. */
 export function isSoonAfterLastDose(entry: DoseEntry, lastGivenMs: number, nowMs: number): boolean {
@@ -16,6 +16,5 @@ export function isSoonAfterLastDose(entry: DoseEntry, lastGivenMs: number, nowMs
 export function hasNewAmount(therapy: Therapy, entry: DoseEntry, lastGivenMs: number): boolean {
   const { regimen, timeMs } = entry;
   if (!regimen || timeMs <= lastGivenMs) return false;
-  const { doseAmount, doseUnit } = getRegimenAt(therapy, lastGivenMs);
-  return regimen.doseAmount !== doseAmount || regimen.doseUnit !== doseUnit;
+  return !isSameQuantity(regimen, getRegimenAt(therapy, lastGivenMs));
 }

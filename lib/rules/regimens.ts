@@ -1,9 +1,8 @@
-import findLastIndex from 'lodash/findLastIndex';
 import isEqual from 'lodash/isEqual';
 
-import type { Dosage, Regimen, Schedule, Therapy } from '@/data/therapy';
+import type { Dosage, DoseQuantity, Regimen, Schedule, Therapy } from '@/data/therapy';
 
-import { addDays, getCalendarDate } from './calendar-date';
+import { getCalendarDate, getDayEndMs } from './calendar-date';
 import { DAY_MS, HOUR_MS } from './durations';
 import { formatTimestamp } from './records';
 import { getDayStartMs, parseWallTime } from './wall-clock';
@@ -14,6 +13,11 @@ export function getDosage({ doseAmount, doseUnit, costPerDoseMinor, costPerUnit 
 
 export function getSchedule({ frequencyType, frequencyN, reminderTimes }: Schedule): Schedule {
   return { frequencyType, frequencyN, reminderTimes };
+}
+
+/** Unlike `isSameDosage`, it ignores the cost. */
+export function isSameQuantity(left: DoseQuantity, right: DoseQuantity): boolean {
+  return left.doseAmount === right.doseAmount && left.doseUnit === right.doseUnit;
 }
 
 export function isSameDosage(left: Dosage, right: Dosage): boolean {
@@ -100,12 +104,17 @@ export function setRegimenStart(regimen: Regimen, startMs: number): Regimen {
 export function getRegimenIndexAt(regimens: Regimen[], timeMs: number): number {
   return Math.max(
     0,
-    findLastIndex(regimens, (regimen) => getRegimenStartMs(regimen) <= timeMs),
+    regimens.findLastIndex((regimen) => getRegimenStartMs(regimen) <= timeMs),
   );
 }
 
 export function getRegimenAt({ regimens }: Therapy, timeMs: number): Regimen {
   return regimens[getRegimenIndexAt(regimens, timeMs)];
+}
+
+/** It may be a planned step. `regimens` is never empty. */
+export function getLastRegimen(regimens: Regimen[]): Regimen {
+  return regimens[regimens.length - 1];
 }
 
 /** Splits `regimens` at `timeMs` without changing any dose. `later` is never empty. */
@@ -137,10 +146,10 @@ export function joinRegimens(earlier: Regimen[], later: Regimen[]): Regimen[] {
 
 /** The instant from which `therapy` has no more doses, or Infinity. */
 export function getTherapyEndMs({ endDate, regimens }: Therapy): number {
-  const { stoppedAt, timeZone } = regimens[regimens.length - 1];
+  const { stoppedAt, timeZone } = getLastRegimen(regimens);
   return Math.min(
     stoppedAt ? Date.parse(stoppedAt) : Infinity,
-    endDate ? getDayStartMs(addDays(endDate, 1), timeZone) : Infinity,
+    endDate ? getDayEndMs(endDate, timeZone) : Infinity,
   );
 }
 

@@ -15,6 +15,7 @@ import {
 } from './dose-schedule';
 import { DAY_MS, DAYS_PER_WEEK } from './durations';
 import { formatTimestamp } from './records';
+import { isSameQuantity } from './regimens';
 import { resolveDateTime } from './wall-clock';
 
 /** An older notification is removed, because a `PetTherapy` may lack the log that answers it. */
@@ -133,7 +134,6 @@ export function isAwaitingResponse(
   const entry = history && findDoseEntry(history, subject.scheduledAt, nowMs);
   return (
     (entry?.status === 'due' || entry?.status === 'missed') &&
-    entry.quantity.doseAmount === subject.doseAmount &&
-    entry.quantity.doseUnit === subject.doseUnit
+    isSameQuantity(entry.quantity, subject)
   );
 }

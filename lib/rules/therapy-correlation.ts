@@ -9,7 +9,7 @@ import { sliceByDateRange } from './dated-records';
 import { listDoseEntries, listUnloggedDoses, MISSED_DOSE_THRESHOLD_MS } from './dose-entries';
 import type { TherapyHistory } from './dose-logs';
 import { compareMeans, type MeanChange } from './measure-changes';
-import { getTherapyEndMs, isTherapyActive } from './regimens';
+import { getLastRegimen, getTherapyEndMs, isTherapyActive } from './regimens';
 import { mapMeasures } from './scores';
 import { getDayStartMs } from './wall-clock';
 
@@ -35,7 +35,7 @@ export type TherapyCorrelation =
   | { status: 'not_started' };
 
 function getTimeZone({ regimens }: Therapy): string {
-  return regimens[regimens.length - 1].timeZone;
+  return getLastRegimen(regimens).timeZone;
 }
 
 /** False if `range` is over or too short, or the therapy ends before it can have 5 such days. */

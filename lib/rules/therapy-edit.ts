@@ -9,6 +9,7 @@ import { formatTimestamp } from './records';
 import { changeRegimens, type ChangeTarget, type RegimenChange } from './regimen-change';
 import {
   getDosage,
+  getLastRegimen,
   getRegimenAt,
   getRegimenStartMs,
   isSameSchedule,
@@ -116,7 +117,7 @@ function restartTherapy(
 /** A future step replaces the regimen of its date. Any other edit replaces what the editor shows. */
 function getChangeTarget(history: TherapyHistory, edit: TherapyEdit, nowMs: number): ChangeTarget {
   const { therapy } = history;
-  const { timeZone } = getRegimenAt(therapy, Infinity);
+  const { timeZone } = getLastRegimen(therapy.regimens);
   const fromMs = edit.mode === 'step' ? getDayStartMs(edit.changeDate, timeZone) : -Infinity;
   if (fromMs <= nowMs) {
     const referenceMs = getEditReferenceMs(history, nowMs);

@@ -10,6 +10,7 @@ import { spacePlannedSteps } from './first-dose';
 import { formatTimestamp } from './records';
 import {
   getDoseIntervalMs,
+  getLastRegimen,
   getRegimenIndexAt,
   getRegimenStartMs,
   getTherapyEndMs,
@@ -28,7 +29,7 @@ function stopRegimens(regimens: Regimen[], stopMs: number): Regimen[] {
 /** Ends `therapy` at once, which also cancels the rest of today's doses. */
 export function stopTherapy(therapy: Therapy, nowMs: number): Therapy {
   const regimens = stopRegimens(therapy.regimens, nowMs);
-  const today = getCalendarDate(nowMs, regimens[regimens.length - 1].timeZone);
+  const today = getCalendarDate(nowMs, getLastRegimen(regimens).timeZone);
   const startDate = therapy.startDate > today ? today : therapy.startDate;
   // After a move westwards, a past dose can carry tomorrow's date.
   const lastDoseDate = findDoseBefore(therapy, nowMs)?.date ?? today;
@@ -43,7 +44,7 @@ export function resumeTherapy(therapy: Therapy, startMs: number, timeZone: strin
   const endMs = getTherapyEndMs(therapy);
   const stopped = stopRegimens(therapy.regimens, endMs);
   const resumed = setRegimenStart(
-    { ...stopped[stopped.length - 1], stoppedAt: undefined, timeZone },
+    { ...getLastRegimen(stopped), stoppedAt: undefined, timeZone },
     startMs,
   );
   const started = stopped.filter(
@@ -84,7 +85,7 @@ export function removePlannedStep(
     (regimen, index) => index === 0 || getRegimenStartMs(regimen) !== startMs,
   );
   // Without its planned restart, the therapy is ended again.
-  const { stoppedAt, timeZone } = regimens[regimens.length - 1];
+  const { stoppedAt, timeZone } = getLastRegimen(regimens);
   const endDate = stoppedAt
     ? getCalendarDate(Date.parse(stoppedAt) - 1, timeZone)
     : therapy.endDate;
@@ -94,9 +95,6 @@ export function removePlannedStep(
 /** `therapy` as it counts once its pet has died: no dose is expected on or after `deceasedDate`. */
 export function limitToLifetime(therapy: Therapy, deceasedDate: string | undefined): Therapy {
   if (!deceasedDate) return therapy;
-  const stopMs = getDayStartMs(
-    deceasedDate,
-    therapy.regimens[therapy.regimens.length - 1].timeZone,
-  );
+  const stopMs = getDayStartMs(deceasedDate, getLastRegimen(therapy.regimens).timeZone);
   return stopMs < getTherapyEndMs(therapy) ? stopTherapy(therapy, stopMs) : therapy;
 }

@@ -4,7 +4,7 @@ import type { DateRange } from '@/data/record';
 import type { Regimen, Therapy } from '@/data/therapy';
 
 import { isDateInRange } from './calendar-date';
-import { getDoseIntervalMs } from './regimens';
+import { isSameFrequency, isSameQuantity } from './regimens';
 
 export type TherapyMarker = {
   /** A restart after a pause is a `start` too. */
@@ -17,11 +17,7 @@ export type TherapyMarker = {
 
 /** Cost, times of day and time zone are not part of the dose. */
 function isSameDose(left: Regimen, right: Regimen): boolean {
-  return (
-    left.doseAmount === right.doseAmount &&
-    left.doseUnit === right.doseUnit &&
-    getDoseIntervalMs(left) === getDoseIntervalMs(right)
-  );
+  return isSameQuantity(left, right) && isSameFrequency(left, right);
 }
 
 function listMarkersOfTherapy(therapy: Therapy): TherapyMarker[] {

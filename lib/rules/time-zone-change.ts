@@ -5,7 +5,7 @@ import type { Regimen, Therapy } from '@/data/therapy';
 import type { TherapyHistory } from './dose-logs';
 import { listNextDoses } from './dose-schedule';
 import { type DoseTransition, getDoseTransition, spacePlannedSteps } from './first-dose';
-import { getDoseIntervalMs, getRegimenStartMs, setRegimenStart } from './regimens';
+import { getDoseIntervalMs, getLastRegimen, getRegimenStartMs, setRegimenStart } from './regimens';
 import { getUnloggedStartMs } from './schedule-change';
 import { getLocalDateTime } from './wall-clock';
 
@@ -17,7 +17,7 @@ export function isScheduledInOtherZone(
   timeZone: string,
   nowMs: number,
 ): boolean {
-  if (history.therapy.regimens.at(-1)?.timeZone === timeZone) return false;
+  if (getLastRegimen(history.therapy.regimens).timeZone === timeZone) return false;
   // The first of the two may be a dose that an earlier move left in its time zone.
   return listNextDoses(history.therapy, getUnloggedStartMs(history.logs, nowMs), 2).some(
     ({ timeMs, regimen }) =>

@@ -5,21 +5,19 @@ import partition from 'lodash/partition';
 import type { CheckIn } from '@/data/check-in';
 
 import { getEpochDay, getWeekday } from './calendar-date';
-import { calculateMeanScore } from './scores';
+import { calculateMeanScore, calculateTotalSlope } from './scores';
 import {
-  calculateSlope,
   convertToNumber,
   createFraction,
   type Fraction,
   isAtLeast,
-  listDayOffsets,
   subtractFractions,
 } from './statistics';
 
 /** `weekday` counts from Sunday, which is 0. `difference` is from the mean of the other days. */
 export type WeekdayOutlier = { weekday: number; difference: number };
 
-export type WeekdayPattern =
+type WeekdayPattern =
   | { status: 'insufficient'; missingWeekdays: number[] }
   /** `means` is indexed by weekday. */
   | { status: 'available'; means: number[]; outlier: WeekdayOutlier | undefined };
@@ -36,11 +34,6 @@ export function listWeekdays(firstWeekday: number): number[] {
 
 function isOutlierDifference({ numerator, denominator }: Fraction): boolean {
   return isAtLeast(createFraction(Math.abs(numerator), denominator), MIN_OUTLIER_DIFFERENCE);
-}
-
-function calculateDailySlope(checkIns: CheckIn[]): number {
-  const totals = checkIns.map(({ total }) => total);
-  return convertToNumber(calculateSlope(listDayOffsets(checkIns), totals));
 }
 
 function calculateMeanEpochDay(checkIns: CheckIn[]): number {
@@ -63,7 +56,9 @@ export function calculateWeekdayPattern(checkIns: CheckIn[]): WeekdayPattern {
 
   const means = samples.map(({ matching }) => calculateMeanScore(matching, 'total'));
   // The slope is fitted within each weekday, so that a weekly pattern does not count as a trend.
-  const dailySlope = meanBy(samples, ({ matching }) => calculateDailySlope(matching));
+  const dailySlope = meanBy(samples, ({ matching }) =>
+    convertToNumber(calculateTotalSlope(matching)),
+  );
   const outliers = samples.flatMap(({ matching, others }, weekday) => {
     const difference = subtractFractions(means[weekday], calculateMeanScore(others, 'total'));
     const trendDifference =

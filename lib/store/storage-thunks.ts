@@ -3,7 +3,7 @@ import type { RecoveryOptions } from '@/lib/storage/load-state';
 import { listAppKeys, readRawRows } from '@/lib/storage/raw-rows';
 import { deleteCredentials } from '@/lib/sync/credentials';
 
-import { selectReadFailure, selectStorageStatus } from './storage-slice';
+import { selectHasWriteFailure, selectReadFailure, selectStorageStatus } from './storage-slice';
 import { resetSyncProgress } from './sync/reset-progress';
 import type { AppThunk } from './types';
 
@@ -33,6 +33,16 @@ export function continueWithReadableRows(recovery: RecoveryOptions): AppThunk<Pr
  */
 export function flushStorage(): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { storageController }) => storageController.flush();
+}
+
+/** Like `flushStorage`, but rejects unless every change is in the storage. */
+export function commitState(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    await dispatch(flushStorage());
+    if (selectHasWriteFailure(getState())) {
+      throw new Error('A storage write failed, so the latest changes are only in memory.');
+    }
+  };
 }
 
 /** Empties the state at once, then removes every row, photo and secret. Needs the status `ready`. */

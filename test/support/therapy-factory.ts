@@ -14,6 +14,9 @@ export type TherapySeed = Partial<
   Dosage & Schedule & TherapyEdit['details'] & Omit<TherapyEdit, 'details' | 'dosage' | 'schedule'>
 >;
 
+/** The `scheduledAt` of the default 08:00 dose on the date of `TEST_TIME`. */
+export const MORNING_DOSE_AT = '2027-03-19T07:00:00.000Z';
+
 const DEFAULT_REMINDER_TIMES = {
   once_daily: ['08:00'],
   twice_daily: ['08:00', '20:00'],

@@ -1,19 +1,18 @@
 import { createSelector } from '@reduxjs/toolkit';
 import orderBy from 'lodash/orderBy';
 
-import { type Alert, ALERT_SEVERITIES } from '@/data/alert';
+import type { Alert } from '@/data/alert';
 import type { MonthlyPartitions } from '@/data/record';
+import { getSeverityRank, isOpenAlert } from '@/lib/rules/alert-records';
 
-import { selectPet } from './pets';
 import type { RootState } from '../root-reducer';
 import { createPartitionReader } from './partitions';
+import { selectPet } from './pets';
 
-const listOpenAlerts = createPartitionReader<Alert>((alerts) =>
-  alerts.filter((alert) => alert.state !== 'resolved'),
-);
+const listOpenAlerts = createPartitionReader<Alert>((alerts) => alerts.filter(isOpenAlert));
 
 const listResolvedAlerts = createPartitionReader<Alert>((alerts) =>
-  alerts.filter((alert) => alert.state === 'resolved'),
+  alerts.filter((alert) => !isOpenAlert(alert)),
 );
 
 function selectPartitions(state: RootState, petId: string): MonthlyPartitions<Alert> | undefined {
@@ -35,11 +34,7 @@ export const selectAlerts = createSelector(
 
 /** New and acknowledged alerts, most severe first, then newest first. None after a pet has died. */
 export const selectOpenAlerts = createSelector([selectLivingPetPartitions], (partitions) =>
-  orderBy(
-    listOpenAlerts(partitions),
-    [(alert) => ALERT_SEVERITIES.indexOf(alert.severity), (alert) => alert.findingDate],
-    ['desc', 'desc'],
-  ),
+  orderBy(listOpenAlerts(partitions), [getSeverityRank, 'findingDate'], ['desc', 'desc']),
 );
 
 export const selectResolvedAlerts = createSelector([selectPartitions], (partitions) =>

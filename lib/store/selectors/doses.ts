@@ -6,16 +6,11 @@ import type { DoseLog } from '@/data/dose-log';
 import type { DateRange, MonthlyPartitions } from '@/data/record';
 import type { Therapy } from '@/data/therapy';
 import { summarizeDoses } from '@/lib/rules/adherence';
-import {
-  type DoseEntry,
-  getBackfillSpan,
-  listBackfillDoses,
-  listDoseEntries,
-  listTodayEntries,
-} from '@/lib/rules/dose-entries';
+import { type DoseEntry, listDoseEntries } from '@/lib/rules/dose-entries';
 import { findLastGivenAt } from '@/lib/rules/dose-logs';
 import { getCoveringRange, listNextDoses } from '@/lib/rules/dose-schedule';
 import { isScheduledInOtherZone, moveToTimeZone } from '@/lib/rules/time-zone-change';
+import { getBackfillSpan, listBackfillDoses, listTodayEntries } from '@/lib/rules/today-doses';
 import type { ZonedTime } from '@/lib/rules/wall-clock';
 
 import type { RootState } from '../root-reducer';

@@ -1,16 +1,11 @@
 import { formatTimestamp } from '@/lib/rules/records';
 
+import { commitState } from '../storage-thunks';
 import type { AppThunk } from '../types';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
 import { resetSyncProgress } from './reset-progress';
-import {
-  commitState,
-  createGroupClient,
-  getSyncFailure,
-  requireCredentials,
-  type SyncSession,
-} from './session';
+import { createGroupClient, getSyncFailure, requireCredentials, type SyncSession } from './session';
 import { cycleFailed, cycleStarted, cycleSucceeded } from './slices';
 
 async function exchangeRecords(session: SyncSession): Promise<void> {
@@ -30,7 +25,7 @@ async function exchangeWithRecovery(session: SyncSession): Promise<void> {
     const hasServerLostData = ['server_reset', 'unknown_device'].includes(getSyncFailure(error));
     if (!hasServerLostData || session.getState().sync.sinceToken === undefined) throw error;
     session.dispatch(resetSyncProgress());
-    await commitState(session);
+    await session.dispatch(commitState());
     await exchangeRecords(session);
   }
 }

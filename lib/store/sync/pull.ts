@@ -7,8 +7,10 @@ import { type PhotoContents, writeMissingPhotos } from '@/lib/storage/pet-photos
 import { isNewerVersion } from '@/lib/sync/protocol';
 import { type DecodedRecord, decodeRecord, encodeRecord } from '@/lib/sync/record-codec';
 
+import { recordsWritten } from '../actions';
+import { commitState } from '../storage-thunks';
 import { listRevivedTherapies } from './revived-therapies';
-import { commitState, readLocalPhotos, type SyncSession } from './session';
+import { readLocalPhotos, type SyncSession } from './session';
 import {
   keysEnqueued,
   mergesCompleted,
@@ -16,7 +18,6 @@ import {
   sinceTokenChanged,
   skippedRecordsChanged,
 } from './slices';
-import { recordsWritten } from '../actions';
 import { reconcileAllAlerts } from '../thunks/alerts';
 import { applyLocatedRecords } from '../thunks/located-records';
 
@@ -45,8 +46,9 @@ async function downloadRecords(session: SyncSession, sinceToken: string | null):
         skippedIds.add(id);
       }
     });
-    if (!hasMore)
+    if (!hasMore) {
       return { records: [...recordsById.values()], skippedIds: [...skippedIds], nextToken };
+    }
     pageToken = nextToken;
   }
 }
@@ -133,6 +135,6 @@ export async function pullChanges(session: SyncSession): Promise<void> {
 
   const { incompleteMergeCount } = getState().syncQueue;
   if (incompleteMergeCount === 0) return;
-  await commitState(session);
+  await dispatch(commitState());
   dispatch(mergesCompleted(incompleteMergeCount));
 }

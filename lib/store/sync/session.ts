@@ -10,8 +10,6 @@ import { SyncError } from '@/lib/sync/protocol';
 
 import type { AppDispatch } from '../create-app-store';
 import type { RootState } from '../root-reducer';
-import { selectHasWriteFailure } from '../storage-slice';
-import { flushStorage } from '../storage-thunks';
 import type { SyncFailure } from './slices';
 
 type GroupClient = { cipher: GroupCipher; transport: SyncTransport };
@@ -50,12 +48,6 @@ export function createGroupClient(
     cipher: createGroupCipher(secret),
     transport: services.createSyncTransport({ serverUrl, deviceToken }),
   };
-}
-
-/** Rejects unless every change so far is in the storage. */
-export async function commitState({ dispatch, getState }: SyncSession): Promise<void> {
-  await dispatch(flushStorage());
-  if (selectHasWriteFailure(getState())) throw new Error('A storage write failed during sync.');
 }
 
 /** This phone's photos of the pets among `locations`. */

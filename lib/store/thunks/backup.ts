@@ -5,8 +5,7 @@ import { type BackupSummary, summarizeBackup } from '@/lib/storage/backup-summar
 import { readPetPhotos, writeMissingPhotos } from '@/lib/storage/pet-photos';
 
 import { settingsChanged } from '../settings-slice';
-import { selectHasWriteFailure } from '../storage-slice';
-import { flushStorage } from '../storage-thunks';
+import { commitState } from '../storage-thunks';
 import type { AppThunk } from '../types';
 import { applyLocatedRecords } from './located-records';
 
@@ -41,10 +40,6 @@ export function restoreBackup(backup: Backup): AppThunk<Promise<void>> {
     const writes = listRestoreWrites(getState(), backup.records, clock.getCurrentTime());
     writeMissingPhotos(photos, getState().pets, writes, backup.photos);
     dispatch(applyLocatedRecords(writes));
-
-    await dispatch(flushStorage());
-    if (selectHasWriteFailure(getState())) {
-      throw new Error('A storage write failed, so the restored records are only in memory.');
-    }
+    await dispatch(commitState());
   };
 }

@@ -2,13 +2,13 @@ import type { DoseLog } from '@/data/dose-log';
 import { type Therapy, therapySchema } from '@/data/therapy';
 import { getZonedTime } from '@/lib/clock';
 import { getMonth } from '@/lib/rules/calendar-date';
-import { listBackfillDoses } from '@/lib/rules/dose-entries';
 import { createScheduledDraft } from '@/lib/rules/dose-log-drafts';
 import type { TherapyHistory } from '@/lib/rules/dose-logs';
 import { createTombstone, formatTimestamp, getNextUpdatedAt } from '@/lib/rules/records';
 import { applyTherapyEdit, createTherapy, type TherapyEdit } from '@/lib/rules/therapy-edit';
 import { removePlannedStep, stopTherapy } from '@/lib/rules/therapy-lifecycle';
 import { moveToTimeZone } from '@/lib/rules/time-zone-change';
+import { listBackfillDoses } from '@/lib/rules/today-doses';
 import type { ZonedTime } from '@/lib/rules/wall-clock';
 
 import { recordsWritten } from '../actions';

@@ -5,11 +5,9 @@ import { exportCheckInCsv, exportDoseCsv } from '@/lib/store/thunks/reports';
 import { createScores } from '@/test/support/check-in-factory';
 import { TEST_LOCALE } from '@/test/support/test-services';
 import { TEST_DATE } from '@/test/support/test-store';
-import { seedTherapy } from '@/test/support/therapy-factory';
+import { MORNING_DOSE_AT, seedTherapy } from '@/test/support/therapy-factory';
 
 import { createExportHarness } from './export-harness';
-
-const MORNING_DOSE_AT = '2027-03-19T07:00:00.000Z';
 
 async function exportNotes(noteFields) {
   const { store, petId, readCsvRows } = await createExportHarness({});

@@ -6,9 +6,6 @@ import { createTherapyEdit } from '@/test/support/therapy-factory';
 
 import { getStoredState } from './storage-harness';
 
-/** Today's first dose of `createTwiceDailyEdit`. */
-export const MORNING_DOSE_TIME = '2027-03-19T07:00:00.000Z';
-
 export function createTwiceDailyEdit(name) {
   return createTherapyEdit({
     name,

@@ -14,12 +14,12 @@ import { addTherapy, deleteTherapy, endTherapy } from '@/lib/store/thunks/therap
 import { saveEffectRating, saveSideEffect } from '@/lib/store/thunks/therapy-effects';
 import { createScores } from '@/test/support/check-in-factory';
 import { TEST_DATE } from '@/test/support/test-store';
+import { MORNING_DOSE_AT } from '@/test/support/therapy-factory';
 
 import {
   createBackupText,
   createTwiceDailyEdit,
   getRecordTables,
-  MORNING_DOSE_TIME,
   restoreBackupText,
 } from './backup-harness';
 import { launchApp, restartApp } from './storage-harness';
@@ -45,8 +45,7 @@ const OPERATIONS = {
   endTherapy: ({ therapyId }) => therapyId && endTherapy(therapyId),
   deleteTherapy: ({ therapyId }) => therapyId && deleteTherapy(therapyId),
   logDose: ({ therapyId }) =>
-    therapyId &&
-    logScheduledDose({ therapyId, scheduledAt: MORNING_DOSE_TIME }, { status: 'given' }),
+    therapyId && logScheduledDose({ therapyId, scheduledAt: MORNING_DOSE_AT }, { status: 'given' }),
   undoDose: ({ doseLog }) => doseLog && deleteDoseLog(doseLog),
   saveRating: ({ therapyId, date }) =>
     therapyId && saveEffectRating({ therapyId, date, rating: 3 }),

@@ -14,12 +14,12 @@ import { saveSymptom } from '@/lib/store/thunks/health';
 import { addPet, deletePet, updatePet } from '@/lib/store/thunks/pets';
 import { addTherapy, deleteTherapy } from '@/lib/store/thunks/therapies';
 import { saveTotal, TEST_DATE } from '@/test/support/test-store';
+import { MORNING_DOSE_AT } from '@/test/support/therapy-factory';
 
 import {
   createBackupText,
   createTwiceDailyEdit,
   getRecordTables,
-  MORNING_DOSE_TIME,
   parseValidBackup,
   restoreBackupText,
 } from './backup-harness';
@@ -43,7 +43,7 @@ beforeEach(async () => {
   saveTotal(store, petId, TEST_DATE, 56);
   therapyId = store.dispatch(addTherapy(petId, createTwiceDailyEdit('Carprofen')));
   doseLog = store.dispatch(
-    logScheduledDose({ therapyId, scheduledAt: MORNING_DOSE_TIME }, { status: 'given' }),
+    logScheduledDose({ therapyId, scheduledAt: MORNING_DOSE_AT }, { status: 'given' }),
   );
   backupText = await createBackupText(app);
   await store.dispatch(flushStorage());

@@ -26,7 +26,12 @@ import {
 } from '@/lib/store/thunks/therapies';
 import { createTestServices } from '@/test/support/test-services';
 import { createTestStore, seedPet } from '@/test/support/test-store';
-import { createDoseLog, createTherapyEdit, seedTherapy } from '@/test/support/therapy-factory';
+import {
+  createDoseLog,
+  createTherapyEdit,
+  MORNING_DOSE_AT,
+  seedTherapy,
+} from '@/test/support/therapy-factory';
 
 const MARCH = { startDate: '2027-03-01', endDate: '2027-03-31' };
 
@@ -44,7 +49,7 @@ async function setUpTherapy(seed = {}) {
     getState,
     petId,
     therapyId,
-    logDose: (details, scheduledAt = '2027-03-19T07:00:00.000Z') =>
+    logDose: (details, scheduledAt = MORNING_DOSE_AT) =>
       dispatch(logScheduledDose({ therapyId, scheduledAt }, details)),
     getHistory: () => selectStoredTherapyHistory(getState(), therapyId),
     getSummary: () => selectDoseSummary(getState(), therapyId, MARCH, clock.getCurrentTime()),
@@ -64,16 +69,24 @@ describe('a dose log', () => {
     });
   });
 
-  test('corrects a missed dose, which is missed again after an undo', async () => {
-    const { clock, dispatch, logDose, listTodayDoses } = await setUpTherapy();
+  test('corrects a missed dose', async () => {
+    const { clock, logDose, listTodayDoses } = await setUpTherapy();
     clock.setTime('2027-03-19T17:00+01:00');
 
-    const log = logDose({ status: 'given', givenAt: '2027-03-19T07:05:00.000Z' });
+    logDose({ status: 'given', givenAt: '2027-03-19T07:05:00.000Z' });
+
     expect(listTodayDoses()).toMatchObject([
       { entry: { status: 'given' }, lastGivenAt: '2027-03-19T07:05:00.000Z' },
     ]);
+  });
+
+  test('leaves its dose missed again when it is undone', async () => {
+    const { clock, dispatch, logDose, listTodayDoses } = await setUpTherapy();
+    clock.setTime('2027-03-19T17:00+01:00');
+    const log = logDose({ status: 'given' });
 
     dispatch(deleteDoseLog(log));
+
     expect(listTodayDoses()).toMatchObject([
       { entry: { status: 'missed' }, lastGivenAt: undefined },
     ]);

@@ -20,9 +20,9 @@ import {
   syncPhones,
 } from '@/test/support/sync-phones';
 import { saveTotal, seedPet, TEST_DATE } from '@/test/support/test-store';
-import { seedTherapy } from '@/test/support/therapy-factory';
+import { MORNING_DOSE_AT, seedTherapy } from '@/test/support/therapy-factory';
 
-import { createBackupText, MORNING_DOSE_TIME, restoreBackupText } from '../backup-harness';
+import { createBackupText, restoreBackupText } from '../backup-harness';
 
 let first;
 let second;
@@ -35,7 +35,7 @@ beforeEach(async () => {
   await syncPhones(first, second);
 });
 
-function logDose({ store }, therapyId, scheduledAt = MORNING_DOSE_TIME) {
+function logDose({ store }, therapyId, scheduledAt = MORNING_DOSE_AT) {
   store.dispatch(logScheduledDose({ therapyId, scheduledAt }, { status: 'given' }));
 }
 

@@ -4,9 +4,7 @@ import { deletePet, updatePet } from '@/lib/store/thunks/pets';
 import { deleteTherapy } from '@/lib/store/thunks/therapies';
 import { launchJoinedPhone, launchSyncedPhone, syncPhones } from '@/test/support/sync-phones';
 import { seedPet } from '@/test/support/test-store';
-import { seedTherapy } from '@/test/support/therapy-factory';
-
-import { MORNING_DOSE_TIME } from '../backup-harness';
+import { MORNING_DOSE_AT, seedTherapy } from '@/test/support/therapy-factory';
 
 describe.each(['deleting', 'editing'])(
   'a pet edited after its deletion, when the %s phone syncs first',
@@ -20,7 +18,7 @@ describe.each(['deleting', 'editing'])(
       petId = seedPet(deleting.store);
       therapyId = seedTherapy(deleting.store, petId);
       deleting.store.dispatch(
-        logScheduledDose({ therapyId, scheduledAt: MORNING_DOSE_TIME }, { status: 'given' }),
+        logScheduledDose({ therapyId, scheduledAt: MORNING_DOSE_AT }, { status: 'given' }),
       );
       await syncPhones(deleting);
       phones = { deleting, editing: await launchJoinedPhone(deleting) };
