@@ -55,6 +55,8 @@ function createNativeProject(platform, testDirectories) {
 module.exports = {
   // With an empty cache, the first render of a file also transforms React Native's lazy modules.
   testTimeout: 180_000,
+  // Each concurrent test runs the app in its own browser page.
+  maxConcurrency: 3,
   projects: [
     {
       ...nodeConfig,

@@ -18,16 +18,25 @@ type Props = {
   title?: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  maxFontSizeMultiplier?: number;
 };
 
-export function Banner({ icon, message, title, tone = 'poor', action }: Props): ReactNode {
+export function Banner({
+  icon,
+  message,
+  title,
+  tone = 'poor',
+  action,
+  maxFontSizeMultiplier,
+}: Props): ReactNode {
   const { tints } = useTheme();
   const isCompact = useCompactLayout();
   const isStacked = useStackedLayout();
+  const textProps = { variant: 'secondary', maxFontSizeMultiplier } as const;
 
   const actionButton = action && (
     <Touchable onPress={() => action.onPress()} style={styles.action}>
-      <AppText variant="secondary" weight="semibold" color={tone}>
+      <AppText {...textProps} weight="semibold" color={tone}>
         {action.label}
       </AppText>
     </Touchable>
@@ -38,11 +47,11 @@ export function Banner({ icon, message, title, tone = 'poor', action }: Props): 
       {!isStacked && <Icon name={icon} color={tone} />}
       <Column grow align="flex-start">
         {title !== undefined && (
-          <AppText variant="secondary" weight="semibold">
+          <AppText {...textProps} weight="semibold">
             {title}
           </AppText>
         )}
-        <AppText variant="secondary">{message}</AppText>
+        <AppText {...textProps}>{message}</AppText>
         {isCompact && actionButton}
       </Column>
       {!isCompact && actionButton}

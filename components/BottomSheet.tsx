@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -22,6 +22,7 @@ import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { AppText } from './AppText';
+import { getFontScaleLimit } from './font-scale-limit';
 import { SheetScrollView } from './SheetScrollView';
 import { Touchable } from './Touchable';
 
@@ -47,6 +48,7 @@ export function BottomSheet({ title, message, footer, onDismiss, children }: Pro
   const dismissSheet = onDismiss ?? closeSheet;
   const titleRef = useScreenReaderFocus(SLIDE_IN_DURATION_MS);
   const isStacked = useStackedLayout();
+  const titleWidth = useWindowDimensions().width - 2 * SCREEN_PADDING;
 
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
@@ -97,7 +99,12 @@ export function BottomSheet({ title, message, footer, onDismiss, children }: Pro
           <GestureDetector gesture={dragGesture}>
             <View style={styles.header} collapsable={false}>
               <View style={styles.handle} />
-              <AppText ref={titleRef} variant="subtitle" role="heading">
+              <AppText
+                ref={titleRef}
+                variant="subtitle"
+                role="heading"
+                maxFontSizeMultiplier={getFontScaleLimit(title, 'subtitle', titleWidth)}
+              >
                 {title}
               </AppText>
             </View>

@@ -100,7 +100,7 @@ const createStyles = ({ colors, tints }: Theme) =>
       gap: 8,
       paddingVertical: 8,
     },
-    regular: { minHeight: CONTROL_HEIGHT, paddingHorizontal: 20, borderRadius: RADII.button },
+    regular: { minHeight: CONTROL_HEIGHT, paddingHorizontal: 14, borderRadius: RADII.button },
     small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 12, borderRadius: RADII.input },
     primary: { backgroundColor: colors.primary },
     tonal: { backgroundColor: tints.good },

@@ -4,15 +4,15 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Theme } from '@/constants/palette';
 import { CARD_PADDING, RADII } from '@/constants/spacing';
 import { BackgroundColorContext } from '@/contexts/ThemeContext';
-import { useStackedLayout } from '@/hooks/useCompactLayout';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 export function Card({ style, ...viewProps }: ViewProps): ReactNode {
   const styles = useThemedStyles(createStyles);
-  const isStacked = useStackedLayout();
+  const isCompact = useCompactLayout();
   return (
     <BackgroundColorContext value="surface">
-      <View style={[styles.card, isStacked && styles.narrowPadding, style]} {...viewProps} />
+      <View style={[styles.card, isCompact && styles.narrowPadding, style]} {...viewProps} />
     </BackgroundColorContext>
   );
 }

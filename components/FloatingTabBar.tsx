@@ -20,8 +20,8 @@ import { Touchable } from './Touchable';
 
 type Props = BottomTabBarProps & { iconsByRouteName: Record<string, IconName> };
 
-/** A narrower tab has no room for an enlarged label. */
-const MIN_SCALABLE_TAB_WIDTH = 84;
+/** A narrower tab has no room for an enlarged label or for fully round ends. */
+const MIN_REGULAR_TAB_WIDTH = 76;
 const CAPSULE_SPRING = { duration: 350, dampingRatio: 0.8 };
 
 export function FloatingTabBar({
@@ -36,7 +36,7 @@ export function FloatingTabBar({
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const [listWidth, setListWidth] = useState(0);
   const tabWidth = listWidth / state.routes.length;
-  const labelScaleLimit = tabWidth < MIN_SCALABLE_TAB_WIDTH ? 1 : FIXED_LAYOUT_FONT_SCALE;
+  const hasNarrowTabs = isCompact && tabWidth < MIN_REGULAR_TAB_WIDTH;
   const selectedIndex = state.index;
   const capsuleIndex = useDerivedValue(() => withSpring(selectedIndex, CAPSULE_SPRING));
   const capsuleStyle = useAnimatedStyle(() => ({
@@ -54,12 +54,19 @@ export function FloatingTabBar({
         },
       ]}
     >
-      <View style={styles.pill}>
+      <View style={[styles.pill, hasNarrowTabs && styles.narrowPill]}>
         <TabList
           onLayout={(event) => setListWidth(event.nativeEvent.layout.width)}
           style={styles.list}
         >
-          <Animated.View style={[styles.capsule, { width: tabWidth }, capsuleStyle]} />
+          <Animated.View
+            style={[
+              styles.capsule,
+              hasNarrowTabs && styles.narrowCapsule,
+              { width: tabWidth },
+              capsuleStyle,
+            ]}
+          />
           {state.routes.map((route, index) => {
             const isSelected = index === selectedIndex;
             const color = isSelected ? 'onPrimary' : 'text';
@@ -78,7 +85,7 @@ export function FloatingTabBar({
                   color={color}
                   numberOfLines={1}
                   adjustsFontSizeToFit
-                  maxFontSizeMultiplier={labelScaleLimit}
+                  maxFontSizeMultiplier={hasNarrowTabs ? 1 : FIXED_LAYOUT_FONT_SCALE}
                 >
                   {descriptors[route.key].options.title}
                 </AppText>
@@ -108,5 +115,7 @@ const createStyles = ({ colors, shadows }: Theme) =>
       borderRadius: RADII.pill,
       backgroundColor: colors.primary,
     },
+    narrowPill: { borderRadius: RADII.row },
+    narrowCapsule: { borderRadius: RADII.input },
     tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1, minHeight: 58 },
   });

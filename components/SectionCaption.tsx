@@ -74,9 +74,10 @@ const styles = StyleSheet.create({
     gap: 2,
     minHeight: MIN_TOUCH_SIZE,
     marginVertical: -12,
-    marginHorizontal: -8,
+    marginLeft: 'auto',
+    marginRight: -8,
     paddingHorizontal: 8,
   },
   stacked: { rowGap: 0 },
-  stackedAction: { marginVertical: 0, marginLeft: 'auto' },
+  stackedAction: { marginVertical: 0 },
 });

@@ -37,6 +37,7 @@ export function SheetScrollView({ children }: PropsWithChildren): ReactNode {
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
+      persistentScrollbar
       onLayout={handleLayout}
       onContentSizeChange={scrollToFocusedField}
     >

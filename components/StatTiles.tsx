@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/constants/palette';
 import { RADII } from '@/constants/spacing';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -13,6 +14,7 @@ export type StatTile = { value: string; label: string; tone?: Tone };
 /** Up to three tiles across. A tile whose text does not fit moves to the next line. */
 export function StatTiles({ tiles }: { tiles: StatTile[] }): ReactNode {
   const { tints } = useTheme();
+  const minWidth = useCompactLayout() ? '24%' : '30%';
   return (
     <Row wrap align="stretch">
       {tiles.map(({ value, label, tone = 'good' }) => (
@@ -21,7 +23,7 @@ export function StatTiles({ tiles }: { tiles: StatTile[] }): ReactNode {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles.tile, { backgroundColor: tints[tone] }]}
+          style={[styles.tile, { minWidth, backgroundColor: tints[tone] }]}
         >
           <AppText variant="subtitle" weight="bold" color={tone} align="center">
             {value}
@@ -38,7 +40,6 @@ export function StatTiles({ tiles }: { tiles: StatTile[] }): ReactNode {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: 6,

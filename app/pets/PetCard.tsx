@@ -1,6 +1,6 @@
 import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { BandBadge } from '@/components/BandBadge';
@@ -11,6 +11,7 @@ import { PetAvatar } from '@/components/PetAvatar';
 import { Column, Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import { TREND_ICONS } from '@/constants/icons';
+import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
 import type { Pet } from '@/data/pet';
@@ -51,7 +52,7 @@ export function PetCard({ pet }: { pet: Pet }): ReactNode {
   ]).join(', ');
 
   const latestScore = total !== undefined && (
-    <View style={isCompact ? styles.scoreRow : styles.scoreColumn}>
+    <View aria-hidden style={isCompact ? styles.scoreRow : styles.scoreColumn}>
       <Row gap={2}>
         <AppText variant="score" color={getScoreBand(total)}>
           {total}
@@ -71,31 +72,30 @@ export function PetCard({ pet }: { pet: Pet }): ReactNode {
     navigation.navigate('Pet', { petId: pet.id, screen: 'Dashboard' });
   }
 
-  // The outer Pressable extends the touch target to the whole card. Screen readers use the inner one.
+  // The outer Touchable extends the touch target to the whole card. Screen readers use the inner
+  // one, whose label also states the score and the alert count.
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={openDashboard}>
+    <Touchable role="none" accessible={false} tabIndex={-1} onPress={openDashboard}>
       <Card>
-        <Touchable
-          aria-label={accessibilityLabel}
-          onPress={openDashboard}
-          style={isStacked ? styles.stackedIdentity : styles.identity}
-        >
+        <View style={isStacked ? styles.stackedIdentity : styles.identity}>
           <View style={isStacked && styles.stackedAvatar}>
             <PetAvatar pet={pet} size={68} />
             <CountBadge count={unreadCount} />
           </View>
           <Column grow={!isStacked}>
-            <AppText variant="subtitle">{pet.name}</AppText>
-            <AppText variant="secondary" color="textSecondary">
-              {summary}
-            </AppText>
+            <Touchable aria-label={accessibilityLabel} onPress={openDashboard} style={styles.name}>
+              <AppText variant="subtitle">{pet.name}</AppText>
+              <AppText variant="secondary" color="textSecondary">
+                {summary}
+              </AppText>
+            </Touchable>
             {isCompact && latestScore}
           </Column>
           {!isCompact && latestScore}
-        </Touchable>
+        </View>
         <PetCardStatus pet={pet} />
       </Card>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -103,6 +103,7 @@ const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   stackedIdentity: { gap: 8 },
   stackedAvatar: { alignSelf: 'flex-start' },
+  name: { minHeight: MIN_TOUCH_SIZE },
   scoreColumn: { alignItems: 'flex-end' },
   scoreRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
 });

@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import { Banner } from '@/components/Banner';
 import type { Theme } from '@/constants/palette';
 import { SCREEN_PADDING } from '@/constants/spacing';
+import { FIXED_LAYOUT_FONT_SCALE } from '@/constants/typography';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
@@ -29,6 +30,7 @@ export function WriteFailureFrame({ children }: PropsWithChildren): ReactNode {
             icon="content-save-alert-outline"
             title={t('writeFailure.title')}
             message={t('writeFailure.message')}
+            maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
             action={{ label: t('common.retry'), onPress: () => dispatch(flushStorage()) }}
           />
         </View>

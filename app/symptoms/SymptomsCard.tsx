@@ -32,7 +32,7 @@ export function SymptomsCard(): ReactNode {
 
   const addAction = {
     label: t('common.add'),
-    accessibilityLabel: t('symptoms.log'),
+    accessibilityLabel: `${t('common.add')}: ${t('symptoms.caption')}`,
     icon: 'plus',
     onPress: openEditor,
   } as const;

@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import { THERAPY_KIND_ICONS } from '@/constants/icons';
 import type { Tone } from '@/constants/palette';
+import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
 import type { Therapy } from '@/data/therapy';
@@ -34,6 +35,7 @@ const ADHERENCE_DAYS = 30;
 function TherapyLink({ therapy, tone, details, children }: LinkProps): ReactNode {
   const navigation = useAppNavigation();
   const isStacked = useStackedLayout();
+  const isCompact = useCompactLayout();
   const kindIcon = THERAPY_KIND_ICONS[therapy.kind];
   return (
     <Touchable
@@ -42,7 +44,7 @@ function TherapyLink({ therapy, tone, details, children }: LinkProps): ReactNode
       }
       style={isStacked ? styles.stackedLink : styles.link}
     >
-      {!isStacked && <IconCircle icon={kindIcon.icon} tone={tone ?? kindIcon.tone} />}
+      {!isCompact && <IconCircle icon={kindIcon.icon} tone={tone ?? kindIcon.tone} />}
       <Column grow={!isStacked}>
         <AppText variant="button">{therapy.name}</AppText>
         {details.map((detail) => (
@@ -120,6 +122,6 @@ export function EndedTherapyRow({ therapy }: { therapy: Therapy }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  link: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: MIN_TOUCH_SIZE },
   stackedLink: { alignItems: 'flex-start', gap: 4 },
 });

@@ -23,7 +23,7 @@ export function WeightCard(): ReactNode {
   const weights = useAppSelector((state) => selectWeights(state, pet.id));
   const seeAllAction = {
     label: t('common.seeAll'),
-    accessibilityLabel: t('weights.history'),
+    accessibilityLabel: `${t('weights.history')}: ${t('common.seeAll')}`,
     onPress: () => navigation.navigate('WeightHistory', { petId: pet.id }),
   };
 

@@ -4,12 +4,14 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { MAX_TOTAL } from '@/data/check-in';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { getScoreBand } from '@/lib/rules/scores';
 
 import { AppText } from '../AppText';
 
 const RING_SIZE = 114;
+const COMPACT_RING_SIZE = 96;
 const STROKE_WIDTH = 11;
 const CENTER = RING_SIZE / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;
@@ -19,11 +21,22 @@ const CIRCLE_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WI
 export function ScoreRing({ total }: { total: number }): ReactNode {
   const { t } = useLocalization();
   const { fills, tints } = useTheme();
+  const size = useCompactLayout() ? COMPACT_RING_SIZE : RING_SIZE;
   const band = getScoreBand(total);
 
   return (
-    <View accessible role="img" aria-label={t('score.total', { total })} style={styles.ring}>
-      <Svg width={RING_SIZE} height={RING_SIZE} style={StyleSheet.absoluteFill}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('score.total', { total })}
+      style={[styles.ring, { width: size, height: size }]}
+    >
+      <Svg
+        width={size}
+        height={size}
+        viewBox={`0 0 ${RING_SIZE} ${RING_SIZE}`}
+        style={StyleSheet.absoluteFill}
+      >
         <Circle {...CIRCLE_PROPS} stroke={tints[band]} />
         <Circle
           {...CIRCLE_PROPS}
@@ -44,6 +57,6 @@ export function ScoreRing({ total }: { total: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
   total: { fontSize: 34, lineHeight: 42, marginBottom: -4 },
 });

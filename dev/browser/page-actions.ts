@@ -16,7 +16,7 @@ export function createPageActions(page: Page): PageActions {
     pressControl: (label, role = 'button') =>
       page
         .getByRole(role, {
-          name: new RegExp(`^${escapeRegExp(label).replace(/\s/g, '\\s')}([,:]|$)`),
+          name: new RegExp(`^${escapeRegExp(label).replace(/\s/g, '\\s')}(\\s?[,:]|$)`),
         })
         .first()
         .click(),

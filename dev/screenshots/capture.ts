@@ -20,12 +20,16 @@ export async function captureViewport(page: Page, path: string): Promise<void> {
 export async function captureScreen(page: Page, path: string): Promise<void> {
   const viewport = page.viewportSize();
   if (!viewport) throw new Error('captureScreen needs a page with a fixed viewport.');
-  const overflow = await page.evaluate(resetScrollAndMeasureOverflow);
-  await page.setViewportSize({
-    ...viewport,
-    height: Math.min(viewport.height + overflow, MAX_HEIGHT),
-  });
-  await waitForStablePage(page);
+
+  // Content can grow with the viewport, so it is measured again after each resize.
+  let { height } = viewport;
+  while (height < MAX_HEIGHT) {
+    const overflow = await page.evaluate(resetScrollAndMeasureOverflow);
+    if (overflow === 0) break;
+    height = Math.min(height + overflow, MAX_HEIGHT);
+    await page.setViewportSize({ ...viewport, height });
+    await waitForStablePage(page);
+  }
   await captureViewport(page, path);
   await page.setViewportSize(viewport);
 }

@@ -7,6 +7,7 @@ import { parseArgs } from 'node:util';
 import { captureScreen, captureViewport } from './capture';
 import type { Flow } from './flow';
 import { FLOWS } from './flows';
+import { readmeFlow } from './flows/readme';
 import { type Capture, runFlow } from './run-flow';
 import { type Variant, VARIANTS } from './variants';
 import { launchPreviewBrowser, type PreviewBrowser } from '../browser/preview-browser';
@@ -50,7 +51,7 @@ async function captureScreenshots(): Promise<void> {
       variant: { type: 'string', multiple: true },
     },
   });
-  const flows = selectByName(FLOWS, values.flow);
+  const flows = selectByName([...FLOWS, readmeFlow], values.flow);
   const variants = selectByName(VARIANTS, values.variant);
   if (!values.flow) {
     for (const { name } of variants) {

@@ -130,7 +130,7 @@ describe('a pet that has died', () => {
     await renderProfile(DECEASED_TODAY);
 
     expect(screen.queryByText(/Weigh every|Add weight|Note any|Add vet/)).not.toBeOnTheScreen();
-    expect(screen.queryByLabelText('Log a symptom')).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText('Add: Symptoms')).not.toBeOnTheScreen();
   });
 
   test('offers no day for a new check-in in the calendar', async () => {

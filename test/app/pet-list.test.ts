@@ -66,7 +66,7 @@ describe('Pet List', () => {
 
     expect(screen.getByText('Biscuit')).toBeOnTheScreen();
     expect(screen.getByText('Beagle · 13 years')).toBeOnTheScreen();
-    expect(screen.getByText('54')).toBeOnTheScreen();
+    expect(screen.getByText('54', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   test.each([

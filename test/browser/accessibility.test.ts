@@ -37,20 +37,23 @@ beforeAll(async () => {
 
 afterAll(() => browser?.close());
 
-test.each(FLOWS)('each state of the $name flow is accessible in light and dark', async (flow) => {
-  const violations = [];
-  let colorScheme = 'light';
+test.concurrent.each(FLOWS)(
+  'each state of the $name flow is accessible in light and dark',
+  async (flow) => {
+    const violations = [];
+    let colorScheme = 'light';
 
-  // Each state is scanned in the current scheme and then in the other, in which the flow continues.
-  async function scanState({ page, name }) {
-    const stateViolations = await listSeriousViolations(page, ALL_RULES);
-    colorScheme = colorScheme === 'light' ? 'dark' : 'light';
-    await setColorScheme(page, colorScheme);
-    stateViolations.push(...(await listSeriousViolations(page, COLOR_RULES)));
-    violations.push(...stateViolations.map((violation) => `${name}: ${violation}`));
-  }
+    // Each state is scanned in the current scheme and then in the other, in which the flow continues.
+    async function scanState({ page, name }) {
+      const stateViolations = await listSeriousViolations(page, ALL_RULES);
+      colorScheme = colorScheme === 'light' ? 'dark' : 'light';
+      await setColorScheme(page, colorScheme);
+      stateViolations.push(...(await listSeriousViolations(page, COLOR_RULES)));
+      violations.push(...stateViolations.map((violation) => `${name}: ${violation}`));
+    }
 
-  const problems = await runFlow(browser, { flow, variant: LIGHT_VARIANT, onCapture: scanState });
+    const problems = await runFlow(browser, { flow, variant: LIGHT_VARIANT, onCapture: scanState });
 
-  expect([...problems, ...violations]).toEqual([]);
-});
+    expect([...problems, ...violations]).toEqual([]);
+  },
+);

@@ -28,7 +28,8 @@ export const checkInFlow: Flow = {
     await pressControl('Clover');
     await captureViewport('07-before-check-in');
     await pressControl(t('quickCheckIn.title'));
-    await pressControl(t('measures.happiness.name'), 'slider');
     await captureScreen('08-quick');
+    await pressControl(t('measures.happiness.name'), 'slider');
+    await captureScreen('09-quick-changed');
   },
 };

@@ -2,8 +2,8 @@ import type { Flow } from '../flow';
 
 /** Runs in the page. Makes the stored therapies look as if they were entered in New York. */
 function replaceStoredTimeZone(): void {
-  for (const [key, value] of Object.entries(localStorage)) {
-    localStorage.setItem(key, value.replaceAll('Europe/Berlin', 'America/New_York'));
+  for (const key of Object.keys(localStorage)) {
+    localStorage.setItem(key, localStorage[key].replaceAll('Europe/Berlin', 'America/New_York'));
   }
 }
 
