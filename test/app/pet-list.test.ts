@@ -84,7 +84,7 @@ describe('Pet List', () => {
   test('dates a latest total that is not today’s', async () => {
     await renderApp({ pets: [{ totals: [54, null, null] }] });
 
-    expect(screen.getByText('Mar 17')).toBeOnTheScreen();
+    expect(screen.getByText('Mar 17', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   test('lists a pet added with the floating button last', async () => {
