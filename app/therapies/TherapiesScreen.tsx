@@ -11,11 +11,11 @@ import { SectionCaption } from '@/components/SectionCaption';
 import { Row } from '@/components/Stack';
 import { THERAPY_KIND_ICONS } from '@/constants/icons';
 import { useLocalization } from '@/contexts/LocalizationContext';
+import type { Therapy } from '@/data/therapy';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import type { TherapyHistory } from '@/lib/rules/dose-logs';
 import { isTherapyActive } from '@/lib/rules/regimens';
-import { selectTherapyHistories } from '@/lib/store/selectors/therapies';
+import { selectEffectiveTherapies } from '@/lib/store/selectors/therapies';
 
 import { ActiveTherapyRow, EndedTherapyRow } from './TherapyRows';
 import { BackfillCards } from '../doses/BackfillCards';
@@ -24,15 +24,15 @@ import { useAppNavigation } from '../navigation/routes';
 import { PermissionBanner } from '../reminders/PermissionBanner';
 import { TimeZoneBanner } from '../reminders/TimeZoneBanner';
 
-function EndedTherapiesCard({ histories }: { histories: TherapyHistory[] }): ReactNode {
+function EndedTherapiesCard({ therapies }: { therapies: Therapy[] }): ReactNode {
   const { t } = useLocalization();
   return (
     <Card>
       <SectionCaption icon="archive-outline" title={t('therapies.ended')} />
-      {histories.map(({ therapy }) => (
+      {therapies.map((therapy) => (
         <EndedTherapyRow key={therapy.id} therapy={therapy} />
       ))}
-      {histories.length === 0 && (
+      {therapies.length === 0 && (
         <AppText color="textSecondary">{t('therapies.noneRecorded')}</AppText>
       )}
     </Card>
@@ -44,10 +44,8 @@ export function TherapiesScreen(): ReactNode {
   const navigation = useAppNavigation();
   const pet = useCurrentPet();
   const time = useCurrentTime();
-  const histories = useAppSelector((state) => selectTherapyHistories(state, pet.id));
-  const [active, ended] = partition(histories, ({ therapy }) =>
-    isTherapyActive(therapy, time.nowMs),
-  );
+  const therapies = useAppSelector((state) => selectEffectiveTherapies(state, pet.id));
+  const [active, ended] = partition(therapies, (therapy) => isTherapyActive(therapy, time.nowMs));
 
   const addButton = (
     <Button
@@ -60,12 +58,12 @@ export function TherapiesScreen(): ReactNode {
   if (pet.deceasedDate) {
     return (
       <ScreenBody>
-        <EndedTherapiesCard histories={histories} />
+        <EndedTherapiesCard therapies={therapies} />
       </ScreenBody>
     );
   }
 
-  if (histories.length === 0) {
+  if (therapies.length === 0) {
     return (
       <ScreenBody>
         <PermissionBanner isAlwaysRelevant />
@@ -98,13 +96,13 @@ export function TherapiesScreen(): ReactNode {
             title={t('therapies.active')}
             detail={t('dashboard.chartCaption')}
           />
-          {active.map(({ therapy }) => (
+          {active.map((therapy) => (
             <ActiveTherapyRow key={therapy.id} therapy={therapy} time={time} />
           ))}
         </Card>
       )}
       {addButton}
-      {ended.length > 0 && <EndedTherapiesCard histories={ended} />}
+      {ended.length > 0 && <EndedTherapiesCard therapies={ended} />}
     </ScreenBody>
   );
 }

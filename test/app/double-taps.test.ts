@@ -65,3 +65,15 @@ test('a new sheet is covered until the double-tap timeout ends', async () => {
 
   expect(screen.queryByTestId('double-tap-guard')).not.toBeOnTheScreen();
 });
+
+test('the alert list is covered after Resolve moves the next alert up', async () => {
+  await renderDashboard({ totals: [50, 50, 50, 34] });
+  await pressButton(/^Alerts/);
+  await advanceTimers(350);
+
+  await performAction(() =>
+    fireEvent.press(screen.getAllByRole('button', { name: /^Resolve/ })[0]),
+  );
+
+  expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+});

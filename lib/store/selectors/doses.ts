@@ -3,9 +3,10 @@ import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 
 import type { DoseLog } from '@/data/dose-log';
-import type { DateRange, MonthlyPartitions } from '@/data/record';
+import { type DateRange, type MonthlyPartitions, RECORD_DATE_RANGE } from '@/data/record';
 import type { Therapy } from '@/data/therapy';
 import { summarizeDoses } from '@/lib/rules/adherence';
+import { getMonth } from '@/lib/rules/calendar-date';
 import { type DoseEntry, listDoseEntries } from '@/lib/rules/dose-entries';
 import { findLastGivenAt } from '@/lib/rules/dose-logs';
 import { getCoveringRange, listNextDoses } from '@/lib/rules/dose-schedule';
@@ -15,11 +16,11 @@ import type { ZonedTime } from '@/lib/rules/wall-clock';
 
 import type { RootState } from '../root-reducer';
 import { selectLivingPets } from './pets';
-import { listLogsOfMonths, selectRecentHistories } from './recent-doses';
+import { listLogsOfMonths, listRecentLogs, selectRecentHistories } from './recent-doses';
 import {
   selectAllTherapyHistories,
   selectEffectiveTherapies,
-  selectTherapyHistory,
+  selectEffectiveTherapy,
 } from './therapies';
 
 export type TodayDose = { therapy: Therapy; entry: DoseEntry; lastGivenAt: string | undefined };
@@ -27,13 +28,17 @@ export type TodayDose = { therapy: Therapy; entry: DoseEntry; lastGivenAt: strin
 /** Ascending by time. */
 const selectDoseEntries = createSelector(
   [
-    (state: RootState, therapyId: string) => selectTherapyHistory(state, therapyId),
+    (state: RootState, therapyId: string) => selectEffectiveTherapy(state, therapyId),
+    (state: RootState, therapyId: string) => state.doseLogs[therapyId],
     (_state: RootState, _therapyId: string, range: DateRange) => range.startDate,
     (_state: RootState, _therapyId: string, range: DateRange) => range.endDate,
     (_state: RootState, _therapyId: string, _range: DateRange, nowMs: number) => nowMs,
   ],
-  (history, startDate, endDate, nowMs) =>
-    history ? listDoseEntries(history, { startDate, endDate }, nowMs) : [],
+  (therapy, partitions, startDate, endDate, nowMs) => {
+    if (!therapy) return [];
+    const range = { startDate, endDate };
+    return listDoseEntries({ therapy, logs: listLogsOfMonths(partitions, range) }, range, nowMs);
+  },
 );
 
 export const selectDoseSummary = createSelector([selectDoseEntries], summarizeDoses);
@@ -44,7 +49,9 @@ export const selectDoseLogEntries = createSelector([selectDoseEntries], (entries
 );
 
 export function selectLastGivenAt(state: RootState, therapyId: string): string | undefined {
-  return findLastGivenAt(selectTherapyHistory(state, therapyId)?.logs ?? []);
+  return findLastGivenAt(
+    listRecentLogs(state.doseLogs[therapyId], getMonth(RECORD_DATE_RANGE.endDate)),
+  );
 }
 
 /** The soonest future dose among a pet's therapies. */

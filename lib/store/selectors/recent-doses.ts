@@ -22,7 +22,7 @@ export function listLogsOfMonths(
   return listDoseLogs(pick(partitions, months));
 }
 
-const listRecentLogs = weakMapMemoize(
+export const listRecentLogs = weakMapMemoize(
   (partitions: MonthlyPartitions<DoseLog> = {}, currentMonth: string): DoseLog[] => {
     const months = Object.keys(partitions).sort();
     const lastGivenIndex = months.findLastIndex(

@@ -62,6 +62,14 @@ export const selectEffectiveTherapies = createSelector(
   (therapies, deceasedDate) => therapies.map((therapy) => limitToLifetime(therapy, deceasedDate)),
 );
 
+/** Unlike `selectTherapyHistory`, this unpacks no dose logs. */
+export function selectEffectiveTherapy(state: RootState, therapyId: string): Therapy | undefined {
+  const petId = findLiveRecord(state.therapies, therapyId)?.petId;
+  return petId === undefined
+    ? undefined
+    : selectEffectiveTherapies(state, petId).find(({ id }) => id === therapyId);
+}
+
 export const selectTherapyHistories = createSelector(
   [
     (state: RootState, petId: string) => selectPetTherapies(state, petId),

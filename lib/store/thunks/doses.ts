@@ -1,6 +1,6 @@
 import { type DoseLog, doseLogSchema } from '@/data/dose-log';
 import { getZonedTime } from '@/lib/clock';
-import { findDoseEntry } from '@/lib/rules/dose-entries';
+import { getMonth } from '@/lib/rules/calendar-date';
 import {
   applyDoseDetails,
   createAsNeededDraft,
@@ -9,8 +9,9 @@ import {
   getDefaultGivenMs,
 } from '@/lib/rules/dose-log-drafts';
 import { findDoseAt } from '@/lib/rules/dose-schedule';
+import { listLiveRecords } from '@/lib/rules/records';
 
-import { selectTherapyHistory } from '../selectors/therapies';
+import { selectEffectiveTherapy } from '../selectors/therapies';
 import type { AppThunk } from '../types';
 import { createDatedRecordThunks } from './dated-records';
 
@@ -32,25 +33,21 @@ export function logScheduledDose(
 ): AppThunk<DoseLog | undefined> {
   return (dispatch, getState, { clock }) => {
     const { nowMs, timeZone } = getZonedTime(clock);
-    const history = selectTherapyHistory(getState(), therapyId);
-    const dose = history && findDoseAt(history.therapy, Date.parse(scheduledAt));
-    if (!dose || findDoseEntry(history, scheduledAt, nowMs)?.log) return undefined;
+    const therapy = selectEffectiveTherapy(getState(), therapyId);
+    const dose = therapy && findDoseAt(therapy, Date.parse(scheduledAt));
+    if (!dose) return undefined;
+    const monthLogs = listLiveRecords(getState().doseLogs[therapyId]?.[getMonth(dose.date)]);
+    if (monthLogs.some((log) => log.scheduledAt === scheduledAt)) return undefined;
 
-    const draft = createScheduledDraft(
-      dose,
-      getDefaultGivenMs(history.therapy, dose.timeMs, nowMs),
-      nowMs,
-    );
+    const draft = createScheduledDraft(dose, getDefaultGivenMs(therapy, dose.timeMs, nowMs), nowMs);
     return dispatch(saveRecord(applyDoseDetails(draft, details, timeZone)));
   };
 }
 
 export function logAsNeededDose(therapyId: string): AppThunk<DoseLog | undefined> {
   return (dispatch, getState, { clock }) => {
-    const history = selectTherapyHistory(getState(), therapyId);
-    return (
-      history && dispatch(saveRecord(createAsNeededDraft(history.therapy, getZonedTime(clock))))
-    );
+    const therapy = selectEffectiveTherapy(getState(), therapyId);
+    return therapy && dispatch(saveRecord(createAsNeededDraft(therapy, getZonedTime(clock))));
   };
 }
 
