@@ -32,4 +32,5 @@ export async function captureScreen(page: Page, path: string): Promise<void> {
   }
   await captureViewport(page, path);
   await page.setViewportSize(viewport);
+  await waitForStablePage(page);
 }

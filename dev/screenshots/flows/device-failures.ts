@@ -6,8 +6,13 @@ import type { Flow } from '../flow';
 
 const PHOTO_PATH = path.join(__dirname, '../../../assets/icon.png');
 
-/** The preview reads a photo from `localStorage` while it renders, so this crashes a screen. */
-const FAIL_READS_SCRIPT = `void (Storage.prototype.getItem = () => { throw new Error('Simulated crash.'); })`;
+/** Runs in the page. The preview reads a photo while it renders, so this crashes the Pet List. */
+function failPhotoReads(): void {
+  Storage.prototype.getItem = (key) => {
+    if (key.startsWith('photos/')) throw new Error('Simulated crash.');
+    return localStorage[key] ?? null;
+  };
+}
 
 export const deviceFailuresFlow: Flow = {
   name: 'device-failures',
@@ -46,8 +51,8 @@ export const deviceFailuresFlow: Flow = {
     await pressControl(t('reports.makePdf'));
     await captureScreen('05-pdf-busy');
 
-    await page.evaluate(FAIL_READS_SCRIPT);
-    await pressControl('Biscuit');
+    await page.addInitScript(failPhotoReads);
+    await page.reload();
     await page.getByText(t('crash.title')).waitFor();
     await captureScreen('06-crash');
   },
