@@ -3,8 +3,8 @@ import type { AlertSeverity } from '@/data/alert';
 import type { Measure } from '@/data/check-in';
 import type { Species } from '@/data/pet';
 import type { TherapyKind } from '@/data/therapy';
-import type { DoseStatus } from '@/lib/rules/dose-entries';
-import type { TrendDirection } from '@/lib/rules/trend';
+import type { DoseStatus } from '@/lib/rules/doses/dose-entries';
+import type { TrendDirection } from '@/lib/rules/insights/trend';
 
 import type { Tone } from './palette';
 

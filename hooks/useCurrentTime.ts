@@ -1,8 +1,8 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { MINUTE_MS } from '@/lib/rules/durations';
-import type { ZonedTime } from '@/lib/rules/wall-clock';
+import { MINUTE_MS } from '@/lib/rules/time/durations';
+import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 
 /**
  * Re-renders each minute and on foreground. `nowMs` is the last millisecond of the current minute,

@@ -1,5 +1,5 @@
-import { getCalendarDate } from './rules/calendar-date';
-import type { ZonedTime } from './rules/wall-clock';
+import { getCalendarDate } from './rules/time/calendar-date';
+import type { ZonedTime } from './rules/time/wall-clock';
 import type { Clock } from './services';
 
 export function getToday(clock: Clock): string {

@@ -5,8 +5,8 @@ import { PetAvatar } from '@/components/PetAvatar';
 import { Column, Row } from '@/components/Stack';
 import { StatTiles } from '@/components/StatTiles';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import type { Backup } from '@/lib/storage/backup-file';
-import type { BackupSummary } from '@/lib/storage/backup-summary';
+import type { Backup } from '@/lib/storage/backup/backup-file';
+import type { BackupSummary } from '@/lib/storage/backup/backup-summary';
 
 type Props = { summary: BackupSummary; photos: Backup['photos'] };
 

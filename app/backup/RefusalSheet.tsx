@@ -5,7 +5,7 @@ import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useSheet } from '@/contexts/SheetContext';
-import { MAX_BACKUP_MEGABYTES, type RefusalCause } from '@/lib/storage/backup-file';
+import { MAX_BACKUP_MEGABYTES, type RefusalCause } from '@/lib/storage/backup/backup-file';
 
 type Props = { cause: RefusalCause; onChooseFile: () => void };
 

@@ -10,8 +10,8 @@ import { useSheet } from '@/contexts/SheetContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import type { Backup } from '@/lib/storage/backup-file';
-import type { BackupSummary } from '@/lib/storage/backup-summary';
+import type { Backup } from '@/lib/storage/backup/backup-file';
+import type { BackupSummary } from '@/lib/storage/backup/backup-summary';
 import { restoreBackup } from '@/lib/store/thunks/backup';
 import { waitForPaint } from '@/lib/wait-for-paint';
 

@@ -10,7 +10,7 @@ import { useToday } from '@/contexts/TodayContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { formatRelativeDate } from '@/lib/i18n/date-text';
-import { MAX_BACKUP_MEGABYTES } from '@/lib/storage/backup-file';
+import { MAX_BACKUP_MEGABYTES } from '@/lib/storage/backup/backup-file';
 import { selectSettings } from '@/lib/store/settings-slice';
 import { shareBackup } from '@/lib/store/thunks/backup';
 import { waitForPaint } from '@/lib/wait-for-paint';

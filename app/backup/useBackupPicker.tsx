@@ -3,7 +3,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useSheet } from '@/contexts/SheetContext';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
-import { readBackupFile } from '@/lib/storage/backup-file';
+import { readBackupFile } from '@/lib/storage/backup/backup-file';
 import { previewRestore } from '@/lib/store/thunks/backup';
 import { waitForPaint } from '@/lib/wait-for-paint';
 

@@ -11,8 +11,8 @@ import { useToday } from '@/contexts/TodayContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { formatNamedDate } from '@/lib/i18n/date-text';
 import { formatTotal } from '@/lib/i18n/score-text';
-import { listDates } from '@/lib/rules/calendar-date';
 import { getCreatableRange } from '@/lib/rules/check-in-history';
+import { listDates } from '@/lib/rules/time/calendar-date';
 import { selectCheckIn } from '@/lib/store/selectors/check-ins';
 
 import { useCurrentPet } from '../navigation/CurrentPetContext';

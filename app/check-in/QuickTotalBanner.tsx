@@ -9,8 +9,8 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
 import { useTheme } from '@/hooks/useTheme';
 import { type CheckInFormValues, hasAllScores } from '@/lib/forms/check-in-form';
-import { addDays } from '@/lib/rules/calendar-date';
 import { calculateTotal, getScoreBand } from '@/lib/rules/scores';
+import { addDays } from '@/lib/rules/time/calendar-date';
 
 export function QuickTotalBanner({
   baselineDate,

@@ -7,8 +7,8 @@ import type { Therapy } from '@/data/therapy';
 import { formatClockTime, formatRelativeDateTime } from '@/lib/i18n/date-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { formatDoseQuantity } from '@/lib/i18n/therapy-text';
-import type { DoseEntry } from '@/lib/rules/dose-entries';
-import type { ZonedTime } from '@/lib/rules/wall-clock';
+import type { DoseEntry } from '@/lib/rules/doses/dose-entries';
+import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 
 import { DoseSheet } from './DoseSheet';
 import { DoseStatusBadge } from './DoseStatusBadge';

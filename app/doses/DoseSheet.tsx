@@ -23,7 +23,7 @@ import { formatRelativeDateTime } from '@/lib/i18n/date-text';
 import { formatDoseNotice } from '@/lib/i18n/dose-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { formatDoseQuantity, formatDoseUnit } from '@/lib/i18n/therapy-text';
-import { type DoseEntry, findDoseEntry } from '@/lib/rules/dose-entries';
+import { type DoseEntry, findDoseEntry } from '@/lib/rules/doses/dose-entries';
 import { formatTimestamp } from '@/lib/rules/records';
 import { selectLastGivenAt } from '@/lib/store/selectors/doses';
 import { selectPet } from '@/lib/store/selectors/pets';

@@ -7,7 +7,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { formatClockTime } from '@/lib/i18n/date-text';
-import type { DoseEntry, DoseStatus } from '@/lib/rules/dose-entries';
+import type { DoseEntry, DoseStatus } from '@/lib/rules/doses/dose-entries';
 import { selectTodayDoses } from '@/lib/store/selectors/doses';
 
 /** The most pressing of today's doses, for a pet's card. */

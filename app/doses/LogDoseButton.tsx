@@ -9,7 +9,7 @@ import { useConfirmation } from '@/hooks/useConfirmation';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { playSaveHaptic } from '@/lib/haptics';
 import { formatRecentTime } from '@/lib/i18n/date-text';
-import { HOUR_MS } from '@/lib/rules/durations';
+import { HOUR_MS } from '@/lib/rules/time/durations';
 import { selectLastGivenAt } from '@/lib/store/selectors/doses';
 import { deleteDoseLog, logAsNeededDose } from '@/lib/store/thunks/doses';
 

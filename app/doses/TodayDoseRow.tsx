@@ -16,10 +16,10 @@ import { formatRecentTime } from '@/lib/i18n/date-text';
 import { formatGivenTime, formatShortGapWarning, formatTimeUntil } from '@/lib/i18n/dose-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { formatDoseQuantity } from '@/lib/i18n/therapy-text';
-import { isReadyToLog } from '@/lib/rules/dose-entries';
 import { listDosesInSpan } from '@/lib/rules/dose-schedule';
-import { hasNewAmount } from '@/lib/rules/dose-warnings';
-import type { ZonedTime } from '@/lib/rules/wall-clock';
+import { isReadyToLog } from '@/lib/rules/doses/dose-entries';
+import { hasNewAmount } from '@/lib/rules/doses/dose-warnings';
+import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 import type { TodayDose } from '@/lib/store/selectors/doses';
 import { deleteDoseLog } from '@/lib/store/thunks/doses';
 

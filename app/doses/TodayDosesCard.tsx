@@ -9,8 +9,8 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { formatRelativeDateTime } from '@/lib/i18n/date-text';
-import { getDoseEntryKey } from '@/lib/rules/dose-entries';
-import type { ZonedTime } from '@/lib/rules/wall-clock';
+import { getDoseEntryKey } from '@/lib/rules/doses/dose-entries';
+import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 import { selectNextDose, selectTodayDoses } from '@/lib/store/selectors/doses';
 
 import { TodayDoseRow } from './TodayDoseRow';

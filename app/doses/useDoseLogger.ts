@@ -5,8 +5,8 @@ import { useToast } from '@/contexts/ToastContext';
 import type { Therapy } from '@/data/therapy';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { playSaveHaptic } from '@/lib/haptics';
-import type { DoseEntry } from '@/lib/rules/dose-entries';
-import type { DoseDetails } from '@/lib/rules/dose-log-drafts';
+import type { DoseEntry } from '@/lib/rules/doses/dose-entries';
+import type { DoseDetails } from '@/lib/rules/doses/dose-log-drafts';
 import { formatTimestamp } from '@/lib/rules/records';
 import { correctDoseLog, logScheduledDose } from '@/lib/store/thunks/doses';
 

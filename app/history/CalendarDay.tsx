@@ -10,9 +10,9 @@ import { useToday } from '@/contexts/TodayContext';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useTheme } from '@/hooks/useTheme';
 import { formatTotal } from '@/lib/i18n/score-text';
-import { isDateInRange } from '@/lib/rules/calendar-date';
 import { getCreatableRange } from '@/lib/rules/check-in-history';
 import { getScoreBand } from '@/lib/rules/scores';
+import { isDateInRange } from '@/lib/rules/time/calendar-date';
 import { selectCheckIn } from '@/lib/store/selectors/check-ins';
 
 import { useCurrentPet } from '../navigation/CurrentPetContext';

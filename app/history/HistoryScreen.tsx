@@ -15,7 +15,7 @@ import { SCORE_BANDS } from '@/data/check-in';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useScrollContentStyle } from '@/hooks/useScrollContentStyle';
 import { getLastLivingDate } from '@/lib/rules/age';
-import { getMonth, getMonthRange } from '@/lib/rules/calendar-date';
+import { getMonth, getMonthRange } from '@/lib/rules/time/calendar-date';
 import { selectBandCounts } from '@/lib/store/selectors/check-ins';
 import { selectTimelineEvents } from '@/lib/store/selectors/timeline';
 

@@ -13,7 +13,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCompactLayout } from '@/hooks/useCompactLayout';
-import { addMonths, getMonth } from '@/lib/rules/calendar-date';
+import { addMonths, getMonth } from '@/lib/rules/time/calendar-date';
 
 import { CalendarDay } from './CalendarDay';
 

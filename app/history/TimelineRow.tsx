@@ -9,7 +9,7 @@ import { useSheet } from '@/contexts/SheetContext';
 import { MEASURES } from '@/data/check-in';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { formatTimelineEvent } from '@/lib/i18n/timeline-text';
-import { isUrgentSign } from '@/lib/rules/health-alerts';
+import { isUrgentSign } from '@/lib/rules/alerts/health-alerts';
 import type { TimelineEvent } from '@/lib/rules/timeline';
 
 import { getAlertAppearance } from '../alerts/alert-appearance';

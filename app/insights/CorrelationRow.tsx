@@ -8,7 +8,7 @@ import { THERAPY_KIND_ICONS } from '@/constants/icons';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatCorrelationDetail, formatCorrelationResult } from '@/lib/i18n/insight-text';
-import type { TherapyHistory } from '@/lib/rules/dose-logs';
+import type { TherapyHistory } from '@/lib/rules/doses/dose-logs';
 import { selectTherapyCorrelation } from '@/lib/store/selectors/insights';
 
 import { getChangeTone } from './change-tone';

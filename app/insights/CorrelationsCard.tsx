@@ -9,7 +9,7 @@ import { SectionCaption } from '@/components/SectionCaption';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useFocusedSelector } from '@/hooks/useFocusedSelector';
-import { isTherapyActive } from '@/lib/rules/regimens';
+import { isTherapyActive } from '@/lib/rules/therapies/regimens';
 import { selectTherapyHistories } from '@/lib/store/selectors/therapies';
 
 import { CorrelationRow } from './CorrelationRow';

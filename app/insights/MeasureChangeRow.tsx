@@ -12,7 +12,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import type { Measure } from '@/data/check-in';
 import { useStackedLayout } from '@/hooks/useCompactLayout';
 import { formatDifference, formatMean } from '@/lib/i18n/insight-text';
-import type { MeanChange } from '@/lib/rules/measure-changes';
+import type { MeanChange } from '@/lib/rules/insights/measure-changes';
 
 import { getChangeTone } from './change-tone';
 

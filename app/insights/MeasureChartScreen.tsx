@@ -13,8 +13,8 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatDifference, formatMean } from '@/lib/i18n/insight-text';
 import type { Localization } from '@/lib/i18n/localization';
-import { listChartPoints, MEASURE_AXIS } from '@/lib/rules/chart-axis';
-import { getChangeDirection, type MeanChange } from '@/lib/rules/measure-changes';
+import { listChartPoints, MEASURE_AXIS } from '@/lib/rules/insights/chart-axis';
+import { getChangeDirection, type MeanChange } from '@/lib/rules/insights/measure-changes';
 import { selectMeasureChanges } from '@/lib/store/selectors/insights';
 
 import { getChangeTone } from './change-tone';

@@ -9,8 +9,8 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { MEASURES } from '@/data/check-in';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCompactLayout, useStackedLayout } from '@/hooks/useCompactLayout';
-import { listChartPoints } from '@/lib/rules/chart-axis';
-import { findMostChangedMeasure, type MeasureChanges } from '@/lib/rules/measure-changes';
+import { listChartPoints } from '@/lib/rules/insights/chart-axis';
+import { findMostChangedMeasure, type MeasureChanges } from '@/lib/rules/insights/measure-changes';
 import { selectMeasureChanges } from '@/lib/store/selectors/insights';
 
 import { Finding } from './Finding';

@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Column, Row } from '@/components/Stack';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import type { Projection } from '@/lib/rules/projection';
+import type { Projection } from '@/lib/rules/insights/projection';
 
 export function ProjectionSummary({ projection }: { projection: Projection }): ReactNode {
   const { t } = useLocalization();

@@ -7,7 +7,7 @@ import { SectionCaption } from '@/components/SectionCaption';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useTheme } from '@/hooks/useTheme';
-import { listWeekdays, type WeekdayOutlier } from '@/lib/rules/weekday-pattern';
+import { listWeekdays, type WeekdayOutlier } from '@/lib/rules/insights/weekday-pattern';
 import { selectWeekdayPattern } from '@/lib/store/selectors/insights';
 
 import { Finding } from './Finding';

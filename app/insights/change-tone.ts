@@ -3,7 +3,7 @@ import {
   type ChangeDirection,
   getChangeDirection,
   type MeanChange,
-} from '@/lib/rules/measure-changes';
+} from '@/lib/rules/insights/measure-changes';
 
 const CHANGE_TONES: Record<ChangeDirection, Tone> = {
   higher: 'good',

@@ -3,8 +3,8 @@ import type { CheckIn } from '@/data/check-in';
 import type { DateRange } from '@/data/record';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { getLastLivingDate } from '@/lib/rules/age';
-import { getTrailingRange } from '@/lib/rules/calendar-date';
-import type { TherapyMarker } from '@/lib/rules/therapy-markers';
+import type { TherapyMarker } from '@/lib/rules/insights/therapy-markers';
+import { getTrailingRange } from '@/lib/rules/time/calendar-date';
 import { selectCheckInsInRange } from '@/lib/store/selectors/check-ins';
 import { selectTherapyMarkers } from '@/lib/store/selectors/insights';
 

@@ -2,7 +2,7 @@ import { createContext, type PropsWithChildren, type ReactNode, useEffect } from
 
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
-import type { TherapyHistory } from '@/lib/rules/dose-logs';
+import type { TherapyHistory } from '@/lib/rules/doses/dose-logs';
 import { selectTherapyHistory } from '@/lib/store/selectors/therapies';
 
 import { useCurrentPet } from './CurrentPetContext';

@@ -5,7 +5,7 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { Measure } from '@/data/check-in';
-import type { EditMode } from '@/lib/rules/therapy-edit';
+import type { EditMode } from '@/lib/rules/therapies/therapy-edit';
 
 import type { DoseRangeKey } from '../therapies/detail/DoseRangeSelector';
 

@@ -26,7 +26,7 @@ import {
 } from '@/lib/forms/pet-form';
 import { playSaveHaptic } from '@/lib/haptics';
 import { getLastLivingDate } from '@/lib/rules/age';
-import { addMonths, getMonth } from '@/lib/rules/calendar-date';
+import { addMonths, getMonth } from '@/lib/rules/time/calendar-date';
 import { selectLatestWeight } from '@/lib/store/selectors/health';
 import { selectPet } from '@/lib/store/selectors/pets';
 import { addPet, deletePet, updatePet } from '@/lib/store/thunks/pets';

@@ -23,8 +23,8 @@ import { useScrollContentStyle } from '@/hooks/useScrollContentStyle';
 import { selectLivingPets, selectPets } from '@/lib/store/selectors/pets';
 
 import { PetCard } from './PetCard';
-import { MemorialSection } from '../memorial/MemorialSection';
 import { RestoreButton } from '../backup/RestoreButton';
+import { MemorialSection } from '../memorial/MemorialSection';
 import type { ScreenProps } from '../navigation/routes';
 
 export function PetListScreen({ navigation }: ScreenProps<'PetList'>): ReactNode {

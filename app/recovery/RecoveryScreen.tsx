@@ -12,7 +12,7 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import type { ReadFailure } from '@/lib/storage/read-failure';
 import { selectReadFailure } from '@/lib/store/storage-slice';
-import { continueWithReadableRows, retryStorageRead } from '@/lib/store/storage-thunks';
+import { continueWithReadableRows, retryStorageRead } from '@/lib/store/thunks/storage';
 
 import { useRawExport } from './useRawExport';
 

@@ -11,7 +11,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { selectHasWriteFailure } from '@/lib/store/storage-slice';
-import { flushStorage } from '@/lib/store/storage-thunks';
+import { flushStorage } from '@/lib/store/thunks/storage';
 
 /** Shows a banner above every screen for as long as a change is not written to storage. */
 export function WriteFailureFrame({ children }: PropsWithChildren): ReactNode {

@@ -1,7 +1,7 @@
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { type AsyncAction, useAsyncAction } from '@/hooks/useAsyncAction';
-import { exportRawRows } from '@/lib/store/storage-thunks';
+import { exportRawRows } from '@/lib/store/thunks/storage';
 
 export function useRawExport(): AsyncAction {
   const { t } = useLocalization();

@@ -6,7 +6,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { useSheet } from '@/contexts/SheetContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useAppStore } from '@/hooks/useAppStore';
-import { findDoseEntry } from '@/lib/rules/dose-entries';
+import { findDoseEntry } from '@/lib/rules/doses/dose-entries';
 import type { NotificationResponse } from '@/lib/services';
 import { selectTherapyHistory } from '@/lib/store/selectors/therapies';
 import { deleteDoseLog } from '@/lib/store/thunks/doses';

@@ -10,7 +10,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import type { DateRange } from '@/data/record';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatReportRange } from '@/lib/reports/report-range';
-import { getTrailingRange } from '@/lib/rules/calendar-date';
+import { getTrailingRange } from '@/lib/rules/time/calendar-date';
 import { selectCheckIns, selectCheckInsInRange } from '@/lib/store/selectors/check-ins';
 import { selectReportCounts } from '@/lib/store/selectors/reports';
 

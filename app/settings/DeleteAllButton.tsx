@@ -6,8 +6,8 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { selectUsablePairing } from '@/lib/store/selectors/sync';
-import { deleteAllData } from '@/lib/store/storage-thunks';
 import { deleteCloudCopy } from '@/lib/store/sync/pairing';
+import { deleteAllData } from '@/lib/store/thunks/storage';
 
 import { useAppNavigation } from '../navigation/routes';
 

@@ -26,7 +26,7 @@ import {
 } from '@/lib/forms/symptom-form';
 import { playSaveHaptic } from '@/lib/haptics';
 import { getLastLivingDate } from '@/lib/rules/age';
-import { isUrgentSign } from '@/lib/rules/health-alerts';
+import { isUrgentSign } from '@/lib/rules/alerts/health-alerts';
 import { selectSymptoms } from '@/lib/store/selectors/health';
 import { deleteSymptom, saveSymptoms } from '@/lib/store/thunks/health';
 

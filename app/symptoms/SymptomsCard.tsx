@@ -12,7 +12,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { formatRelativeDate } from '@/lib/i18n/date-text';
 import { formatSymptom } from '@/lib/i18n/health-text';
 import { joinDetails } from '@/lib/i18n/join-details';
-import { isUrgentSign } from '@/lib/rules/health-alerts';
+import { isUrgentSign } from '@/lib/rules/alerts/health-alerts';
 import { selectSymptoms } from '@/lib/store/selectors/health';
 
 import { useCurrentPet } from '../navigation/CurrentPetContext';

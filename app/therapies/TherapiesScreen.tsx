@@ -14,7 +14,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import type { Therapy } from '@/data/therapy';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { isTherapyActive } from '@/lib/rules/regimens';
+import { isTherapyActive } from '@/lib/rules/therapies/regimens';
 import { selectEffectiveTherapies } from '@/lib/store/selectors/therapies';
 
 import { ActiveTherapyRow, EndedTherapyRow } from './TherapyRows';

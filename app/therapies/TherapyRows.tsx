@@ -19,9 +19,9 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useCompactLayout, useStackedLayout } from '@/hooks/useCompactLayout';
 import { formatLastGiven } from '@/lib/i18n/dose-text';
 import { formatAdherence, formatRegimen, formatTherapyPeriod } from '@/lib/i18n/therapy-text';
-import { getTrailingRange } from '@/lib/rules/calendar-date';
-import { getRegimenAt, isAvailableAsNeeded } from '@/lib/rules/regimens';
-import type { ZonedTime } from '@/lib/rules/wall-clock';
+import { getRegimenAt, isAvailableAsNeeded } from '@/lib/rules/therapies/regimens';
+import { getTrailingRange } from '@/lib/rules/time/calendar-date';
+import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 import { selectDoseSummary, selectLastGivenAt } from '@/lib/store/selectors/doses';
 
 import { getAdherenceTone } from './adherence-tone';

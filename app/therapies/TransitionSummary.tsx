@@ -4,8 +4,8 @@ import { FactRow } from '@/components/FactRow';
 import { Column } from '@/components/Stack';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { formatDuration, formatRelativeDateTime } from '@/lib/i18n/date-text';
-import type { DoseTransition } from '@/lib/rules/first-dose';
-import type { ZonedTime } from '@/lib/rules/wall-clock';
+import type { DoseTransition } from '@/lib/rules/therapies/first-dose';
+import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 
 type Props = { transition: DoseTransition; time: ZonedTime };
 

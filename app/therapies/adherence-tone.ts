@@ -1,5 +1,5 @@
 import type { Tone } from '@/constants/palette';
-import { type DoseSummary, isAdherent } from '@/lib/rules/adherence';
+import { type DoseSummary, isAdherent } from '@/lib/rules/doses/adherence';
 
 export function getAdherenceTone(summary: DoseSummary): Tone {
   if (summary.expectedCount === 0) return 'neutral';

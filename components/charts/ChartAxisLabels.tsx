@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { FIXED_LAYOUT_FONT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
-import { addDays, countDaysBetween } from '@/lib/rules/calendar-date';
-import type { ValueAxis } from '@/lib/rules/chart-axis';
+import type { ValueAxis } from '@/lib/rules/insights/chart-axis';
+import { addDays, countDaysBetween } from '@/lib/rules/time/calendar-date';
 
 import { AppText } from '../AppText';
 import { type ChartGeometry, PLOT_HEIGHT } from './chart-geometry';

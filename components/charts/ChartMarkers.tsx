@@ -6,7 +6,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useStackedLayout } from '@/hooks/useCompactLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { formatTherapyMarker } from '@/lib/i18n/insight-text';
-import type { TherapyMarker } from '@/lib/rules/therapy-markers';
+import type { TherapyMarker } from '@/lib/rules/insights/therapy-markers';
 
 import { AppText } from '../AppText';
 import { Column, Row } from '../Stack';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Theme } from '@/constants/palette';
 import { FIXED_LAYOUT_FONT_SCALE } from '@/constants/typography';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
-import type { ChartPoint } from '@/lib/rules/chart-axis';
+import type { ChartPoint } from '@/lib/rules/insights/chart-axis';
 
 import { AppText } from '../AppText';
 import { type ChartGeometry, PLOT_HEIGHT } from './chart-geometry';

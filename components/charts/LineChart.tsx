@@ -11,9 +11,9 @@ import { formatRelativeDate } from '@/lib/i18n/date-text';
 import { formatTherapyMarker } from '@/lib/i18n/insight-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import type { Localization } from '@/lib/i18n/localization';
-import type { ChartPoint, ValueAxis } from '@/lib/rules/chart-axis';
-import type { ProjectedPoint } from '@/lib/rules/projection';
-import type { TherapyMarker } from '@/lib/rules/therapy-markers';
+import type { ChartPoint, ValueAxis } from '@/lib/rules/insights/chart-axis';
+import type { ProjectedPoint } from '@/lib/rules/insights/projection';
+import type { TherapyMarker } from '@/lib/rules/insights/therapy-markers';
 
 import { createChartGeometry, PLOT_HEIGHT } from './chart-geometry';
 import { ChartAxisLabels, getYAxisWidth, X_AXIS_HEIGHT } from './ChartAxisLabels';

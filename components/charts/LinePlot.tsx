@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { CartesianChart, Line, Scatter } from 'victory-native';
 
 import { useTheme } from '@/hooks/useTheme';
-import { getEpochDay } from '@/lib/rules/calendar-date';
-import type { ChartPoint } from '@/lib/rules/chart-axis';
-import type { ProjectedPoint } from '@/lib/rules/projection';
+import type { ChartPoint } from '@/lib/rules/insights/chart-axis';
+import type { ProjectedPoint } from '@/lib/rules/insights/projection';
+import { getEpochDay } from '@/lib/rules/time/calendar-date';
 
 import { type ChartGeometry, HIDDEN_AXIS, PLOT_HEIGHT, PLOT_INSET } from './chart-geometry';
 import { ProjectionPlot } from './ProjectionPlot';

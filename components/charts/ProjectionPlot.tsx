@@ -1,7 +1,7 @@
 import { DashPathEffect, Path } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 
-import type { ProjectedPoint } from '@/lib/rules/projection';
+import type { ProjectedPoint } from '@/lib/rules/insights/projection';
 
 import type { ChartGeometry } from './chart-geometry';
 

@@ -5,8 +5,8 @@ import Svg, { Polyline } from 'react-native-svg';
 
 import { MAX_SCORE } from '@/data/check-in';
 import { useTheme } from '@/hooks/useTheme';
-import { getEpochDay } from '@/lib/rules/calendar-date';
-import type { ChartPoint } from '@/lib/rules/chart-axis';
+import type { ChartPoint } from '@/lib/rules/insights/chart-axis';
+import { getEpochDay } from '@/lib/rules/time/calendar-date';
 
 type Props = {
   /** At least two 0–10 scores, ascending by date. */ points: ChartPoint[];

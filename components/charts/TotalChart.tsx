@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import type { CheckIn } from '@/data/check-in';
 import { formatTotal } from '@/lib/i18n/score-text';
-import { getTotalAxis, listChartPoints } from '@/lib/rules/chart-axis';
+import { getTotalAxis, listChartPoints } from '@/lib/rules/insights/chart-axis';
 
 import { LineChart, type LineChartProps } from './LineChart';
 

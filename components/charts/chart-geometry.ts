@@ -1,6 +1,6 @@
 import type { DateRange } from '@/data/record';
-import { countDaysBetween } from '@/lib/rules/calendar-date';
-import type { ValueAxis } from '@/lib/rules/chart-axis';
+import type { ValueAxis } from '@/lib/rules/insights/chart-axis';
+import { countDaysBetween } from '@/lib/rules/time/calendar-date';
 
 export const PLOT_HEIGHT = 150;
 

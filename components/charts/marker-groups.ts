@@ -1,4 +1,4 @@
-import type { TherapyMarker } from '@/lib/rules/therapy-markers';
+import type { TherapyMarker } from '@/lib/rules/insights/therapy-markers';
 
 export const PIN_SIZE = 18;
 

@@ -1,8 +1,9 @@
-import { MEASURES, type Scores } from '@/data/check-in';
-import { addDays } from '@/lib/rules/calendar-date';
-import { mapMeasures } from '@/lib/rules/scores';
-import type { CheckInInput } from '@/lib/store/thunks/check-ins';
 import range from 'lodash/range';
+
+import { MEASURES, type Scores } from '@/data/check-in';
+import { mapMeasures } from '@/lib/rules/scores';
+import { addDays } from '@/lib/rules/time/calendar-date';
+import type { CheckInInput } from '@/lib/store/thunks/check-ins';
 
 import type { DemoPet } from './demo-pets';
 

@@ -1,13 +1,13 @@
 import { createFakeClock } from '@/dev/fakes/clock';
 import { getToday, getZonedTime } from '@/lib/clock';
-import { addDays } from '@/lib/rules/calendar-date';
+import { addDays } from '@/lib/rules/time/calendar-date';
 import type { Services } from '@/lib/services';
 import { createAppStore } from '@/lib/store/create-app-store';
 import { settingsChanged } from '@/lib/store/settings-slice';
-import { flushStorage, waitForStorageLoad } from '@/lib/store/storage-thunks';
 import { saveCheckIn } from '@/lib/store/thunks/check-ins';
 import { saveSymptom, saveWeight } from '@/lib/store/thunks/health';
 import { addPet } from '@/lib/store/thunks/pets';
+import { flushStorage, waitForStorageLoad } from '@/lib/store/thunks/storage';
 
 import { listDemoCheckIns } from './demo-check-ins';
 import { BISCUIT, CLOVER, MISO } from './demo-pets';

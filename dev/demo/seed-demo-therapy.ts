@@ -1,9 +1,9 @@
 import type { FakeClock } from '@/dev/fakes/clock';
-import { addDays } from '@/lib/rules/calendar-date';
 import { getDoseTimestamp, listScheduledDoses } from '@/lib/rules/dose-schedule';
-import { HOUR_MS, MINUTE_MS } from '@/lib/rules/durations';
-import type { TherapyEdit } from '@/lib/rules/therapy-edit';
-import { resolveDateTime } from '@/lib/rules/wall-clock';
+import type { TherapyEdit } from '@/lib/rules/therapies/therapy-edit';
+import { addDays } from '@/lib/rules/time/calendar-date';
+import { HOUR_MS, MINUTE_MS } from '@/lib/rules/time/durations';
+import { resolveDateTime } from '@/lib/rules/time/wall-clock';
 import type { AppStore } from '@/lib/store/create-app-store';
 import { selectTherapyHistory } from '@/lib/store/selectors/therapies';
 import { logAsNeededDose, logScheduledDose } from '@/lib/store/thunks/doses';

@@ -1,6 +1,6 @@
 import type { ReminderRepeat } from '@/data/reminder';
-import { DAY_MS } from '@/lib/rules/durations';
 import { formatTimestamp } from '@/lib/rules/records';
+import { DAY_MS } from '@/lib/rules/time/durations';
 import type {
   Clock,
   NotificationLabels,

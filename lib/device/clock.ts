@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 
-import { MINUTE_MS } from '@/lib/rules/durations';
+import { MINUTE_MS } from '@/lib/rules/time/durations';
 import type { AppLifecycle, Clock, Unsubscribe } from '@/lib/services';
 
 /** Hermes caches its time zone, so `Date` and `Intl` can be stale after travel. */

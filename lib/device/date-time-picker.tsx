@@ -4,7 +4,7 @@ import NativeDateTimePicker, {
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getLocalDateTime, resolveDateTime, splitDateTime } from '@/lib/rules/wall-clock';
+import { getLocalDateTime, resolveDateTime, splitDateTime } from '@/lib/rules/time/wall-clock';
 import type { Clock, DateTimePicker, InlinePickerProps, PickerRequest } from '@/lib/services';
 
 import { getDeviceLocale } from './locale';

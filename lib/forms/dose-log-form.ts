@@ -4,15 +4,15 @@ import { DOSE_LOG_STATUSES, type DoseLogStatus } from '@/data/dose-log';
 import type { Therapy } from '@/data/therapy';
 import type { Localization } from '@/lib/i18n/localization';
 import { DOSE_FRACTION_DIGITS } from '@/lib/i18n/therapy-text';
-import type { DoseEntry } from '@/lib/rules/dose-entries';
-import { type DoseDetails, getDefaultGivenMs } from '@/lib/rules/dose-log-drafts';
+import type { DoseEntry } from '@/lib/rules/doses/dose-entries';
+import { type DoseDetails, getDefaultGivenMs } from '@/lib/rules/doses/dose-log-drafts';
 import { formatTimestamp } from '@/lib/rules/records';
 import {
   getLocalDateTime,
   resolveDateTime,
   splitDateTime,
   type ZonedTime,
-} from '@/lib/rules/wall-clock';
+} from '@/lib/rules/time/wall-clock';
 
 import { createNoteSchema } from './field-schemas';
 import { createDoseAmountSchema } from './therapy-form';

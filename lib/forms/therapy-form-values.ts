@@ -1,13 +1,13 @@
 import type { FrequencyType, Regimen, TherapyKind } from '@/data/therapy';
 import type { Localization } from '@/lib/i18n/localization';
 import { DOSE_FRACTION_DIGITS, formatDoseUnit } from '@/lib/i18n/therapy-text';
-import { addDays, getCalendarDate } from '@/lib/rules/calendar-date';
-import type { TherapyHistory } from '@/lib/rules/dose-logs';
-import { getEditedRegimen } from '@/lib/rules/edited-regimen';
+import type { TherapyHistory } from '@/lib/rules/doses/dose-logs';
 import { convertToMajorUnits } from '@/lib/rules/money';
-import { getCurrentRegimen } from '@/lib/rules/regimens';
-import type { EditMode } from '@/lib/rules/therapy-edit';
-import { splitDateTime, type ZonedTime } from '@/lib/rules/wall-clock';
+import { getEditedRegimen } from '@/lib/rules/therapies/edited-regimen';
+import { getCurrentRegimen } from '@/lib/rules/therapies/regimens';
+import type { EditMode } from '@/lib/rules/therapies/therapy-edit';
+import { addDays, getCalendarDate } from '@/lib/rules/time/calendar-date';
+import { splitDateTime, type ZonedTime } from '@/lib/rules/time/wall-clock';
 
 export type TherapyFormValues = {
   name: string;

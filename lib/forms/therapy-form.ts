@@ -5,9 +5,9 @@ import { FREQUENCY_TYPES, MAX_FREQUENCY_N, type Schedule, THERAPY_KINDS } from '
 import type { Localization } from '@/lib/i18n/localization';
 import { DOSE_FRACTION_DIGITS, parseDoseUnit } from '@/lib/i18n/therapy-text';
 import { convertToMinorUnits } from '@/lib/rules/money';
-import { isIntervalFrequency } from '@/lib/rules/regimens';
-import type { EditMode, TherapyEdit } from '@/lib/rules/therapy-edit';
-import { splitDateTime } from '@/lib/rules/wall-clock';
+import { isIntervalFrequency } from '@/lib/rules/therapies/regimens';
+import type { EditMode, TherapyEdit } from '@/lib/rules/therapies/therapy-edit';
+import { splitDateTime } from '@/lib/rules/time/wall-clock';
 
 import {
   convertBlankToUndefined,

@@ -3,7 +3,7 @@ import compact from 'lodash/compact';
 
 import type { Alert } from '@/data/alert';
 import type { Pet } from '@/data/pet';
-import { DAYS_PER_WEEK } from '@/lib/rules/durations';
+import { DAYS_PER_WEEK } from '@/lib/rules/time/durations';
 
 import { formatWeight } from './health-text';
 import type { Localization } from './localization';

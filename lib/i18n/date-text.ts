@@ -1,9 +1,9 @@
 import compact from 'lodash/compact';
 import lowerFirst from 'lodash/lowerFirst';
 
-import { countDaysBetween, getCalendarDate, isSameYear } from '@/lib/rules/calendar-date';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/rules/durations';
-import { getLocalDateTime, splitDateTime, type ZonedTime } from '@/lib/rules/wall-clock';
+import { countDaysBetween, getCalendarDate, isSameYear } from '@/lib/rules/time/calendar-date';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/lib/rules/time/durations';
+import { getLocalDateTime, splitDateTime, type ZonedTime } from '@/lib/rules/time/wall-clock';
 
 import type { Localization } from './localization';
 

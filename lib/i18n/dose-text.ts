@@ -1,11 +1,13 @@
 import upperFirst from 'lodash/upperFirst';
 
-import type { DoseEntry } from '@/lib/rules/dose-entries';
-import { isGapShort } from '@/lib/rules/first-dose';
-import type { ZonedTime } from '@/lib/rules/wall-clock';
+import type { DoseEntry } from '@/lib/rules/doses/dose-entries';
+import { isSoonAfterLastDose } from '@/lib/rules/doses/dose-warnings';
+import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 
 import { formatDuration, formatInlineTime } from './date-text';
 import type { Localization } from './localization';
+
+type DoseNotice = { title: string; message: string };
 
 /** "last given: 6:05 AM". */
 export function formatLastGiven(
@@ -42,14 +44,22 @@ export function formatTimeUntil(
   return localization.t('doses.dueIn', { duration: formatDuration(timeMs - nowMs, localization) });
 }
 
-/** True when `entry` is due less than half an interval after the last dose was given. */
-function isDueSoonAfterLastDose(
-  { status, regimen }: DoseEntry,
-  lastGivenAt: string,
-  nowMs: number,
-): boolean {
-  if (status !== 'due' || !regimen) return false;
-  return isGapShort({ previousDoseMs: Date.parse(lastGivenAt), firstDoseMs: nowMs }, regimen);
+/** The warning for a dose that follows a very late one, or undefined for any other dose. */
+export function formatShortGapWarning(
+  entry: DoseEntry,
+  lastGivenAt: string | undefined,
+  time: ZonedTime,
+  localization: Localization,
+): DoseNotice | undefined {
+  if (!lastGivenAt) return undefined;
+  const lastGivenMs = Date.parse(lastGivenAt);
+  if (!isSoonAfterLastDose(entry, lastGivenMs, time.nowMs)) return undefined;
+  return {
+    title: localization.t('transition.shortTitle'),
+    message: localization.t('doseSheet.recentDose', {
+      time: formatInlineTime(lastGivenMs, time, localization),
+    }),
+  };
 }
 
 /** What the owner must know before acting on a dose. */
@@ -58,15 +68,9 @@ export function formatDoseNotice(
   lastGivenAt: string | undefined,
   time: ZonedTime,
   localization: Localization,
-): { title: string; message: string } {
-  if (lastGivenAt && isDueSoonAfterLastDose(entry, lastGivenAt, time.nowMs)) {
-    return {
-      title: localization.t('transition.shortTitle'),
-      message: localization.t('doseSheet.recentDose', {
-        time: formatInlineTime(Date.parse(lastGivenAt), time, localization),
-      }),
-    };
-  }
+): DoseNotice {
+  const warning = formatShortGapWarning(entry, lastGivenAt, time, localization);
+  if (warning) return warning;
   const duration = formatDuration(entry.timeMs - time.nowMs, localization);
   return {
     title: localization.t(`doseSheet.notices.${entry.status}`, { duration }),

@@ -1,9 +1,9 @@
 import memoize from 'lodash/memoize';
 import once from 'lodash/once';
 
-import { addDays } from '@/lib/rules/calendar-date';
 import { convertToMajorUnits } from '@/lib/rules/money';
-import { parseWallTime } from '@/lib/rules/wall-clock';
+import { addDays } from '@/lib/rules/time/calendar-date';
+import { parseWallTime } from '@/lib/rules/time/wall-clock';
 
 const REFERENCE_SUNDAY = '2023-01-01';
 

@@ -1,14 +1,14 @@
 import round from 'lodash/round';
 
 import type { Therapy } from '@/data/therapy';
-import { DAYS_PER_WEEK } from '@/lib/rules/durations';
-import type { MeanChange } from '@/lib/rules/measure-changes';
+import type { MeanChange } from '@/lib/rules/insights/measure-changes';
 import {
   MIN_CORRELATION_DAY_COUNT,
   type TherapyCorrelation,
-} from '@/lib/rules/therapy-correlation';
-import type { TherapyMarker } from '@/lib/rules/therapy-markers';
-import type { Trend } from '@/lib/rules/trend';
+} from '@/lib/rules/insights/therapy-correlation';
+import type { TherapyMarker } from '@/lib/rules/insights/therapy-markers';
+import type { Trend } from '@/lib/rules/insights/trend';
+import { DAYS_PER_WEEK } from '@/lib/rules/time/durations';
 
 import type { Localization } from './localization';
 import { formatRegimen } from './therapy-text';

@@ -8,8 +8,8 @@ import {
   type Therapy,
   TRANSLATED_DOSE_UNITS,
 } from '@/data/therapy';
-import { type DoseSummary, getAdherencePercent } from '@/lib/rules/adherence';
-import { getLocalDateTime, type ZonedTime } from '@/lib/rules/wall-clock';
+import { type DoseSummary, getAdherencePercent } from '@/lib/rules/doses/adherence';
+import { getLocalDateTime, type ZonedTime } from '@/lib/rules/time/wall-clock';
 
 import { formatShortDate } from './date-text';
 import { joinDetails } from './join-details';
@@ -19,6 +19,8 @@ export const DOSE_FRACTION_DIGITS = 6;
 
 /** Shown in place of a figure when there is nothing to count. */
 export const NO_VALUE = '–';
+
+const TABLET_FRACTIONS: Record<number, string | undefined> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
 
 export function formatDoseUnit({ doseAmount, doseUnit }: DoseQuantity, t: TFunction): string {
   const unitKey = TRANSLATED_DOSE_UNITS.find((key) => key === doseUnit);
@@ -33,12 +35,17 @@ export function parseDoseUnit(text: string, t: TFunction): string {
   return unitKey ?? text;
 }
 
-/** "100 mg" or "2 tablets". */
+/** "100 mg", "2 tablets" or "½ tablet". */
 export function formatDoseQuantity(
   quantity: DoseQuantity,
   { t, formatNumber }: Localization,
 ): string {
-  return `${formatNumber(quantity.doseAmount, DOSE_FRACTION_DIGITS)} ${formatDoseUnit(quantity, t)}`;
+  const { doseAmount, doseUnit } = quantity;
+  const unit = formatDoseUnit(quantity, t);
+  const fraction = doseUnit === 'tablet' ? TABLET_FRACTIONS[doseAmount % 1] : undefined;
+  if (!fraction) return `${formatNumber(doseAmount, DOSE_FRACTION_DIGITS)} ${unit}`;
+  if (doseAmount < 1) return `${fraction} ${t('doseUnits.tablet', { count: 1 })}`;
+  return `${Math.floor(doseAmount)}${fraction} ${unit}`;
 }
 
 /** "every 8 hours". */

@@ -4,11 +4,11 @@ import { unparse } from 'papaparse';
 import { type CheckIn, MEASURES } from '@/data/check-in';
 import type { DateRange } from '@/data/record';
 import type { Therapy } from '@/data/therapy';
-import { type DoseEntry, listDoseEntries } from '@/lib/rules/dose-entries';
-import type { TherapyHistory } from '@/lib/rules/dose-logs';
+import { type DoseEntry, listDoseEntries } from '@/lib/rules/doses/dose-entries';
+import type { TherapyHistory } from '@/lib/rules/doses/dose-logs';
 import { convertToMajorUnits } from '@/lib/rules/money';
 import { getScoreBand } from '@/lib/rules/scores';
-import { getLocalDateTime } from '@/lib/rules/wall-clock';
+import { getLocalDateTime } from '@/lib/rules/time/wall-clock';
 
 type CsvContext = { petName: string; disclaimer: string };
 

@@ -9,19 +9,19 @@ import type { Symptom } from '@/data/symptom';
 import { type Regimen, type Therapy, THERAPY_KINDS } from '@/data/therapy';
 import { type EffectRating, SIDE_EFFECT_SEVERITIES, type SideEffect } from '@/data/therapy-effects';
 import type { WeightEntry } from '@/data/weight';
-import { type DoseSummary, summarizeDoses } from '@/lib/rules/adherence';
-import { getSeverityRank, isOpenAlert } from '@/lib/rules/alert-records';
-import { getDayEndMs } from '@/lib/rules/calendar-date';
+import { getSeverityRank, isOpenAlert } from '@/lib/rules/alerts/alert-records';
 import { sliceByDateRange } from '@/lib/rules/dated-records';
-import { listDoseEntries } from '@/lib/rules/dose-entries';
-import type { TherapyHistory } from '@/lib/rules/dose-logs';
-import { getCurrentRegimen, isTherapyActive } from '@/lib/rules/regimens';
+import { type DoseSummary, summarizeDoses } from '@/lib/rules/doses/adherence';
+import { listDoseEntries } from '@/lib/rules/doses/dose-entries';
+import type { TherapyHistory } from '@/lib/rules/doses/dose-logs';
 import {
   calculateTherapyCorrelation,
   listConcurrentTherapies,
   type TherapyCorrelation,
-} from '@/lib/rules/therapy-correlation';
-import type { ZonedTime } from '@/lib/rules/wall-clock';
+} from '@/lib/rules/insights/therapy-correlation';
+import { getCurrentRegimen, isTherapyActive } from '@/lib/rules/therapies/regimens';
+import { getDayEndMs } from '@/lib/rules/time/calendar-date';
+import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 import { calculateWeightChangeKg } from '@/lib/rules/weights';
 
 type TherapyEffects = { ratings: EffectRating[]; sideEffects: SideEffect[] };

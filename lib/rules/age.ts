@@ -2,7 +2,7 @@ import { Temporal } from 'temporal-polyfill';
 
 import type { Pet } from '@/data/pet';
 
-import { countDaysBetween } from './calendar-date';
+import { countDaysBetween } from './time/calendar-date';
 
 type Age = { unit: 'years' | 'months' | 'days'; count: number };
 

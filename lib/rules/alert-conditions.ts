@@ -8,8 +8,7 @@ import {
   listFastestDecliningMeasures,
   listLowestMeasures,
   listMostChangedMeasures,
-} from './alert-measures';
-import { addDays } from './calendar-date';
+} from './alerts/alert-measures';
 import { sliceByDateRange } from './dated-records';
 import { calculateMeanScore, calculateTotalSlope, MAX_POOR_TOTAL } from './scores';
 import {
@@ -21,6 +20,7 @@ import {
   multiplyFractions,
   subtractFractions,
 } from './statistics';
+import { addDays } from './time/calendar-date';
 
 /** Inclusive day offsets from the evaluated date, and the check-ins that a rule needs in them. */
 type DayWindow = { startOffset: number; endOffset: number; minCount: number };

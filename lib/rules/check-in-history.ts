@@ -3,10 +3,10 @@ import meanBy from 'lodash/meanBy';
 import type { CheckIn, ScoreBand } from '@/data/check-in';
 import type { DateRange } from '@/data/record';
 
-import { addDays, getTrailingRange } from './calendar-date';
 import { sliceByDateRange } from './dated-records';
-import { DAYS_PER_WEEK } from './durations';
 import { getScoreBand } from './scores';
+import { addDays, getTrailingRange } from './time/calendar-date';
+import { DAYS_PER_WEEK } from './time/durations';
 
 const MAX_BACKDATE_DAYS = 30;
 export const MIN_INSIGHT_CHECK_IN_COUNT = 7;

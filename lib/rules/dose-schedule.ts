@@ -1,11 +1,11 @@
 import type { DateRange } from '@/data/record';
 import type { Regimen, Therapy } from '@/data/therapy';
 
-import { addDays, getUtcDate } from './calendar-date';
-import { DAY_MS } from './durations';
 import { formatTimestamp } from './records';
-import { getDoseIntervalMs, getRegimenStartMs, isIntervalFrequency } from './regimens';
-import { createWallTimeResolver, parseWallTime } from './wall-clock';
+import { getDoseIntervalMs, getRegimenStartMs, isIntervalFrequency } from './therapies/regimens';
+import { addDays, getUtcDate } from './time/calendar-date';
+import { DAY_MS } from './time/durations';
+import { createWallTimeResolver, parseWallTime } from './time/wall-clock';
 
 export type ScheduledDose = {
   therapyId: string;

@@ -11,11 +11,11 @@ import { calendarDateSchema, RECORD_DATE_RANGE, timeOfDaySchema } from '@/data/r
 import type { FrequencyType, Regimen, Therapy } from '@/data/therapy';
 import type { WeightEntry } from '@/data/weight';
 
-import { isDateInRange } from './calendar-date';
 import { getCheckInId } from './records';
-import { isIntervalFrequency } from './regimens';
 import { calculateTotal } from './scores';
-import { getDayStartMs, splitDateTime } from './wall-clock';
+import { isIntervalFrequency } from './therapies/regimens';
+import { isDateInRange } from './time/calendar-date';
+import { getDayStartMs, splitDateTime } from './time/wall-clock';
 
 /** In UTF-16 code units. No form accepts longer text. */
 const MAX_TEXT_LENGTH = 32_000;

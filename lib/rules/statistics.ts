@@ -1,6 +1,6 @@
 import sum from 'lodash/sum';
 
-import { getEpochDay } from './calendar-date';
+import { getEpochDay } from './time/calendar-date';
 
 /**
  * A ratio of two integers with a positive denominator. Statistics of integer scores are kept in

@@ -8,9 +8,9 @@ import type { Regimen, Therapy } from '@/data/therapy';
 import type { SideEffect } from '@/data/therapy-effects';
 import type { WeightEntry } from '@/data/weight';
 
-import { getCalendarDate, isDateInRange } from './calendar-date';
 import { sliceByDateRange } from './dated-records';
-import { listTherapyMarkers } from './therapy-markers';
+import { listTherapyMarkers } from './insights/therapy-markers';
+import { getCalendarDate, isDateInRange } from './time/calendar-date';
 
 export type TimelineEvent = { date: string } & (
   | { kind: 'note'; text: string; measure?: Measure }

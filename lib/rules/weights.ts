@@ -5,8 +5,8 @@ import round from 'lodash/round';
 import type { DateRange } from '@/data/record';
 import type { WeightEntry, WeightUnit } from '@/data/weight';
 
-import type { ValueAxis } from './chart-axis';
 import { sliceByDateRange } from './dated-records';
+import type { ValueAxis } from './insights/chart-axis';
 
 const KG_PER_UNIT: Record<WeightUnit, number> = { kg: 1, lb: 0.45359237 };
 

@@ -1,5 +1,5 @@
 import type { WeightEntry } from '@/data/weight';
-import { getMonth } from '@/lib/rules/calendar-date';
+import { getMonth } from '@/lib/rules/time/calendar-date';
 
 import type { Row } from './format';
 

@@ -3,8 +3,7 @@ import { z } from 'zod';
 
 import type { Alert } from '@/data/alert';
 import { type BaseRecord, RECORD_DATE_RANGE, tombstoneSchema } from '@/data/record';
-import { getAlertMonth } from '@/lib/rules/alert-records';
-import { getMonth } from '@/lib/rules/calendar-date';
+import { getAlertMonth } from '@/lib/rules/alerts/alert-records';
 import {
   hasSupportedDate,
   isConsistentAlert,
@@ -14,6 +13,7 @@ import {
   isConsistentTherapy,
   isConsistentWeight,
 } from '@/lib/rules/record-invariants';
+import { getMonth } from '@/lib/rules/time/calendar-date';
 
 import type { StateTree } from './format';
 import {

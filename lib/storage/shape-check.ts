@@ -1,5 +1,5 @@
 import difference from 'lodash/difference';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 export type ShapeCheck = (value: unknown) => boolean;
 

@@ -5,9 +5,9 @@ import { getToday, getZonedTime } from '@/lib/clock';
 import { getLocalization, type Localization } from '@/lib/i18n/localization';
 import { getNotificationLabels } from '@/lib/i18n/reminder-text';
 import { createNotificationReconciler } from '@/lib/notification-reconciler';
-import { getCalendarDate, getDayEndMs } from '@/lib/rules/calendar-date';
-import { isAwaitingResponse, planReminders } from '@/lib/rules/reminder-plan';
-import type { ZonedTime } from '@/lib/rules/wall-clock';
+import { isAwaitingResponse, planReminders } from '@/lib/rules/doses/reminder-plan';
+import { getCalendarDate, getDayEndMs } from '@/lib/rules/time/calendar-date';
+import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 import { createSerialTask } from '@/lib/serial-task';
 import type { Services, Unsubscribe } from '@/lib/services';
 

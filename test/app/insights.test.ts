@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import range from 'lodash/range';
 
-import { addDays, listDates } from '@/lib/rules/calendar-date';
+import { addDays, listDates } from '@/lib/rules/time/calendar-date';
 import { selectTherapyCorrelation } from '@/lib/store/selectors/insights';
 import { logScheduledDose } from '@/lib/store/thunks/doses';
 import { renderApp, renderDashboard } from '@/test/support/render-app';

@@ -1,7 +1,7 @@
 import { type CheckIn, MEASURES, type Scores } from '@/data/check-in';
-import { addDays } from '@/lib/rules/calendar-date';
 import { getCheckInId } from '@/lib/rules/records';
 import { calculateTotal } from '@/lib/rules/scores';
+import { addDays } from '@/lib/rules/time/calendar-date';
 
 export const DEFAULT_PET_ID = 'pet-1';
 const DEFAULT_START_DATE = '2027-03-01';

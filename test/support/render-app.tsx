@@ -9,7 +9,7 @@ import type { AppStore } from '@/lib/store/create-app-store';
 import type { RootState } from '@/lib/store/root-reducer';
 import { selectCheckIns } from '@/lib/store/selectors/check-ins';
 import { settingsChanged } from '@/lib/store/settings-slice';
-import { flushStorage } from '@/lib/store/storage-thunks';
+import { flushStorage } from '@/lib/store/thunks/storage';
 
 import { createTestServices, TEST_TIME, type TestServices } from './test-services';
 import { createTestStore, type PetSeed, seedPet } from './test-store';

@@ -5,7 +5,7 @@ import { seedDemoData } from '@/dev/demo/seed-demo-data';
 import { seedDemoTherapy } from '@/dev/demo/seed-demo-therapy';
 import { createReport, type Report } from '@/lib/reports/report';
 import type { RangePreset } from '@/lib/reports/report-range';
-import { addDays } from '@/lib/rules/calendar-date';
+import { addDays } from '@/lib/rules/time/calendar-date';
 import type { AppStore } from '@/lib/store/create-app-store';
 import { selectPets } from '@/lib/store/selectors/pets';
 import { selectPetRecords, selectPresetRange } from '@/lib/store/selectors/reports';

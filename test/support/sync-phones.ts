@@ -2,10 +2,10 @@ import { createMemoryStorage } from '@/dev/fakes/memory-storage';
 import { MEMORY_SYNC_ADDRESS } from '@/dev/fakes/memory-sync-server';
 import { getLocationKey, listLocatedRecords } from '@/lib/storage/located-records';
 import type { AppStore } from '@/lib/store/create-app-store';
-import { flushStorage } from '@/lib/store/storage-thunks';
 import { runSyncCycle } from '@/lib/store/sync/cycle';
 import { enableSync, joinSyncGroup } from '@/lib/store/sync/pairing';
 import { requireCredentials } from '@/lib/store/sync/session';
+import { flushStorage } from '@/lib/store/thunks/storage';
 
 import { createFakeSyncNetwork } from './fakes/sync-network';
 import { createTestServices, type TestServices } from './test-services';

@@ -1,9 +1,9 @@
 import type { PetInput } from '@/data/pet';
 import type { Services } from '@/lib/services';
 import { type AppStore, createAppStore } from '@/lib/store/create-app-store';
-import { waitForStorageLoad } from '@/lib/store/storage-thunks';
 import { saveCheckIn } from '@/lib/store/thunks/check-ins';
 import { addPet } from '@/lib/store/thunks/pets';
+import { waitForStorageLoad } from '@/lib/store/thunks/storage';
 
 import { createCheckIns, createScores } from './check-in-factory';
 import { createTestServices, TEST_TIME } from './test-services';

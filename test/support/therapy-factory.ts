@@ -1,9 +1,9 @@
 import type { DoseLog } from '@/data/dose-log';
 import type { Dosage, Schedule, Therapy } from '@/data/therapy';
-import { createScheduledDraft } from '@/lib/rules/dose-log-drafts';
 import { getDoseTimestamp, type ScheduledDose } from '@/lib/rules/dose-schedule';
-import { createTherapy, type TherapyEdit } from '@/lib/rules/therapy-edit';
-import { getDayStartMs } from '@/lib/rules/wall-clock';
+import { createScheduledDraft } from '@/lib/rules/doses/dose-log-drafts';
+import { createTherapy, type TherapyEdit } from '@/lib/rules/therapies/therapy-edit';
+import { getDayStartMs } from '@/lib/rules/time/wall-clock';
 import type { AppStore } from '@/lib/store/create-app-store';
 import { addTherapy } from '@/lib/store/thunks/therapies';
 

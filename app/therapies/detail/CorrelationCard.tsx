@@ -10,8 +10,8 @@ import {
   formatCorrelationResult,
   formatMean,
 } from '@/lib/i18n/insight-text';
-import { getChangeDirection } from '@/lib/rules/measure-changes';
-import type { TherapyCorrelation } from '@/lib/rules/therapy-correlation';
+import { getChangeDirection } from '@/lib/rules/insights/measure-changes';
+import type { TherapyCorrelation } from '@/lib/rules/insights/therapy-correlation';
 
 import { ConcurrentTherapiesNote } from '../../insights/ConcurrentTherapiesNote';
 import { Finding } from '../../insights/Finding';

@@ -6,9 +6,9 @@ import { SectionCaption } from '@/components/SectionCaption';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { getDoseEntryKey } from '@/lib/rules/dose-entries';
-import { isAvailableAsNeeded } from '@/lib/rules/regimens';
-import type { ZonedTime } from '@/lib/rules/wall-clock';
+import { getDoseEntryKey } from '@/lib/rules/doses/dose-entries';
+import { isAvailableAsNeeded } from '@/lib/rules/therapies/regimens';
+import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 import { selectDoseLogEntries } from '@/lib/store/selectors/doses';
 
 import { type DoseRangeKey, getDoseRange } from './DoseRangeSelector';

@@ -11,7 +11,7 @@ import { useToday } from '@/contexts/TodayContext';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useScrollContentStyle } from '@/hooks/useScrollContentStyle';
-import { getDoseEntryKey } from '@/lib/rules/dose-entries';
+import { getDoseEntryKey } from '@/lib/rules/doses/dose-entries';
 import { selectDoseLogEntries } from '@/lib/store/selectors/doses';
 
 import { DoseRangeSelector, getDoseRange } from './DoseRangeSelector';

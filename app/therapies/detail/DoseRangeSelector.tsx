@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import type { DateRange } from '@/data/record';
-import { addDays, formatEpochDay, getTrailingRange } from '@/lib/rules/calendar-date';
+import { addDays, formatEpochDay, getTrailingRange } from '@/lib/rules/time/calendar-date';
 
 /** A number of days that ends today, or all time. */
 export type DoseRangeKey = 1 | 7 | 30 | 'all';

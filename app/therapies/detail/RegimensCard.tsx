@@ -17,14 +17,14 @@ import { useConfirmation } from '@/hooks/useConfirmation';
 import { formatShortDate } from '@/lib/i18n/date-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { formatDoseCost, formatRegimenSentence, formatTimeZoneNote } from '@/lib/i18n/therapy-text';
-import { listRegimenHistory } from '@/lib/rules/regimen-history';
+import { listRegimenHistory } from '@/lib/rules/therapies/regimen-history';
 import {
   getRegimenPhase,
   getRegimenStartMs,
   isTherapyActive,
   type RegimenPhase,
-} from '@/lib/rules/regimens';
-import type { ZonedTime } from '@/lib/rules/wall-clock';
+} from '@/lib/rules/therapies/regimens';
+import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 import { cancelPlannedStep } from '@/lib/store/thunks/therapies';
 
 import { useCurrentTherapy } from '../../navigation/CurrentTherapyContext';

@@ -5,8 +5,8 @@ import { Column } from '@/components/Stack';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useConfirmation } from '@/hooks/useConfirmation';
-import { isTherapyActive } from '@/lib/rules/regimens';
-import type { ZonedTime } from '@/lib/rules/wall-clock';
+import { isTherapyActive } from '@/lib/rules/therapies/regimens';
+import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 import { deleteTherapy, endTherapy } from '@/lib/store/thunks/therapies';
 
 import { useCurrentTherapy } from '../../navigation/CurrentTherapyContext';

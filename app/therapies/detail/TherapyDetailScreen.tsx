@@ -15,7 +15,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { formatRegimen, formatTherapyPeriod } from '@/lib/i18n/therapy-text';
-import { getCurrentRegimen, isTherapyActive } from '@/lib/rules/regimens';
+import { getCurrentRegimen, isTherapyActive } from '@/lib/rules/therapies/regimens';
 import { selectTherapyCorrelation } from '@/lib/store/selectors/insights';
 
 import { CorrelationCard } from './CorrelationCard';

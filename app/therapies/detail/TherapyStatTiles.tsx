@@ -6,9 +6,9 @@ import type { DateRange } from '@/data/record';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { formatDifference } from '@/lib/i18n/insight-text';
 import { formatAdherence, NO_VALUE } from '@/lib/i18n/therapy-text';
-import { getCurrentRegimen } from '@/lib/rules/regimens';
-import type { TherapyCorrelation } from '@/lib/rules/therapy-correlation';
-import type { ZonedTime } from '@/lib/rules/wall-clock';
+import type { TherapyCorrelation } from '@/lib/rules/insights/therapy-correlation';
+import { getCurrentRegimen } from '@/lib/rules/therapies/regimens';
+import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 import { selectDoseSummary } from '@/lib/store/selectors/doses';
 
 import { getChangeTone } from '../../insights/change-tone';

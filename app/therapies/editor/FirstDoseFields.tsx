@@ -10,8 +10,8 @@ import { useToday } from '@/contexts/TodayContext';
 import type { Therapy } from '@/data/therapy';
 import { useDateTimePicker } from '@/hooks/useDateTimePicker';
 import type { TherapyFormValues } from '@/lib/forms/therapy-form-values';
-import { getRegimenAt } from '@/lib/rules/regimens';
-import { getLocalDateTime, splitDateTime } from '@/lib/rules/wall-clock';
+import { getRegimenAt } from '@/lib/rules/therapies/regimens';
+import { getLocalDateTime, splitDateTime } from '@/lib/rules/time/wall-clock';
 
 type Props = { therapy: Therapy; firstDoseMs: number };
 

@@ -12,9 +12,9 @@ import { FREQUENCY_TYPES, type FrequencyType } from '@/data/therapy';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { TherapyFormValues } from '@/lib/forms/therapy-form-values';
 import { formatTimeZoneNote } from '@/lib/i18n/therapy-text';
-import { hasDoseHistory } from '@/lib/rules/edited-regimen';
-import { getRegimenAt } from '@/lib/rules/regimens';
-import type { EditMode } from '@/lib/rules/therapy-edit';
+import { hasDoseHistory } from '@/lib/rules/therapies/edited-regimen';
+import { getRegimenAt } from '@/lib/rules/therapies/regimens';
+import type { EditMode } from '@/lib/rules/therapies/therapy-edit';
 
 import { CurrentTherapyContext } from '../../navigation/CurrentTherapyContext';
 

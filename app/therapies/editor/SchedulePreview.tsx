@@ -21,11 +21,11 @@ import {
   formatTherapyPeriod,
 } from '@/lib/i18n/therapy-text';
 import { listNextDoses } from '@/lib/rules/dose-schedule';
-import { hasDoseHistory } from '@/lib/rules/edited-regimen';
-import { isGapShort } from '@/lib/rules/first-dose';
-import { isIntervalFrequency } from '@/lib/rules/regimens';
-import { getEarliestChangeMs } from '@/lib/rules/schedule-change';
-import { getDayStartMs } from '@/lib/rules/wall-clock';
+import { hasDoseHistory } from '@/lib/rules/therapies/edited-regimen';
+import { isGapShort } from '@/lib/rules/therapies/first-dose';
+import { isIntervalFrequency } from '@/lib/rules/therapies/regimens';
+import { getEarliestChangeMs } from '@/lib/rules/therapies/schedule-change';
+import { getDayStartMs } from '@/lib/rules/time/wall-clock';
 
 import { CurrentTherapyContext } from '../../navigation/CurrentTherapyContext';
 import { TransitionSummary } from '../TransitionSummary';

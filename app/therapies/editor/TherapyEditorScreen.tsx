@@ -13,7 +13,7 @@ import { THERAPY_KIND_ICONS } from '@/constants/icons';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { THERAPY_KINDS } from '@/data/therapy';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { isTherapyActive } from '@/lib/rules/regimens';
+import { isTherapyActive } from '@/lib/rules/therapies/regimens';
 
 import { CorrectionField } from './CorrectionField';
 import { CostFields } from './CostFields';

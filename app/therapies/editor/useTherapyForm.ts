@@ -16,16 +16,16 @@ import {
   type TherapyFormValues,
 } from '@/lib/forms/therapy-form-values';
 import { playSaveHaptic } from '@/lib/haptics';
-import { isGapShort } from '@/lib/rules/first-dose';
-import { findNextStepDate } from '@/lib/rules/regimen-history';
-import { hasCost } from '@/lib/rules/regimens';
+import { isGapShort } from '@/lib/rules/therapies/first-dose';
+import { findNextStepDate } from '@/lib/rules/therapies/regimen-history';
+import { hasCost } from '@/lib/rules/therapies/regimens';
 import {
   applyTherapyEdit,
   createTherapy,
   type EditMode,
   type EditResult,
   type TherapyEdit,
-} from '@/lib/rules/therapy-edit';
+} from '@/lib/rules/therapies/therapy-edit';
 import { addTherapy, editTherapy } from '@/lib/store/thunks/therapies';
 
 import { useCurrentPet } from '../../navigation/CurrentPetContext';

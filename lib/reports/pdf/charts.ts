@@ -3,9 +3,9 @@ import meanBy from 'lodash/meanBy';
 import uniq from 'lodash/uniq';
 
 import type { DateRange } from '@/data/record';
-import { addDays, countDaysBetween, getEpochDay } from '@/lib/rules/calendar-date';
-import { type ChartPoint, MEASURE_AXIS, type ValueAxis } from '@/lib/rules/chart-axis';
-import { DAYS_PER_WEEK } from '@/lib/rules/durations';
+import { type ChartPoint, MEASURE_AXIS, type ValueAxis } from '@/lib/rules/insights/chart-axis';
+import { addDays, countDaysBetween, getEpochDay } from '@/lib/rules/time/calendar-date';
+import { DAYS_PER_WEEK } from '@/lib/rules/time/durations';
 
 import type { PdfContext } from './context';
 import { type ChartMarker, MARKER_LABELS_HEIGHT, renderMarkers } from './markers';

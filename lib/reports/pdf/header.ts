@@ -3,8 +3,8 @@ import groupBy from 'lodash/groupBy';
 import { formatSymptom, formatWeight, formatWeightChange } from '@/lib/i18n/health-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { formatPetAge } from '@/lib/i18n/pet-text';
-import { countDaysBetween } from '@/lib/rules/calendar-date';
-import { isUrgentSign } from '@/lib/rules/health-alerts';
+import { isUrgentSign } from '@/lib/rules/alerts/health-alerts';
+import { countDaysBetween } from '@/lib/rules/time/calendar-date';
 
 import { formatReportRange } from '../report-range';
 import { renderAvatar } from './avatar';

@@ -1,7 +1,7 @@
 import type { Symptom } from '@/data/symptom';
 import type { WeightEntry } from '@/data/weight';
 import { formatSymptom, formatWeight } from '@/lib/i18n/health-text';
-import { isUrgentSign } from '@/lib/rules/health-alerts';
+import { isUrgentSign } from '@/lib/rules/alerts/health-alerts';
 
 import type { PdfContext } from './context';
 import { type Content, markup } from './markup';

@@ -1,7 +1,7 @@
 import { formatShortDate } from '@/lib/i18n/date-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import type { Localization } from '@/lib/i18n/localization';
-import { isSameYear } from '@/lib/rules/calendar-date';
+import { isSameYear } from '@/lib/rules/time/calendar-date';
 import type { FontUrls, PageFormat } from '@/lib/services';
 
 import type { Report } from '../report';

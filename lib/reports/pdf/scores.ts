@@ -4,10 +4,10 @@ import { type CheckIn, type Measure, MEASURES } from '@/data/check-in';
 import { formatDifference, formatMean } from '@/lib/i18n/insight-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { formatDoseQuantity } from '@/lib/i18n/therapy-text';
-import { getTotalAxis, listChartPoints, MEASURE_AXIS } from '@/lib/rules/chart-axis';
-import { calculateMeasureChanges, type MeasureChanges } from '@/lib/rules/measure-changes';
+import { getTotalAxis, listChartPoints, MEASURE_AXIS } from '@/lib/rules/insights/chart-axis';
+import { calculateMeasureChanges, type MeasureChanges } from '@/lib/rules/insights/measure-changes';
+import { listTherapyMarkers } from '@/lib/rules/insights/therapy-markers';
 import { getScoreBand } from '@/lib/rules/scores';
-import { listTherapyMarkers } from '@/lib/rules/therapy-markers';
 
 import { renderChart, renderSparkline, showsWeeklyMeans } from './charts';
 import type { PdfContext } from './context';

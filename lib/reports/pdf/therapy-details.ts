@@ -11,8 +11,8 @@ import {
 } from '@/lib/i18n/insight-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { formatAdherence, formatRegimen } from '@/lib/i18n/therapy-text';
-import { getCalendarDate } from '@/lib/rules/calendar-date';
-import { listTherapyMarkers } from '@/lib/rules/therapy-markers';
+import { listTherapyMarkers } from '@/lib/rules/insights/therapy-markers';
+import { getCalendarDate } from '@/lib/rules/time/calendar-date';
 
 import type { TherapyReport } from '../report';
 import type { PdfContext } from './context';

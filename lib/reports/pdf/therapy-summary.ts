@@ -7,7 +7,7 @@ import {
   formatRegimen,
   NO_VALUE,
 } from '@/lib/i18n/therapy-text';
-import { listTherapyMarkers } from '@/lib/rules/therapy-markers';
+import { listTherapyMarkers } from '@/lib/rules/insights/therapy-markers';
 
 import type { TherapyReport } from '../report';
 import type { PdfContext } from './context';

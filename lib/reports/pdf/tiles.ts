@@ -4,11 +4,11 @@ import { MAX_TOTAL, SCORE_BANDS, type ScoreBand } from '@/data/check-in';
 import { formatMean } from '@/lib/i18n/insight-text';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { NO_VALUE } from '@/lib/i18n/therapy-text';
-import { countDaysBetween } from '@/lib/rules/calendar-date';
 import { countDaysByBand } from '@/lib/rules/check-in-history';
-import { DAYS_PER_WEEK } from '@/lib/rules/durations';
+import { calculateTrend } from '@/lib/rules/insights/trend';
 import { getScoreBand } from '@/lib/rules/scores';
-import { calculateTrend } from '@/lib/rules/trend';
+import { countDaysBetween } from '@/lib/rules/time/calendar-date';
+import { DAYS_PER_WEEK } from '@/lib/rules/time/durations';
 
 import type { PdfContext } from './context';
 import { markup, type Markup } from './markup';

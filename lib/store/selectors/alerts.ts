@@ -3,7 +3,7 @@ import orderBy from 'lodash/orderBy';
 
 import type { Alert } from '@/data/alert';
 import type { MonthlyPartitions } from '@/data/record';
-import { getSeverityRank, isOpenAlert } from '@/lib/rules/alert-records';
+import { getSeverityRank, isOpenAlert } from '@/lib/rules/alerts/alert-records';
 
 import type { RootState } from '../root-reducer';
 import { createPartitionReader } from './partitions';

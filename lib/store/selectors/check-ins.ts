@@ -2,15 +2,15 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { CheckIn } from '@/data/check-in';
 import type { DateRange } from '@/data/record';
-import { getMonth, getTrailingRange } from '@/lib/rules/calendar-date';
 import {
   calculateWeeklyChange,
   countDaysByBand,
   findQuickCheckInBaseline,
 } from '@/lib/rules/check-in-history';
 import { sliceByDateRange } from '@/lib/rules/dated-records';
+import { calculateTrend, type TrendDirection } from '@/lib/rules/insights/trend';
 import { findLiveRecord, getCheckInId } from '@/lib/rules/records';
-import { calculateTrend, type TrendDirection } from '@/lib/rules/trend';
+import { getMonth, getTrailingRange } from '@/lib/rules/time/calendar-date';
 
 import type { RootState } from '../root-reducer';
 import { createPartitionReader, sortByDate } from './partitions';

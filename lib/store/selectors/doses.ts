@@ -5,14 +5,18 @@ import sortBy from 'lodash/sortBy';
 import type { DoseLog } from '@/data/dose-log';
 import { type DateRange, type MonthlyPartitions, RECORD_DATE_RANGE } from '@/data/record';
 import type { Therapy } from '@/data/therapy';
-import { summarizeDoses } from '@/lib/rules/adherence';
-import { getMonth } from '@/lib/rules/calendar-date';
-import { type DoseEntry, listDoseEntries } from '@/lib/rules/dose-entries';
-import { findLastGivenAt } from '@/lib/rules/dose-logs';
 import { getCoveringRange, listNextDoses } from '@/lib/rules/dose-schedule';
-import { isScheduledInOtherZone, moveToTimeZone } from '@/lib/rules/time-zone-change';
-import { getBackfillSpan, listBackfillDoses, listTodayEntries } from '@/lib/rules/today-doses';
-import type { ZonedTime } from '@/lib/rules/wall-clock';
+import { summarizeDoses } from '@/lib/rules/doses/adherence';
+import { type DoseEntry, listDoseEntries } from '@/lib/rules/doses/dose-entries';
+import { findLastGivenAt } from '@/lib/rules/doses/dose-logs';
+import {
+  getBackfillSpan,
+  listBackfillDoses,
+  listTodayEntries,
+} from '@/lib/rules/doses/today-doses';
+import { isScheduledInOtherZone, moveToTimeZone } from '@/lib/rules/therapies/time-zone-change';
+import { getMonth } from '@/lib/rules/time/calendar-date';
+import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 
 import type { RootState } from '../root-reducer';
 import { selectLivingPets } from './pets';

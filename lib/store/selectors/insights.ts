@@ -2,16 +2,16 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { DateRange } from '@/data/record';
 import type { Therapy } from '@/data/therapy';
-import type { TherapyHistory } from '@/lib/rules/dose-logs';
-import { calculateMeasureChanges } from '@/lib/rules/measure-changes';
-import { calculateProjection } from '@/lib/rules/projection';
+import type { TherapyHistory } from '@/lib/rules/doses/dose-logs';
+import { calculateMeasureChanges } from '@/lib/rules/insights/measure-changes';
+import { calculateProjection } from '@/lib/rules/insights/projection';
 import {
   calculateTherapyCorrelation,
   getCorrelationChangeMs,
   listConcurrentTherapies,
-} from '@/lib/rules/therapy-correlation';
-import { listTherapyMarkers } from '@/lib/rules/therapy-markers';
-import { calculateWeekdayPattern } from '@/lib/rules/weekday-pattern';
+} from '@/lib/rules/insights/therapy-correlation';
+import { listTherapyMarkers } from '@/lib/rules/insights/therapy-markers';
+import { calculateWeekdayPattern } from '@/lib/rules/insights/weekday-pattern';
 
 import type { RootState } from '../root-reducer';
 import { selectCheckIns, selectCheckInsInRange } from './check-ins';

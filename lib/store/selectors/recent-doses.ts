@@ -4,9 +4,9 @@ import pick from 'lodash/pick';
 
 import type { DoseLog } from '@/data/dose-log';
 import type { DateRange, MonthlyPartitions } from '@/data/record';
-import { getMonth, getUtcDate } from '@/lib/rules/calendar-date';
-import type { TherapyHistory } from '@/lib/rules/dose-logs';
+import type { TherapyHistory } from '@/lib/rules/doses/dose-logs';
 import { listLiveRecords } from '@/lib/rules/records';
+import { getMonth, getUtcDate } from '@/lib/rules/time/calendar-date';
 
 import type { RootState } from '../root-reducer';
 import { listDoseLogs, selectEffectiveTherapies } from './therapies';

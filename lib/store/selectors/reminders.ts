@@ -1,6 +1,6 @@
-import { getCalendarDate } from '@/lib/rules/calendar-date';
-import type { ReminderPlanInput } from '@/lib/rules/reminder-plan';
-import type { ZonedTime } from '@/lib/rules/wall-clock';
+import type { ReminderPlanInput } from '@/lib/rules/doses/reminder-plan';
+import { getCalendarDate } from '@/lib/rules/time/calendar-date';
+import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 
 import type { RootState } from '../root-reducer';
 import { selectCheckIn } from './check-ins';

@@ -6,7 +6,7 @@ import type { DateRange } from '@/data/record';
 import { isAlertInRange, isTherapyInRange, type PetRecords } from '@/lib/reports/report';
 import type { RangePreset } from '@/lib/reports/report-range';
 import { getLastLivingDate } from '@/lib/rules/age';
-import { getTrailingRange } from '@/lib/rules/calendar-date';
+import { getTrailingRange } from '@/lib/rules/time/calendar-date';
 
 import type { RootState } from '../root-reducer';
 import { selectAlerts } from './alerts';

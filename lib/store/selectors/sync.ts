@@ -1,5 +1,5 @@
 import type { Pairing } from '@/data/sync';
-import { MINUTE_MS } from '@/lib/rules/durations';
+import { MINUTE_MS } from '@/lib/rules/time/durations';
 
 import type { RootState } from '../root-reducer';
 import type { SyncFailure } from '../sync/slices';

@@ -5,9 +5,9 @@ import type { DoseLog } from '@/data/dose-log';
 import type { MonthlyPartitions } from '@/data/record';
 import type { Therapy } from '@/data/therapy';
 import type { EffectRating, SideEffect } from '@/data/therapy-effects';
-import type { TherapyHistory } from '@/lib/rules/dose-logs';
+import type { TherapyHistory } from '@/lib/rules/doses/dose-logs';
 import { findLiveRecord, listLiveRecords } from '@/lib/rules/records';
-import { limitToLifetime } from '@/lib/rules/therapy-lifecycle';
+import { limitToLifetime } from '@/lib/rules/therapies/therapy-lifecycle';
 
 import type { RootState } from '../root-reducer';
 import { createPartitionReader, sortByDate } from './partitions';

@@ -1,6 +1,6 @@
 import { formatTimestamp } from '@/lib/rules/records';
 
-import { commitState } from '../storage-thunks';
+import { commitState } from '../thunks/storage';
 import type { AppThunk } from '../types';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';

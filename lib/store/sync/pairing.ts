@@ -3,7 +3,7 @@ import { type Credentials, deleteCredentials, saveCredentials } from '@/lib/sync
 import { createDeviceToken } from '@/lib/sync/encryption';
 import { createGroupSecret, formatPairingCode } from '@/lib/sync/pairing-code';
 
-import { flushStorage } from '../storage-thunks';
+import { flushStorage } from '../thunks/storage';
 import type { AppThunk } from '../types';
 import { resetSyncProgress } from './reset-progress';
 import { createGroupClient, getSyncFailure, requireCredentials } from './session';

@@ -8,7 +8,6 @@ import { isNewerVersion } from '@/lib/sync/protocol';
 import { type DecodedRecord, decodeRecord, encodeRecord } from '@/lib/sync/record-codec';
 
 import { recordsWritten } from '../actions';
-import { commitState } from '../storage-thunks';
 import { listRevivedTherapies } from './revived-therapies';
 import { readLocalPhotos, type SyncSession } from './session';
 import {
@@ -20,6 +19,7 @@ import {
 } from './slices';
 import { reconcileAllAlerts } from '../thunks/alerts';
 import { applyLocatedRecords } from '../thunks/located-records';
+import { commitState } from '../thunks/storage';
 
 /** `id` is the hashed id. */
 type PulledRecord = DecodedRecord & { id: string };

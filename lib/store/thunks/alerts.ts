@@ -3,11 +3,11 @@ import maxBy from 'lodash/maxBy';
 import type { Alert } from '@/data/alert';
 import { RECORD_DATE_RANGE } from '@/data/record';
 import { getToday } from '@/lib/clock';
-import { reconcileAlerts } from '@/lib/rules/alert-lifecycle';
-import { markAlertAcknowledged, markAlertResolved } from '@/lib/rules/alert-owner-actions';
-import { type AlertChange, getAlertMonth } from '@/lib/rules/alert-records';
+import { reconcileAlerts } from '@/lib/rules/alerts/alert-lifecycle';
+import { markAlertAcknowledged, markAlertResolved } from '@/lib/rules/alerts/alert-owner-actions';
+import { type AlertChange, getAlertMonth } from '@/lib/rules/alerts/alert-records';
+import { reconcileHealthAlerts } from '@/lib/rules/alerts/health-alerts';
 import { getCreatableRange } from '@/lib/rules/check-in-history';
-import { reconcileHealthAlerts } from '@/lib/rules/health-alerts';
 
 import { recordsWritten } from '../actions';
 import { selectCheckIns, selectCheckInsInRange } from '../selectors/check-ins';

@@ -1,11 +1,15 @@
 import { getToday } from '@/lib/clock';
-import { type Backup, type BackupWriteResult, serializeBackup } from '@/lib/storage/backup-file';
-import { listRestoreWrites } from '@/lib/storage/backup-merge';
-import { type BackupSummary, summarizeBackup } from '@/lib/storage/backup-summary';
+import {
+  type Backup,
+  type BackupWriteResult,
+  serializeBackup,
+} from '@/lib/storage/backup/backup-file';
+import { listRestoreWrites } from '@/lib/storage/backup/backup-merge';
+import { type BackupSummary, summarizeBackup } from '@/lib/storage/backup/backup-summary';
 import { readPetPhotos, writeMissingPhotos } from '@/lib/storage/pet-photos';
 
 import { settingsChanged } from '../settings-slice';
-import { commitState } from '../storage-thunks';
+import { commitState } from './storage';
 import type { AppThunk } from '../types';
 import { applyLocatedRecords } from './located-records';
 

@@ -1,8 +1,8 @@
 import { type CheckIn, checkInSchema, type Scores } from '@/data/check-in';
 import type { Tombstone } from '@/data/record';
-import { getMonth } from '@/lib/rules/calendar-date';
 import { createTombstone, getCheckInId, getNextUpdatedAt } from '@/lib/rules/records';
 import { calculateTotal } from '@/lib/rules/scores';
+import { getMonth } from '@/lib/rules/time/calendar-date';
 
 import { recordsWritten } from '../actions';
 import { selectCheckIn } from '../selectors/check-ins';

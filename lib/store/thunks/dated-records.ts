@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 
 import type { BaseRecord, PartitionedTable } from '@/data/record';
-import { getMonth } from '@/lib/rules/calendar-date';
 import { createTombstone, findLiveRecord, getNextUpdatedAt } from '@/lib/rules/records';
+import { getMonth } from '@/lib/rules/time/calendar-date';
 
 import { type PartitionWrite, recordsWritten } from '../actions';
 import type { RootState } from '../root-reducer';

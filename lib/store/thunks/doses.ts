@@ -1,15 +1,15 @@
 import { type DoseLog, doseLogSchema } from '@/data/dose-log';
 import { getZonedTime } from '@/lib/clock';
-import { getMonth } from '@/lib/rules/calendar-date';
+import { findDoseAt } from '@/lib/rules/dose-schedule';
 import {
   applyDoseDetails,
   createAsNeededDraft,
   createScheduledDraft,
   type DoseDetails,
   getDefaultGivenMs,
-} from '@/lib/rules/dose-log-drafts';
-import { findDoseAt } from '@/lib/rules/dose-schedule';
+} from '@/lib/rules/doses/dose-log-drafts';
 import { listLiveRecords } from '@/lib/rules/records';
+import { getMonth } from '@/lib/rules/time/calendar-date';
 
 import { selectEffectiveTherapy } from '../selectors/therapies';
 import type { AppThunk } from '../types';

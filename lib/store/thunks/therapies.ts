@@ -1,15 +1,19 @@
 import type { DoseLog } from '@/data/dose-log';
 import { type Therapy, therapySchema } from '@/data/therapy';
 import { getZonedTime } from '@/lib/clock';
-import { getMonth } from '@/lib/rules/calendar-date';
-import { createScheduledDraft } from '@/lib/rules/dose-log-drafts';
-import type { TherapyHistory } from '@/lib/rules/dose-logs';
+import { createScheduledDraft } from '@/lib/rules/doses/dose-log-drafts';
+import type { TherapyHistory } from '@/lib/rules/doses/dose-logs';
+import { listBackfillDoses } from '@/lib/rules/doses/today-doses';
 import { createTombstone, formatTimestamp, getNextUpdatedAt } from '@/lib/rules/records';
-import { applyTherapyEdit, createTherapy, type TherapyEdit } from '@/lib/rules/therapy-edit';
-import { removePlannedStep, stopTherapy } from '@/lib/rules/therapy-lifecycle';
-import { moveToTimeZone } from '@/lib/rules/time-zone-change';
-import { listBackfillDoses } from '@/lib/rules/today-doses';
-import type { ZonedTime } from '@/lib/rules/wall-clock';
+import {
+  applyTherapyEdit,
+  createTherapy,
+  type TherapyEdit,
+} from '@/lib/rules/therapies/therapy-edit';
+import { removePlannedStep, stopTherapy } from '@/lib/rules/therapies/therapy-lifecycle';
+import { moveToTimeZone } from '@/lib/rules/therapies/time-zone-change';
+import { getMonth } from '@/lib/rules/time/calendar-date';
+import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 
 import { recordsWritten } from '../actions';
 import { selectTimeZoneMoves } from '../selectors/doses';

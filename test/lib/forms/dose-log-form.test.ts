@@ -1,9 +1,9 @@
 import { createDoseLogFormSchema, getDoseLogFormValues } from '@/lib/forms/dose-log-form';
 import { getLocalization } from '@/lib/i18n/localization';
-import { applyDoseDetails } from '@/lib/rules/dose-log-drafts';
+import { applyDoseDetails } from '@/lib/rules/doses/dose-log-drafts';
 import { TEST_LOCALE } from '@/test/support/test-services';
 
-import { TherapyHarness } from '../rules/therapy-harness';
+import { TherapyHarness } from '../rules/therapies/therapy-harness';
 
 const ENGLISH = getLocalization('en', TEST_LOCALE);
 

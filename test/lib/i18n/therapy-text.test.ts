@@ -2,12 +2,13 @@ import { getLocalization } from '@/lib/i18n/localization';
 import {
   formatAdherence,
   formatDoseCost,
+  formatDoseQuantity,
   formatRegimenSentence,
   formatTherapyPeriod,
   formatTimeZoneNote,
   parseDoseUnit,
 } from '@/lib/i18n/therapy-text';
-import { summarizeDoses } from '@/lib/rules/adherence';
+import { summarizeDoses } from '@/lib/rules/doses/adherence';
 import { TEST_LOCALE, TEST_TIME } from '@/test/support/test-services';
 import { createTestTherapy } from '@/test/support/therapy-factory';
 
@@ -24,6 +25,21 @@ test.each([
   [{ frequencyType: 'as_needed', doseUnit: 'drop' }, '5 drops as needed'],
 ])('%j reads "%s"', (seed, expected) => {
   expect(formatRegimenSentence(createRegimen(seed), ENGLISH)).toBe(expected);
+});
+
+test.each([
+  ['en', 0.5, 'tablet', '½ tablet'],
+  ['en', 1.5, 'tablet', '1½ tablets'],
+  ['en', 0.125, 'tablet', '0.125 tablets'],
+  ['en', 0.5, 'ml', '0.5 ml'],
+  ['de', 0.25, 'tablet', '¼ Tablette'],
+  ['es', 0.5, 'tablet', '½ comprimido'],
+  ['it', 0.5, 'tablet', '½ compressa'],
+  ['fr', 1.5, 'tablet', '1½ comprimé'],
+])('in %s, %d of the unit %s reads "%s"', (language, doseAmount, doseUnit, expected) => {
+  const localization = getLocalization(language, TEST_LOCALE);
+
+  expect(formatDoseQuantity({ doseAmount, doseUnit }, localization)).toBe(expected);
 });
 
 test.each([

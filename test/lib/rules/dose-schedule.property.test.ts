@@ -1,11 +1,11 @@
 import * as fc from 'fast-check';
 import { Temporal } from 'temporal-polyfill';
 
-import { addDays } from '@/lib/rules/calendar-date';
 import { listScheduledDoses } from '@/lib/rules/dose-schedule';
+import { addDays } from '@/lib/rules/time/calendar-date';
 import { createTestTherapy } from '@/test/support/therapy-factory';
 
-import { TIME_ZONES } from './therapy-harness';
+import { TIME_ZONES } from './therapies/therapy-harness';
 
 const PROPERTY_OPTIONS = { seed: 20270328, numRuns: 60 };
 const DAY_COUNT = 6;

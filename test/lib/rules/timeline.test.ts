@@ -1,4 +1,8 @@
-import { limitToLifetime, resumeTherapy, stopTherapy } from '@/lib/rules/therapy-lifecycle';
+import {
+  limitToLifetime,
+  resumeTherapy,
+  stopTherapy,
+} from '@/lib/rules/therapies/therapy-lifecycle';
 import { listTimelineEvents } from '@/lib/rules/timeline';
 import { TEST_TIME_ZONE } from '@/test/support/test-services';
 import { createTestTherapy } from '@/test/support/therapy-factory';

@@ -1,6 +1,6 @@
 import { SIGNS_BY_SPECIES } from '@/data/symptom';
 
-import { HealthHarness } from './health-harness';
+import { HealthHarness } from './alerts/health-harness';
 
 const GENERAL_SIGNS = [
   'labored_breathing',

@@ -1,6 +1,6 @@
 import omit from 'lodash/omit';
 
-import { parseBackup } from '@/lib/storage/backup-file';
+import { parseBackup } from '@/lib/storage/backup/backup-file';
 import { restoreBackup, shareBackup } from '@/lib/store/thunks/backup';
 import { createTherapyEdit } from '@/test/support/therapy-factory';
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { addDays } from '@/lib/rules/calendar-date';
+import { addDays } from '@/lib/rules/time/calendar-date';
 import { selectOpenAlerts } from '@/lib/store/selectors/alerts';
 import { selectSymptoms, selectWeights } from '@/lib/store/selectors/health';
 import { selectPets } from '@/lib/store/selectors/pets';

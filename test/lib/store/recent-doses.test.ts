@@ -1,5 +1,5 @@
 import { getZonedTime } from '@/lib/clock';
-import { isAwaitingResponse } from '@/lib/rules/reminder-plan';
+import { isAwaitingResponse } from '@/lib/rules/doses/reminder-plan';
 import { selectTodayDoses } from '@/lib/store/selectors/doses';
 import { selectRecentHistories } from '@/lib/store/selectors/recent-doses';
 import { selectReminderPlanInput } from '@/lib/store/selectors/reminders';

@@ -1,11 +1,11 @@
 import de from '@/data/locales/de.json';
 import { startReminderScheduler } from '@/lib/store/reminder-scheduler';
 import { settingsChanged } from '@/lib/store/settings-slice';
-import { deleteAllData } from '@/lib/store/storage-thunks';
 import { pairingStarted } from '@/lib/store/sync/slices';
 import { saveCheckIn } from '@/lib/store/thunks/check-ins';
 import { deleteDoseLog } from '@/lib/store/thunks/doses';
 import { deletePet, updatePet } from '@/lib/store/thunks/pets';
+import { deleteAllData } from '@/lib/store/thunks/storage';
 import { deleteTherapy, editTherapy, endTherapy } from '@/lib/store/thunks/therapies';
 import { createScores } from '@/test/support/check-in-factory';
 import { seedPet } from '@/test/support/test-store';

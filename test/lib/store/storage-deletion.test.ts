@@ -1,7 +1,7 @@
 import { selectCheckIns } from '@/lib/store/selectors/check-ins';
 import { selectPets } from '@/lib/store/selectors/pets';
-import { deleteAllData, flushStorage } from '@/lib/store/storage-thunks';
 import { addPet, deletePet } from '@/lib/store/thunks/pets';
+import { deleteAllData, flushStorage } from '@/lib/store/thunks/storage';
 import { listInterruptedStorages } from '@/test/lib/storage/interrupted-storages';
 
 import { createStoredHistory, launchApp, restartApp } from './storage-harness';

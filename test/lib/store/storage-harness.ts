@@ -2,7 +2,7 @@ import pick from 'lodash/pick';
 
 import { createMemoryStorage } from '@/dev/fakes/memory-storage';
 import { STORAGE_FORMAT } from '@/lib/storage/format';
-import { flushStorage } from '@/lib/store/storage-thunks';
+import { flushStorage } from '@/lib/store/thunks/storage';
 import { createTestServices } from '@/test/support/test-services';
 import { createTestStore, seedPet } from '@/test/support/test-store';
 

@@ -1,16 +1,16 @@
 import * as fc from 'fast-check';
 
 import { LANGUAGES } from '@/data/settings';
-import { addDays } from '@/lib/rules/calendar-date';
+import { addDays } from '@/lib/rules/time/calendar-date';
 import { selectOpenAlerts } from '@/lib/store/selectors/alerts';
 import { selectCheckIn } from '@/lib/store/selectors/check-ins';
 import { selectPet, selectPets } from '@/lib/store/selectors/pets';
 import { settingsChanged } from '@/lib/store/settings-slice';
 import { selectStorageStatus } from '@/lib/store/storage-slice';
-import { deleteAllData, flushStorage } from '@/lib/store/storage-thunks';
 import { acknowledgeAlert } from '@/lib/store/thunks/alerts';
 import { deleteCheckIn } from '@/lib/store/thunks/check-ins';
 import { addPet, deletePet, updatePet } from '@/lib/store/thunks/pets';
+import { deleteAllData, flushStorage } from '@/lib/store/thunks/storage';
 import { listInterruptedStorages } from '@/test/lib/storage/interrupted-storages';
 import { saveTotal, TEST_DATE } from '@/test/support/test-store';
 

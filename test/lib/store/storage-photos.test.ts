@@ -1,7 +1,7 @@
 import { settingsChanged } from '@/lib/store/settings-slice';
 import { selectHasWriteFailure } from '@/lib/store/storage-slice';
-import { continueWithReadableRows, deleteAllData, flushStorage } from '@/lib/store/storage-thunks';
 import { addPet, deletePet, updatePet } from '@/lib/store/thunks/pets';
+import { continueWithReadableRows, deleteAllData, flushStorage } from '@/lib/store/thunks/storage';
 
 import { launchApp, restartApp } from './storage-harness';
 

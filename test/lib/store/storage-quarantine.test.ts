@@ -10,7 +10,7 @@ import {
   deleteAllData,
   exportRawRows,
   flushStorage,
-} from '@/lib/store/storage-thunks';
+} from '@/lib/store/thunks/storage';
 import { listInterruptedStorages } from '@/test/lib/storage/interrupted-storages';
 import { saveTotal, TEST_DATE } from '@/test/support/test-store';
 

@@ -2,13 +2,13 @@ import { selectCheckIns } from '@/lib/store/selectors/check-ins';
 import { selectPets } from '@/lib/store/selectors/pets';
 import { settingsChanged } from '@/lib/store/settings-slice';
 import { selectReadFailure, selectStorageStatus } from '@/lib/store/storage-slice';
+import { addPet } from '@/lib/store/thunks/pets';
 import {
   deleteAllData,
   exportRawRows,
   flushStorage,
   retryStorageRead,
-} from '@/lib/store/storage-thunks';
-import { addPet } from '@/lib/store/thunks/pets';
+} from '@/lib/store/thunks/storage';
 
 import { createStoredHistory, launchApp, UNREADABLE_TEXT } from './storage-harness';
 

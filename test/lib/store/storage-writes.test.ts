@@ -1,7 +1,7 @@
 import { selectCheckIn } from '@/lib/store/selectors/check-ins';
 import { selectHasWriteFailure } from '@/lib/store/storage-slice';
-import { flushStorage } from '@/lib/store/storage-thunks';
 import { addPet } from '@/lib/store/thunks/pets';
+import { flushStorage } from '@/lib/store/thunks/storage';
 import { saveTotal, TEST_DATE } from '@/test/support/test-store';
 
 import { createStoredHistory, getStoredState, launchApp, restartApp } from './storage-harness';

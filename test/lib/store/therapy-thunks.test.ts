@@ -1,6 +1,6 @@
 import { getZonedTime } from '@/lib/clock';
-import { getMonth } from '@/lib/rules/calendar-date';
 import { listScheduledDoses } from '@/lib/rules/dose-schedule';
+import { getMonth } from '@/lib/rules/time/calendar-date';
 import { recordsWritten } from '@/lib/store/actions';
 import {
   selectBackfillPrompts,
@@ -9,7 +9,6 @@ import {
   selectTodayDoses,
 } from '@/lib/store/selectors/doses';
 import { selectStoredTherapyHistory } from '@/lib/store/selectors/therapies';
-import { flushStorage } from '@/lib/store/storage-thunks';
 import {
   correctDoseLog,
   deleteDoseLog,
@@ -17,6 +16,7 @@ import {
   logScheduledDose,
 } from '@/lib/store/thunks/doses';
 import { updatePet } from '@/lib/store/thunks/pets';
+import { flushStorage } from '@/lib/store/thunks/storage';
 import {
   answerBackfillPrompt,
   deleteTherapy,

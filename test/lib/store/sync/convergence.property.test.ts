@@ -1,15 +1,15 @@
 import * as fc from 'fast-check';
 import uniq from 'lodash/uniq';
 
-import { getAlertKey, isCheckInAlert } from '@/lib/rules/alert-records';
-import { listDoseEntries } from '@/lib/rules/dose-entries';
-import { HOUR_MS } from '@/lib/rules/durations';
+import { getAlertKey, isCheckInAlert } from '@/lib/rules/alerts/alert-records';
+import { listDoseEntries } from '@/lib/rules/doses/dose-entries';
+import { HOUR_MS } from '@/lib/rules/time/durations';
 import { selectOpenAlerts } from '@/lib/store/selectors/alerts';
 import { selectCheckIns } from '@/lib/store/selectors/check-ins';
 import { selectPets } from '@/lib/store/selectors/pets';
 import { selectSyncStatus } from '@/lib/store/selectors/sync';
 import { selectTherapyHistories } from '@/lib/store/selectors/therapies';
-import { flushStorage } from '@/lib/store/storage-thunks';
+import { flushStorage } from '@/lib/store/thunks/storage';
 import {
   getRecords,
   launchJoinedPhone,

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import pickBy from 'lodash/pickBy';
 
 import { isLiveRecord } from '@/lib/rules/records';
-import { flushStorage } from '@/lib/store/storage-thunks';
+import { flushStorage } from '@/lib/store/thunks/storage';
 import { listInterruptedStorages } from '@/test/lib/storage/interrupted-storages';
 import { backUpSyncServer } from '@/test/support/fakes/sync-network';
 import {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { addDays } from '@/lib/rules/calendar-date';
+import { addDays } from '@/lib/rules/time/calendar-date';
 import { selectOpenAlerts } from '@/lib/store/selectors/alerts';
 import { selectPets } from '@/lib/store/selectors/pets';
 import { selectTherapyHistories } from '@/lib/store/selectors/therapies';

@@ -5,11 +5,11 @@ import { getFormatVersion, STORAGE_FORMAT } from '@/lib/storage/format';
 import { selectCheckIns } from '@/lib/store/selectors/check-ins';
 import { selectPets } from '@/lib/store/selectors/pets';
 import { selectSyncStatus } from '@/lib/store/selectors/sync';
-import { continueWithReadableRows, deleteAllData } from '@/lib/store/storage-thunks';
 import { runSyncCycle } from '@/lib/store/sync/cycle';
 import { deleteCloudCopy, disableSync, enableSync } from '@/lib/store/sync/pairing';
 import { createGroupClient } from '@/lib/store/sync/session';
 import { updatePet } from '@/lib/store/thunks/pets';
+import { continueWithReadableRows, deleteAllData } from '@/lib/store/thunks/storage';
 import { backUpSyncServer } from '@/test/support/fakes/sync-network';
 import {
   getRecords,

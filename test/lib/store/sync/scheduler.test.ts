@@ -1,5 +1,5 @@
 import { MEMORY_SYNC_ADDRESS } from '@/dev/fakes/memory-sync-server';
-import { HOUR_MS } from '@/lib/rules/durations';
+import { HOUR_MS } from '@/lib/rules/time/durations';
 import { selectSyncStatus } from '@/lib/store/selectors/sync';
 import { disableSync, enableSync } from '@/lib/store/sync/pairing';
 import { startSyncScheduler } from '@/lib/store/sync/scheduler';
