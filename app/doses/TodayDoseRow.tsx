@@ -14,7 +14,6 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { formatRecentTime } from '@/lib/i18n/date-text';
 import { formatGivenTime, formatShortGapWarning, formatTimeUntil } from '@/lib/i18n/dose-text';
-import { joinDetails } from '@/lib/i18n/join-details';
 import { formatDoseQuantity } from '@/lib/i18n/therapy-text';
 import { listDosesInSpan } from '@/lib/rules/dose-schedule';
 import { isReadyToLog } from '@/lib/rules/doses/dose-entries';
@@ -76,7 +75,10 @@ export function TodayDoseRow({
             <Touchable accessibilityHint={t('doses.openHint')} onPress={openDoseSheet}>
               <AppText variant="heading">{therapy.name}</AppText>
               <AppText variant="label" weight="regular" color="textSecondary">
-                {joinDetails([quantity, formatGivenTime(entry, lastGivenAt, time, localization)])}
+                <AppText variant="label" weight="semibold">
+                  {quantity}
+                </AppText>
+                {` · ${formatGivenTime(entry, lastGivenAt, time, localization)}`}
               </AppText>
             </Touchable>
           </Column>

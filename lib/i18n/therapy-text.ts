@@ -20,7 +20,12 @@ export const DOSE_FRACTION_DIGITS = 6;
 /** Shown in place of a figure when there is nothing to count. */
 export const NO_VALUE = '–';
 
-const TABLET_FRACTIONS: Record<number, string | undefined> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
+/** Full-size digits, because the single characters for a half and a quarter look alike in Poppins. */
+const TABLET_FRACTIONS: Record<number, string | undefined> = {
+  0.25: '1/4',
+  0.5: '1/2',
+  0.75: '3/4',
+};
 
 export function formatDoseUnit({ doseAmount, doseUnit }: DoseQuantity, t: TFunction): string {
   const unitKey = TRANSLATED_DOSE_UNITS.find((key) => key === doseUnit);
@@ -35,17 +40,15 @@ export function parseDoseUnit(text: string, t: TFunction): string {
   return unitKey ?? text;
 }
 
-/** "100 mg", "2 tablets" or "½ tablet". */
+/** "100 mg", "2 tablets" or "1/2 tablet". */
 export function formatDoseQuantity(
   quantity: DoseQuantity,
   { t, formatNumber }: Localization,
 ): string {
   const { doseAmount, doseUnit } = quantity;
-  const unit = formatDoseUnit(quantity, t);
-  const fraction = doseUnit === 'tablet' ? TABLET_FRACTIONS[doseAmount % 1] : undefined;
-  if (!fraction) return `${formatNumber(doseAmount, DOSE_FRACTION_DIGITS)} ${unit}`;
-  if (doseAmount < 1) return `${fraction} ${t('doseUnits.tablet', { count: 1 })}`;
-  return `${Math.floor(doseAmount)}${fraction} ${unit}`;
+  const fraction = doseUnit === 'tablet' ? TABLET_FRACTIONS[doseAmount] : undefined;
+  if (fraction) return `${fraction} ${t('doseUnits.tablet', { count: 1 })}`;
+  return `${formatNumber(doseAmount, DOSE_FRACTION_DIGITS)} ${formatDoseUnit(quantity, t)}`;
 }
 
 /** "every 8 hours". */

@@ -28,14 +28,14 @@ test.each([
 });
 
 test.each([
-  ['en', 0.5, 'tablet', '½ tablet'],
-  ['en', 1.5, 'tablet', '1½ tablets'],
+  ['en', 0.5, 'tablet', '1/2 tablet'],
+  ['en', 1.5, 'tablet', '1.5 tablets'],
   ['en', 0.125, 'tablet', '0.125 tablets'],
   ['en', 0.5, 'ml', '0.5 ml'],
-  ['de', 0.25, 'tablet', '¼ Tablette'],
-  ['es', 0.5, 'tablet', '½ comprimido'],
-  ['it', 0.5, 'tablet', '½ compressa'],
-  ['fr', 1.5, 'tablet', '1½ comprimé'],
+  ['de', 0.25, 'tablet', '1/4 Tablette'],
+  ['es', 0.5, 'tablet', '1/2 comprimido'],
+  ['it', 0.5, 'tablet', '1/2 compressa'],
+  ['fr', 1.5, 'tablet', '1,5 comprimé'],
 ])('in %s, %d of the unit %s reads "%s"', (language, doseAmount, doseUnit, expected) => {
   const localization = getLocalization(language, TEST_LOCALE);
 
