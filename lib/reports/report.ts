@@ -26,7 +26,10 @@ import { calculateWeightChangeKg } from '@/lib/rules/weights';
 
 type TherapyEffects = { ratings: EffectRating[]; sideEffects: SideEffect[] };
 
-/** A pet's whole history. Dated records ascend by date. */
+/**
+ * A pet's whole history, except that the dose logs need only cover `getAdherenceLogRange`. Dated
+ * records ascend by date.
+ */
 export type PetRecords = {
   pet: Pet;
   checkIns: CheckIn[];

@@ -84,18 +84,20 @@ export function listWholeRecords(entries: PackedPartition): BaseRecord[] {
 }
 
 /** Checks nothing. */
-export function unpackPartition(entries: PackedPartition): RecordTable<BaseRecord> {
+export function expandDoseTuples(entries: PackedPartition): BaseRecord[] {
+  let template: BaseRecord | undefined;
+  return entries.map((entry) => {
+    if (Array.isArray(entry)) return expandDoseTuple(entry, template as DoseLog);
+    if (isLiveRecord(entry)) template = entry;
+    return entry;
+  });
+}
+
+export function indexRecordsById(records: BaseRecord[]): RecordTable<BaseRecord> {
   // An object without a prototype starts as a hash table, which halves the time to fill it.
   const partition: RecordTable<BaseRecord> = Object.create(null);
-  let template: BaseRecord | undefined;
-  for (let index = 0; index < entries.length; index++) {
-    const entry = entries[index];
-    if (Array.isArray(entry)) {
-      partition[entry[0]] = expandDoseTuple(entry, template as DoseLog);
-    } else {
-      partition[entry.id] = entry;
-      if (isLiveRecord(entry)) template = entry;
-    }
+  for (let index = 0; index < records.length; index++) {
+    partition[records[index].id] = records[index];
   }
   return partition;
 }

@@ -1,5 +1,4 @@
 import mapValues from 'lodash/mapValues';
-import once from 'lodash/once';
 import { z } from 'zod';
 
 import type { DoseLog } from '@/data/dose-log';
@@ -14,11 +13,12 @@ import {
   type StorageFormat,
   type TableDefinition,
 } from './format';
+import { createMonthGetter } from './packed-months';
 import {
+  indexRecordsById,
   listWholeRecords,
   packDoseLogs,
   type PackedPartition,
-  unpackPartition,
 } from './partition-codec';
 import type { RawRow } from './raw-rows';
 import { getRowKey } from './row-keys';
@@ -67,22 +67,13 @@ export function encodeRow(
   return [key, text.padEnd(MIN_ROW_LENGTH)];
 }
 
-/**
- * Dose logs are nearly nine in ten records, and most of their months are never read. Such a month
- * is checked at launch like any other, but stays `text` until its value is first read.
- */
-function unpackMonth(path: RowPath, text: string, records: PackedPartition): ParsedRow {
+/** A month of dose logs is checked like any other, but stays `text` until it is first read. */
+function unpackMonth(path: RowPath, text: string, entries: PackedPartition): ParsedRow {
   if (path[0] !== 'doseLogs') {
-    return { path, value: unpackPartition(records), uncheckedRecords: records };
+    return { path, value: indexRecordsById(entries as BaseRecord[]), uncheckedRecords: entries };
   }
-  const readValue = once(() => unpackPartition(JSON.parse(text).records));
-  return {
-    path,
-    uncheckedRecords: listWholeRecords(records),
-    get value() {
-      return readValue();
-    },
-  };
+  const row: ParsedRow = { path, value: undefined, uncheckedRecords: listWholeRecords(entries) };
+  return Object.defineProperty(row, 'value', { get: createMonthGetter(text) });
 }
 
 function createValueCheck({ layout, schema }: TableDefinition): (row: ParsedRow) => boolean {

@@ -8,6 +8,7 @@ import {
   type StateTree,
   type StorageFormat,
 } from './format';
+import { getPropertySource } from './packed-months';
 
 /** Builds the state that `rows` hold. A table without rows is empty or has its initial value. */
 export function assembleState({ tables }: StorageFormat, rows: Row[]): StateTree {
@@ -37,7 +38,7 @@ function diffBranch(path: RowPath, pathLength: number, previous: unknown, next: 
   const previousBranch = (previous ?? {}) as StateTree;
   const nextBranch = (next ?? {}) as StateTree;
   const changedKeys = Object.keys(nextBranch).filter(
-    (key) => nextBranch[key] !== previousBranch[key],
+    (key) => getPropertySource(nextBranch, key) !== getPropertySource(previousBranch, key),
   );
   const removedKeys = Object.keys(previousBranch).filter((key) => !(key in nextBranch));
   return [...changedKeys, ...removedKeys].flatMap((key) =>

@@ -1,6 +1,14 @@
-import { createReducer, type Reducer } from '@reduxjs/toolkit';
+import { createReducer, freeze, original, type Reducer } from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy';
 
-import type { BaseRecord, PartitionedTable, RecordTable, Tombstone } from '@/data/record';
+import type {
+  BaseRecord,
+  MonthlyPartitions,
+  PartitionedTable,
+  RecordTable,
+  Tombstone,
+} from '@/data/record';
+import { mergePartitions } from '@/lib/storage/packed-months';
 
 import { allDataDeleted, type PartitionWrite, recordsWritten, type RecordWrites } from './actions';
 
@@ -18,6 +26,19 @@ export function createTableReducer<T extends BaseRecord>(
   });
 }
 
+/** Immer would unpack every month of `partitions` to copy it, or to walk an unfrozen result. */
+function applyWrites<T extends BaseRecord>(
+  partitions: MonthlyPartitions<T>,
+  writes: PartitionWrite<T>[],
+): MonthlyPartitions<T> {
+  const changedPartitions: MonthlyPartitions<T> = {};
+  for (const { month, record } of writes) {
+    changedPartitions[month] ??= { ...partitions[month] };
+    changedPartitions[month][record.id] = record;
+  }
+  return Object.freeze(mergePartitions(partitions, freeze(changedPartitions, true)));
+}
+
 /** An owner's tombstone also removes all of that owner's partitions. */
 export function createPartitionedTableReducer<T extends BaseRecord>(
   getWrites: (writes: RecordWrites) => PartitionWrite<T>[] | undefined,
@@ -27,10 +48,9 @@ export function createPartitionedTableReducer<T extends BaseRecord>(
     builder.addCase(allDataDeleted, () => ({}));
     builder.addCase(recordsWritten, (draft, { payload }) => {
       const table = draft as PartitionedTable<T>;
-      for (const { ownerId, month, record } of getWrites(payload) ?? []) {
-        table[ownerId] ??= {};
-        table[ownerId][month] ??= {};
-        table[ownerId][month][record.id] = record;
+      const previousTable = original(draft) as PartitionedTable<T>;
+      for (const [ownerId, writes] of Object.entries(groupBy(getWrites(payload), 'ownerId'))) {
+        table[ownerId] = applyWrites(previousTable[ownerId] ?? {}, writes);
       }
       for (const owner of getOwnerWrites(payload) ?? []) {
         if ('deletedAt' in owner) delete table[owner.id];

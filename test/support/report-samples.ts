@@ -40,11 +40,11 @@ const LONG_THERAPY_NAMES = [
 function createTestReport(store: AppStore, preset: RangePreset = 30): Report {
   const state = store.getState();
   const [pet] = selectPets(state);
-  return createReport(
-    selectPetRecords(state, pet),
-    selectPresetRange(state, pet, preset, TEST_DATE),
-    { nowMs: Date.parse(TEST_TIME), timeZone: TEST_TIME_ZONE },
-  );
+  const range = selectPresetRange(state, pet, preset, TEST_DATE);
+  return createReport(selectPetRecords(state, pet, range), range, {
+    nowMs: Date.parse(TEST_TIME),
+    timeZone: TEST_TIME_ZONE,
+  });
 }
 
 async function createSingleCheckInReport(): Promise<Report> {

@@ -1,3 +1,5 @@
+import dropWhile from 'lodash/dropWhile';
+
 import type { DoseLog } from '@/data/dose-log';
 import type { DateRange } from '@/data/record';
 import type { Regimen, Therapy } from '@/data/therapy';
@@ -8,18 +10,14 @@ import { listDoseEntries } from './dose-entries';
 import type { TherapyHistory } from './dose-logs';
 import { countDailyDoses, getRegimenSpan } from '../dose-schedule';
 import { getDoseIntervalMs, getTherapyEndMs } from '../therapies/regimens';
-import {
-  addDays,
-  countDaysBetween,
-  formatEpochDay,
-  getCalendarDate,
-  getEpochDay,
-} from '../time/calendar-date';
+import { addDays, formatEpochDay, getCalendarDate, listDates } from '../time/calendar-date';
 import { DAY_MS } from '../time/durations';
 import { parseWallTime } from '../time/wall-clock';
 
-/** Epoch days on which only `regimen` applied, and each of its doses is logged or missed. */
-type SettledPeriod = { regimen: Regimen; startDay: number; endDay: number };
+/** Dates on which only `regimen` applied, and each of its doses is logged or missed. */
+type SettledPeriod = DateRange & { regimen: Regimen };
+
+type DailyCount = { date: string; givenCount: number };
 
 /** Exceeds any UTC offset plus the day itself and the time until a dose is missed. */
 const BOUNDARY_MARGIN_DAYS = 2;
@@ -37,31 +35,57 @@ function listSettledPeriods(therapy: Therapy, nowMs: number): SettledPeriod[] {
     const endMs = Math.min(span.endMs, getTherapyEndMs(therapy), nowMs);
     return {
       regimen,
-      startDay: startMs / DAY_MS + BOUNDARY_MARGIN_DAYS,
-      endDay: endMs / DAY_MS - BOUNDARY_MARGIN_DAYS,
+      startDate: formatEpochDay(Math.ceil(startMs / DAY_MS) + BOUNDARY_MARGIN_DAYS),
+      endDate: formatEpochDay(Math.floor(endMs / DAY_MS) - BOUNDARY_MARGIN_DAYS),
     };
   });
 }
 
-/** Scheduled doses that were given or late, by date. A dose that two phones logged counts once. */
-function countGivenDoses(logs: DoseLog[]): Map<string, number> {
-  const countsByDate = new Map<string, number>();
-  const countedTimestamps = new Set<string>();
-  for (const { date, scheduledAt, status } of logs) {
-    if (!scheduledAt || status === 'skipped' || countedTimestamps.has(scheduledAt)) continue;
-    countedTimestamps.add(scheduledAt);
-    countsByDate.set(date, (countsByDate.get(date) ?? 0) + 1);
+/** True if an earlier element of `logs` has the date and `scheduledAt` of the one at `index`. */
+function isDuplicateLog(logs: DoseLog[], index: number): boolean {
+  const { date, scheduledAt } = logs[index];
+  for (let priorIndex = index - 1; logs[priorIndex]?.date === date; priorIndex -= 1) {
+    if (logs[priorIndex].scheduledAt === scheduledAt) return true;
   }
-  return countsByDate;
+  return false;
 }
 
-/** True if `date` lies within one dose interval of `doseDate`, and the therapy has not stopped. */
-function isCoveredByDose(therapy: Therapy, doseDate: string, date: string): boolean {
-  const regimen = therapy.regimens.findLast(({ effectiveDate }) => effectiveDate <= doseDate);
-  if (!regimen || (therapy.endDate && date > therapy.endDate)) return false;
-  if (countDaysBetween(doseDate, date) * DAY_MS >= getDoseIntervalMs(regimen)) return false;
+/** Scheduled doses that were given or late, by date. A dose that two phones logged counts once. */
+function countGivenDoses(logs: DoseLog[]): DailyCount[] {
+  const givenLogs = logs.filter(({ scheduledAt, status }) => scheduledAt && status !== 'skipped');
+  const dailyCounts: DailyCount[] = [];
+  let dailyCount: DailyCount | undefined;
+  for (let index = 0; index < givenLogs.length; index += 1) {
+    const { date } = givenLogs[index];
+    if (dailyCount?.date !== date) {
+      dailyCount = { date, givenCount: 1 };
+      dailyCounts.push(dailyCount);
+    } else if (!isDuplicateLog(givenLogs, index)) {
+      dailyCount.givenCount += 1;
+    }
+  }
+  return dailyCounts;
+}
+
+/** The later dates within one dose interval of `doseDate`, until the therapy ends or stops. */
+function listCoveredDates({ regimens, endDate }: Therapy, doseDate: string): string[] {
+  const regimen = regimens.findLast(({ effectiveDate }) => effectiveDate <= doseDate);
+  if (!regimen || getDoseIntervalMs(regimen) <= DAY_MS) return [];
   const { stoppedAt, timeZone } = regimen;
-  return !stoppedAt || date <= getCalendarDate(Date.parse(stoppedAt) - 1, timeZone);
+  const intervalEndDate = addDays(doseDate, Math.ceil(getDoseIntervalMs(regimen) / DAY_MS) - 1);
+  const stopDate = stoppedAt && getCalendarDate(Date.parse(stoppedAt) - 1, timeZone);
+  return listDates({ startDate: addDays(doseDate, 1), endDate: intervalEndDate }).filter(
+    (date) => (!endDate || date <= endDate) && (!stopDate || date <= stopDate),
+  );
+}
+
+function getMaxIntervalDays({ regimens }: Therapy): number {
+  return Math.ceil(Math.max(...regimens.map(getDoseIntervalMs)) / DAY_MS);
+}
+
+/** The dates whose logs decide the adherence in `range`: it and one dose interval before it. */
+export function getAdherenceLogRange(therapy: Therapy, range: DateRange): DateRange {
+  return { ...range, startDate: addDays(range.startDate, -getMaxIntervalDays(therapy)) };
 }
 
 /**
@@ -74,38 +98,30 @@ export function listAdherentDates(
   nowMs: number,
 ): string[] {
   const { therapy } = history;
-  const maxIntervalMs = Math.max(...therapy.regimens.map(getDoseIntervalMs));
-  const startDate = addDays(range.startDate, -Math.ceil(maxIntervalMs / DAY_MS));
-  const logs = sliceByDateRange(history.logs, { ...range, startDate });
-  if (logs.length === 0) return [];
-  const givenCounts = countGivenDoses(logs);
+  const logs = sliceByDateRange(history.logs, getAdherenceLogRange(therapy, range));
   const settledPeriods = listSettledPeriods(therapy, nowMs);
 
   // Resolving years of doses to instants is slow, and only a date near a boundary needs it.
-  function getAdherenceCounts(day: number, date: string): AdherenceCounts {
-    const period = settledPeriods.find(({ startDay, endDay }) => day >= startDay && day <= endDay);
+  function getAdherenceCounts(date: string, givenCount: number): AdherenceCounts {
+    const period = settledPeriods.find(
+      ({ startDate, endDate }) => date <= endDate && date >= startDate,
+    );
     if (!period) {
       return summarizeDoses(listDoseEntries(history, { startDate: date, endDate: date }, nowMs));
     }
-    return {
-      adherentCount: givenCounts.get(date) ?? 0,
-      expectedCount: countDailyDoses(period.regimen, date),
-    };
+    return { adherentCount: givenCount, expectedCount: countDailyDoses(period.regimen, date) };
   }
 
+  const hasDatesBetweenDoses = getMaxIntervalDays(therapy) > 1;
   const dates: string[] = [];
-  const endDay = getEpochDay(range.endDate);
-  let adherentDoseDate: string | undefined;
-  for (let day = getEpochDay(logs[0].date); day <= endDay; day += 1) {
-    const date = formatEpochDay(day);
-    if (!adherentDoseDate && !givenCounts.has(date)) continue;
-    const counts = getAdherenceCounts(day, date);
-    if (counts.expectedCount > 0) {
-      adherentDoseDate = isAdherent(counts) ? date : undefined;
-    } else if (adherentDoseDate && !isCoveredByDose(therapy, adherentDoseDate, date)) {
-      adherentDoseDate = undefined;
+  for (const { date: doseDate, givenCount } of countGivenDoses(logs)) {
+    if (!isAdherent(getAdherenceCounts(doseDate, givenCount))) continue;
+    dates.push(doseDate);
+    if (!hasDatesBetweenDoses) continue;
+    for (const date of listCoveredDates(therapy, doseDate)) {
+      if (date > range.endDate || getAdherenceCounts(date, 0).expectedCount > 0) break;
+      dates.push(date);
     }
-    if (adherentDoseDate && date >= range.startDate) dates.push(date);
   }
-  return dates;
+  return dropWhile(dates, (date) => date < range.startDate);
 }

@@ -1,21 +1,28 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import type { BaseRecord, MonthlyPartitions, RecordTable } from '@/data/record';
-import { listLiveRecords } from '@/lib/rules/records';
+import type { BaseRecord, MonthlyPartitions } from '@/data/record';
+import { isLiveRecord } from '@/lib/rules/records';
+import { getPropertySource, listMonthRecords, type MonthSource } from '@/lib/storage/packed-months';
+
+/** Ascending. */
+export function listMonths(partitions: MonthlyPartitions<BaseRecord>): string[] {
+  return Object.keys(partitions).sort();
+}
 
 /**
- * Creates a function that lists an owner's live records, month by month. `transformMonth` is
- * memoized per partition, so a write costs one month's work however long the history is.
+ * Creates a function that lists an owner's live records of `months`, by default all of them.
+ * `transformMonth` is memoized per partition, so a write costs one month's work however long the
+ * history is.
  */
 export function createPartitionReader<T extends BaseRecord>(
   transformMonth: (records: T[]) => T[],
-): (partitions: MonthlyPartitions<T> | undefined) => T[] {
-  const readPartition = weakMapMemoize((partition: RecordTable<T>) =>
-    transformMonth(listLiveRecords(partition)),
+): (partitions: MonthlyPartitions<T> | undefined, months?: string[]) => T[] {
+  const readMonth = weakMapMemoize((source: MonthSource<T>) =>
+    transformMonth(listMonthRecords(source).filter(isLiveRecord<T>)),
   );
-  return (partitions = {}) => {
-    const months = Object.keys(partitions).sort();
-    return ([] as T[]).concat(...months.map((month) => readPartition(partitions[month])));
+  return (partitions = {}, months = listMonths(partitions)) => {
+    const sources = months.map((month) => getPropertySource(partitions, month) as MonthSource<T>);
+    return ([] as T[]).concat(...sources.map((source) => readMonth(source)));
   };
 }
 

@@ -1,14 +1,13 @@
 // Reading a month of dose logs unpacks it, so whatever runs at launch reads only a few months.
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import pick from 'lodash/pick';
 
 import type { DoseLog } from '@/data/dose-log';
 import type { DateRange, MonthlyPartitions } from '@/data/record';
 import type { TherapyHistory } from '@/lib/rules/doses/dose-logs';
-import { listLiveRecords } from '@/lib/rules/records';
 import { getMonth, getUtcDate } from '@/lib/rules/time/calendar-date';
 
 import type { RootState } from '../root-reducer';
+import { listMonths } from './partitions';
 import { listDoseLogs, selectEffectiveTherapies } from './therapies';
 
 /** The logs of the months that `range` touches, ascending by date. */
@@ -16,20 +15,20 @@ export function listLogsOfMonths(
   partitions: MonthlyPartitions<DoseLog> = {},
   { startDate, endDate }: DateRange,
 ): DoseLog[] {
-  const months = Object.keys(partitions).filter(
+  const months = listMonths(partitions).filter(
     (month) => month >= getMonth(startDate) && month <= getMonth(endDate),
   );
-  return listDoseLogs(pick(partitions, months));
+  return listDoseLogs(partitions, months);
 }
 
 export const listRecentLogs = weakMapMemoize(
   (partitions: MonthlyPartitions<DoseLog> = {}, currentMonth: string): DoseLog[] => {
-    const months = Object.keys(partitions).sort();
+    const months = listMonths(partitions);
     const lastGivenIndex = months.findLastIndex(
       (month) =>
-        month <= currentMonth && listLiveRecords(partitions[month]).some((log) => log.givenAt),
+        month <= currentMonth && listDoseLogs(partitions, [month]).some((log) => log.givenAt),
     );
-    return listDoseLogs(pick(partitions, months.slice(Math.max(0, lastGivenIndex - 1))));
+    return listDoseLogs(partitions, months.slice(Math.max(0, lastGivenIndex - 1)));
   },
 );
 

@@ -6,18 +6,20 @@ import type { DateRange } from '@/data/record';
 import { isAlertInRange, isTherapyInRange, type PetRecords } from '@/lib/reports/report';
 import type { RangePreset } from '@/lib/reports/report-range';
 import { getLastLivingDate } from '@/lib/rules/age';
+import { getAdherenceLogRange } from '@/lib/rules/doses/adherent-dates';
+import type { TherapyHistory } from '@/lib/rules/doses/dose-logs';
 import { getTrailingRange } from '@/lib/rules/time/calendar-date';
 
 import type { RootState } from '../root-reducer';
 import { selectAlerts } from './alerts';
 import { selectCheckIns } from './check-ins';
 import { selectSymptoms, selectWeights } from './health';
+import { listLogsOfMonths } from './recent-doses';
 import {
   selectEffectiveTherapies,
   selectEffectRatings,
   selectPetTherapies,
   selectSideEffects,
-  selectTherapyHistories,
 } from './therapies';
 
 /** Ends today, or on the day that the pet died. */
@@ -52,15 +54,27 @@ export const selectReportCounts = createSelector(
   }),
 );
 
+/** A pet's therapies, with only the months of dose logs that an export of `range` depends on. */
+export function selectExportHistories(
+  state: RootState,
+  petId: string,
+  range: DateRange,
+): TherapyHistory[] {
+  return selectEffectiveTherapies(state, petId).map((therapy) => ({
+    therapy,
+    logs: listLogsOfMonths(state.doseLogs[therapy.id], getAdherenceLogRange(therapy, range)),
+  }));
+}
+
 /** Not memoized: it is read once per export. */
-export function selectPetRecords(state: RootState, pet: Pet): PetRecords {
+export function selectPetRecords(state: RootState, pet: Pet, range: DateRange): PetRecords {
   return {
     pet,
     checkIns: selectCheckIns(state, pet.id),
     weights: selectWeights(state, pet.id),
     symptoms: selectSymptoms(state, pet.id),
     alerts: selectAlerts(state, pet.id),
-    therapies: selectTherapyHistories(state, pet.id).map((history) => ({
+    therapies: selectExportHistories(state, pet.id, range).map((history) => ({
       ...history,
       ratings: selectEffectRatings(state, history.therapy.id),
       sideEffects: selectSideEffects(state, history.therapy.id),

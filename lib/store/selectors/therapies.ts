@@ -12,7 +12,7 @@ import { limitToLifetime } from '@/lib/rules/therapies/therapy-lifecycle';
 import type { RootState } from '../root-reducer';
 import { createPartitionReader, sortByDate } from './partitions';
 
-export const listDoseLogs = weakMapMemoize(createPartitionReader<DoseLog>(sortByDate));
+export const listDoseLogs = createPartitionReader<DoseLog>(sortByDate);
 
 const getHistory = weakMapMemoize(
   (

@@ -9,8 +9,7 @@ import { createReportHtml } from '@/lib/reports/pdf/report-html';
 import { createReport } from '@/lib/reports/report';
 
 import { selectCheckInsInRange } from '../selectors/check-ins';
-import { selectPetRecords } from '../selectors/reports';
-import { selectTherapyHistories } from '../selectors/therapies';
+import { selectExportHistories, selectPetRecords } from '../selectors/reports';
 import type { AppThunk } from '../types';
 
 type ExportRequest = { pet: Pet; range: DateRange; localization: Localization };
@@ -38,7 +37,7 @@ export function exportCheckInCsv({ pet, range, localization: { t } }: ExportRequ
 export function exportDoseCsv({ pet, range, localization: { t } }: ExportRequest): ExportThunk {
   return async (_dispatch, getState, { clock, fileSharer }) => {
     const { nowMs, timeZone } = getZonedTime(clock);
-    const doses = listDoseRows(selectTherapyHistories(getState(), pet.id), range, nowMs);
+    const doses = listDoseRows(selectExportHistories(getState(), pet.id, range), range, nowMs);
     if (doses.length === 0) return 'empty';
 
     const context = { petName: pet.name, disclaimer: t('common.disclaimer') };
@@ -53,7 +52,8 @@ export function exportDoseCsv({ pet, range, localization: { t } }: ExportRequest
 
 export function exportPdf({ pet, range, localization }: ExportRequest): ExportThunk {
   return async (_dispatch, getState, { clock, pdfPrinter, photos }) => {
-    const report = createReport(selectPetRecords(getState(), pet), range, getZonedTime(clock));
+    const records = selectPetRecords(getState(), pet, range);
+    const report = createReport(records, range, getZonedTime(clock));
     // An urgent sign raises an alert without any check-in, and that alert offers this export.
     if (report.checkIns.length === 0 && report.symptoms.length === 0) return 'empty';
 
