@@ -64,7 +64,7 @@ module.exports = {
       testMatch: ['<rootDir>/test/{constants,data,dev,lib,plugins}/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/lib/device/'],
     },
-    createNativeProject('ios', ['acceptance', 'lib/device', 'app', 'components', 'hooks']),
+    createNativeProject('ios', ['acceptance', 'lib/device', 'app', 'components']),
     createNativeProject('android', ['acceptance', 'lib/device', 'android']),
     { ...nodeConfig, displayName: 'server', testMatch: ['<rootDir>/test/server/**/*.test.ts'] },
     {

@@ -1,5 +1,4 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import Constants from 'expo-constants';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { APP_VERSION } from '@/constants/app-version';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import { TodayProvider } from '@/contexts/TodayContext';
@@ -16,8 +16,6 @@ import { startReminderScheduler } from '@/lib/store/reminder-scheduler';
 import { startSyncScheduler } from '@/lib/store/sync/scheduler';
 
 import { AppContent } from './AppContent';
-
-const APP_VERSION = Constants.expoConfig?.version ?? '';
 
 /** Android can remount the root in the same process. Two stores must never write to one storage. */
 const getAppStore = weakMapMemoize(createAppStore);

@@ -9,12 +9,12 @@ import { ListRow } from './ListRow';
 
 export type SheetAction = { icon: IconName; label: string; onPress: () => void };
 
-type Props = { title: string; message?: string; actions: SheetAction[] };
+type Props = { title: string; actions: SheetAction[] };
 
-export function ActionSheet({ title, message, actions }: Props): ReactNode {
+export function ActionSheet({ title, actions }: Props): ReactNode {
   const { closeSheet } = useSheet();
   return (
-    <BottomSheet title={title} message={message}>
+    <BottomSheet title={title}>
       <ListGroup>
         {actions.map(({ icon, label, onPress }) => (
           <ListRow

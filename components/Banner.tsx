@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/palette';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/spacing';
-import { useCompactLayout, useStackedLayout } from '@/hooks/useCompactLayout';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';

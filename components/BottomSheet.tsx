@@ -14,11 +14,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Theme } from '@/constants/palette';
 import { MIN_TOUCH_SIZE, RADII, SCREEN_PADDING, SECTION_GAP } from '@/constants/spacing';
+import { BackgroundColorContext } from '@/contexts/BackgroundColorContext';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useSheet } from '@/contexts/SheetContext';
-import { BackgroundColorContext } from '@/contexts/ThemeContext';
-import { useStackedLayout } from '@/hooks/useCompactLayout';
 import { useScreenReaderFocus } from '@/hooks/useScreenReaderFocus';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { AppText } from './AppText';

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import type { ColorToken, Theme } from '@/constants/palette';
 import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADII } from '@/constants/spacing';
-import { useStackedLayout } from '@/hooks/useCompactLayout';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { Theme } from '@/constants/palette';
 import { CARD_PADDING, RADII } from '@/constants/spacing';
-import { BackgroundColorContext } from '@/contexts/ThemeContext';
+import { BackgroundColorContext } from '@/contexts/BackgroundColorContext';
 import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 

@@ -13,7 +13,7 @@ export type Confirmation = {
   confirmVariant?: ButtonVariant;
   cancelLabel?: string;
   onConfirm: () => void;
-  /** A gentler action that is offered first. */
+  /** A second action, shown above the confirm button. */
   alternative?: { label: string; onPress: () => void };
 };
 

@@ -8,7 +8,7 @@ import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { AppText } from './AppText';
 
-/** Sits on the top right corner of its parent, whose label must state the count. */
+/** Overlays the top right corner of its parent, whose label must state the count. */
 export function CountBadge({ count }: { count: number }): ReactNode {
   const styles = useThemedStyles(createStyles);
   if (count === 0) return null;

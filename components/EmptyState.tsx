@@ -6,7 +6,7 @@ import { Column } from './Stack';
 
 type Props = PropsWithChildren<{ artwork: ReactNode; title: string; message: string }>;
 
-/** Centres itself in the free space of a screen. `children` holds the next step. */
+/** Centers itself in the free space of a screen. `children` holds the next step. */
 export function EmptyState({ artwork, title, message, children }: Props): ReactNode {
   return (
     <Column gap={20} justify="center" style={styles.container}>

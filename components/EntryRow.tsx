@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
-import { useStackedLayout } from '@/hooks/useCompactLayout';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 
 import { AppText } from './AppText';
 import { Column } from './Stack';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { TonedIcon } from '@/constants/icons';
-import { useStackedLayout } from '@/hooks/useCompactLayout';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 
 import { AppText } from './AppText';
 import { IconCircle } from './IconCircle';

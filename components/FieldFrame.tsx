@@ -4,8 +4,8 @@ import Animated from 'react-native-reanimated';
 
 import type { ColorToken, Theme } from '@/constants/palette';
 import { CONTROL_HEIGHT, RADII } from '@/constants/spacing';
-import { BackgroundColorContext } from '@/contexts/ThemeContext';
-import { useStackedLayout } from '@/hooks/useCompactLayout';
+import { BackgroundColorContext } from '@/contexts/BackgroundColorContext';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 

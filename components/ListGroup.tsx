@@ -5,7 +5,7 @@ import type { Theme } from '@/constants/palette';
 import { RADII } from '@/constants/spacing';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
-/** A grey panel of rows with a divider between each two. */
+/** A gray panel of rows with a divider between each two. */
 export function ListGroup({ children }: PropsWithChildren): ReactNode {
   const styles = useThemedStyles(createStyles);
   return (

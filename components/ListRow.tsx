@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { CONTROL_HEIGHT } from '@/constants/spacing';
-import { useStackedLayout } from '@/hooks/useCompactLayout';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';

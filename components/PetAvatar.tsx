@@ -15,7 +15,7 @@ type Props = {
   temporaryUri?: string;
 };
 
-/** The species icon lies under the photo, and so also stands in for a photo that fails to load. */
+/** The species icon renders behind the photo, as the fallback for a photo that fails to load. */
 export function PetAvatar({ pet, size, temporaryUri }: Props): ReactNode {
   const { photos } = useServices();
   const uri = temporaryUri || (pet.photoUri && photos.resolvePhotoUri(pet.photoUri));

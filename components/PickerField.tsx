@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { useStackedLayout } from '@/hooks/useCompactLayout';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 
 import { AppText } from './AppText';
 import { FieldFrame } from './FieldFrame';

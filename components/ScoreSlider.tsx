@@ -23,7 +23,7 @@ const THUMB_SIZE = 28;
 const TRACK_HEIGHT = 6;
 const MIDDLE_SCORE = MAX_SCORE / 2;
 
-/** The first step on an unanswered slider selects the middle score, where its thumb rests. */
+/** The first step on an unanswered slider selects the middle score, the thumb's initial position. */
 export function getSteppedScore(score: number | null, step: 1 | -1): number {
   return score === null ? MIDDLE_SCORE : clamp(score + step, 0, MAX_SCORE);
 }

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Theme } from '@/constants/palette';
 import { SCREEN_PADDING, SECTION_GAP } from '@/constants/spacing';
-import { useStackedLayout } from '@/hooks/useCompactLayout';
 import { useScrollContentStyle } from '@/hooks/useScrollContentStyle';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 type Props = PropsWithChildren<{
@@ -16,8 +16,8 @@ type Props = PropsWithChildren<{
   urgentNotice?: ReactNode;
 }>;
 
-/** Room below the caret for the rest of the focused field and its error text. */
-const CARET_CLEARANCE = 48;
+/** Space below the caret for the rest of the focused field and its error text. */
+const CARET_BOTTOM_MARGIN = 48;
 
 export function ScreenBody({ footer, urgentNotice, children }: Props): ReactNode {
   const styles = useThemedStyles(createStyles);
@@ -30,7 +30,7 @@ export function ScreenBody({ footer, urgentNotice, children }: Props): ReactNode
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={(hasPinnedFooter ? footerHeight : 0) + CARET_CLEARANCE}
+        bottomOffset={(hasPinnedFooter ? footerHeight : 0) + CARET_BOTTOM_MARGIN}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[contentStyle, hasPinnedFooter && styles.aboveFooter]}

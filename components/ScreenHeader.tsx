@@ -12,7 +12,7 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 
 type Props = PropsWithChildren<{
-  /** Omit it to put `children` in the centre instead. */
+  /** Omit it to put `children` in the center instead. */
   title?: string;
   /** Forms close; other screens go back. */
   exitAction?: 'back' | 'close';

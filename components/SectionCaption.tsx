@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import type { ColorToken } from '@/constants/palette';
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
-import { useStackedLayout } from '@/hooks/useCompactLayout';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -27,7 +27,7 @@ type Props = {
   action?: CaptionAction;
 };
 
-/** The small green icon and caption that open a card or a section. */
+/** The icon and caption at the top of a card or a section. */
 export function SectionCaption({
   icon,
   title,

@@ -5,7 +5,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import type { IconName } from '@/constants/icons';
 import type { Theme } from '@/constants/palette';
 import { CONTROL_HEIGHT, RADII } from '@/constants/spacing';
-import { useStackedLayout } from '@/hooks/useCompactLayout';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { AppText } from './AppText';
@@ -22,7 +22,7 @@ type Props = {
 };
 
 const THUMB_SIZE = 26;
-const THUMB_TRAVEL = 20;
+const THUMB_ON_OFFSET = 20;
 
 /** The whole row is the switch, so its touch target is larger than a native switch's. */
 export function SwitchRow({ icon, label, description, isOn, onChange }: Props): ReactNode {
@@ -52,7 +52,7 @@ export function SwitchRow({ icon, label, description, isOn, onChange }: Props): 
           style={[
             styles.thumb,
             {
-              transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }],
+              transform: [{ translateX: isOn ? THUMB_ON_OFFSET : 0 }],
               transitionProperty: 'transform',
               transitionDuration,
             },
@@ -74,7 +74,7 @@ const createStyles = ({ colors }: Theme) =>
     },
     column: { gap: 8, paddingVertical: 14 },
     track: {
-      width: THUMB_SIZE + THUMB_TRAVEL + 6,
+      width: THUMB_SIZE + THUMB_ON_OFFSET + 6,
       padding: 3,
       borderRadius: RADII.pill,
       backgroundColor: colors.inputBorder,

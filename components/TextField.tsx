@@ -9,7 +9,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import type { Theme } from '@/constants/palette';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/constants/typography';
-import { useStackedLayout } from '@/hooks/useCompactLayout';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 

@@ -6,9 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TonedIcon } from '@/constants/icons';
 import type { Theme } from '@/constants/palette';
 import { RADII, SCREEN_PADDING } from '@/constants/spacing';
+import { useLocalization } from '@/contexts/LocalizationContext';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
 import { Banner } from './Banner';
+import { Button } from './Button';
 import { Touchable } from './Touchable';
 
 export type ToastContent = {
@@ -17,14 +19,19 @@ export type ToastContent = {
   action?: { label: string; onPress: () => void };
 };
 
-type Props = ToastContent & { onDismiss: () => void };
+type Props = ToastContent & {
+  /** Adds a Close button, for a toast that has no timeout. */
+  isPersistent: boolean;
+  onDismiss: () => void;
+};
 
 const TOAST_ICONS: Record<ToastContent['kind'], TonedIcon> = {
   success: { icon: 'check-circle', tone: 'good' },
   error: { icon: 'alert-circle-outline', tone: 'poor' },
 };
 
-export function Toast({ kind, message, action, onDismiss }: Props): ReactNode {
+export function Toast({ kind, message, action, isPersistent, onDismiss }: Props): ReactNode {
+  const { t } = useLocalization();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
 
@@ -46,17 +53,21 @@ export function Toast({ kind, message, action, onDismiss }: Props): ReactNode {
           action={action && { label: action.label, onPress: handleAction }}
         />
       </Touchable>
+      {isPersistent && (
+        <Button label={t('common.close')} variant="plain" size="small" onPress={onDismiss} />
+      )}
     </Animated.View>
   );
 }
 
-const createStyles = ({ shadows }: Theme) =>
+const createStyles = ({ colors, shadows }: Theme) =>
   StyleSheet.create({
     toast: {
       position: 'absolute',
       left: SCREEN_PADDING,
       right: SCREEN_PADDING,
       borderRadius: RADII.button,
+      backgroundColor: colors.surfaceRaised,
       boxShadow: shadows.floating,
     },
   });

@@ -1,4 +1,4 @@
-/** A meaning that has a text colour (`colors`), a background (`tints`) and a bar (`fills`). */
+/** A meaning that has a text color (`colors`), a background (`tints`) and a bar (`fills`). */
 export type Tone = 'good' | 'fair' | 'poor' | 'medication' | 'info' | 'neutral';
 
 const LIGHT_COLORS = {

@@ -26,7 +26,7 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** The text scale limit inside fixed geometry: the ring, chart axes, calendar cells and tabs. */
+/** The text scale limit inside fixed geometry: chart axes, calendar cells, badges and tabs. */
 export const FIXED_LAYOUT_FONT_SCALE = 1.2;
 
 /** The text scale limit of headers and other parts that take room from the scrolling content. */

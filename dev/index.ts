@@ -14,6 +14,8 @@ async function startPreview(): Promise<void> {
   Object.defineProperty(window.visualViewport, 'width', { get: () => document.body.clientWidth });
   // React Native Web lacks this function.
   AccessibilityInfo.sendAccessibilityEvent = () => {};
+  // React Native Web always reports a screen reader.
+  AccessibilityInfo.isScreenReaderEnabled = async () => false;
   registerRootComponent(require('./preview/PreviewRoot').PreviewRoot);
 }
 

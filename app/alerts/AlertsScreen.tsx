@@ -62,7 +62,7 @@ export function AlertsScreen(): ReactNode {
         />
         {/* Resolving an alert moves the next one's Resolve button to the position of the tap. */}
         <DoubleTapGuard key={alertCount} />
-      </Column>{' '}
+      </Column>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useConfirmation } from '@/hooks/useConfirmation';
 
 import { useBackupPicker } from './useBackupPicker';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 /** Offered on the empty Pet List. */
 export function RestoreButton(): ReactNode {

@@ -10,7 +10,7 @@ import { waitForPaint } from '@/lib/wait-for-paint';
 import { RefusalSheet } from './RefusalSheet';
 import { RestoreSheet } from './RestoreSheet';
 
-/** Lets the owner pick a file, then shows what it holds or why it is refused. */
+/** Opens the file picker, then a sheet with the backup's contents or the refusal cause. */
 export function useBackupPicker(): AsyncAction {
   const { t } = useLocalization();
   const { filePicker } = useServices();

@@ -48,6 +48,6 @@ export function QuickTotalBanner({
 
 const styles = StyleSheet.create({
   banner: { padding: 14, borderRadius: RADII.button },
-  // A fixed width keeps the text from wrapping anew, which would move the sliders under a finger.
+  // A fixed width prevents the text from rewrapping, which would move the sliders during a drag.
   total: { width: 48 },
 });

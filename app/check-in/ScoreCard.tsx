@@ -9,7 +9,7 @@ import { getSteppedScore, ScoreSlider } from '@/components/ScoreSlider';
 import { Column, Row } from '@/components/Stack';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { MAX_SCORE, type Measure } from '@/data/check-in';
-import { useStackedLayout } from '@/hooks/useCompactLayout';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 import { joinDetails } from '@/lib/i18n/join-details';
 import { formatScoreLevel, formatSpokenScore } from '@/lib/i18n/score-text';
 import { getMeasureBand } from '@/lib/rules/scores';

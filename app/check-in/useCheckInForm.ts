@@ -17,7 +17,7 @@ import { playSaveHaptic } from '@/lib/haptics';
 import { deleteCheckIn, saveCheckIn } from '@/lib/store/thunks/check-ins';
 
 import { useCurrentPet } from '../navigation/CurrentPetContext';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 type CheckInForm = {
   form: UseFormReturn<CheckInFormValues, unknown, CheckInFormOutput>;

@@ -16,7 +16,7 @@ import { selectOpenAlerts } from '@/lib/store/selectors/alerts';
 
 import { getAlertAppearance } from '../alerts/alert-appearance';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 import { VetButtons } from '../vet/VetButtons';
 
 const MAX_ROW_COUNT = 3;

@@ -9,7 +9,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
 import type { CheckIn } from '@/data/check-in';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useStackedLayout } from '@/hooks/useCompactLayout';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 import { formatRelativeDate } from '@/lib/i18n/date-text';
 import { getScoreBand } from '@/lib/rules/scores';
 import { selectHasConsultVetAlertOn } from '@/lib/store/selectors/alerts';

@@ -12,7 +12,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
 import { MAX_SCORE, MEASURES } from '@/data/check-in';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useStackedLayout } from '@/hooks/useCompactLayout';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 import { formatRelativeDate } from '@/lib/i18n/date-text';
 import { getMeasureBand } from '@/lib/rules/scores';
 import { selectLatestCheckIn } from '@/lib/store/selectors/check-ins';

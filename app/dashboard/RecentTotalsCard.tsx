@@ -8,7 +8,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 
 import { useChartWindow } from '../insights/useChartWindow';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 const CHART_DAYS = 30;
 
@@ -22,7 +22,7 @@ export function RecentTotalsCard(): ReactNode {
     <Card>
       <SectionCaption
         icon="chart-line"
-        title={t('dashboard.chartCaption')}
+        title={t('common.last30Days')}
         action={{
           label: t('history.open'),
           onPress: () => navigation.navigate('History', { petId }),

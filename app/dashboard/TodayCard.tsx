@@ -12,7 +12,7 @@ import { selectCheckIn, selectLatestCheckIn } from '@/lib/store/selectors/check-
 
 import { CheckInSummary } from './CheckInSummary';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 export function TodayCard(): ReactNode {
   const { t } = useLocalization();

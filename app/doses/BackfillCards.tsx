@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { Button, ButtonRow } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { CardHeadline } from '@/components/CardHeadline';
 import { SectionCaption } from '@/components/SectionCaption';
-import { Column } from '@/components/Stack';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -25,18 +24,16 @@ export function BackfillCards(): ReactNode {
 
   return prompts.map(({ therapy, doses }) => {
     const count = doses.length;
-    const edgeDoses = count === 1 ? doses : [doses[0], doses[count - 1]];
+    const boundaryDoses = count === 1 ? doses : [doses[0], doses[count - 1]];
     return (
       <Card key={therapy.id}>
         <SectionCaption icon="history" title={therapy.name} />
-        <Column gap={2}>
-          <AppText variant="heading">{t('backfill.title', { count })}</AppText>
-          <AppText variant="secondary" color="textSecondary">
-            {edgeDoses
-              .map(({ timeMs }) => formatRelativeDateTime(timeMs, time, localization))
-              .join(' – ')}
-          </AppText>
-        </Column>
+        <CardHeadline
+          title={t('backfill.title', { count })}
+          detail={boundaryDoses
+            .map(({ timeMs }) => formatRelativeDateTime(timeMs, time, localization))
+            .join(' – ')}
+        />
         <ButtonRow>
           <Button
             label={t('backfill.confirm', { count })}

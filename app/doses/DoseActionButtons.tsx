@@ -5,7 +5,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { DOSE_LOG_STATUSES, type DoseLogStatus } from '@/data/dose-log';
 
 type Props = {
-  /** Names the dose for screen readers, which may meet several sets of these buttons. */
+  /** Identifies the dose in accessibility labels, because a screen can list several doses. */
   doseLabel: string;
   secondaryVariant: ButtonVariant;
   onSelect: (status: DoseLogStatus) => void;

@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { Banner } from '@/components/Banner';
 import { Button, ButtonRow } from '@/components/Button';
-import { ChipField } from '@/components/ChipSelector';
+import { ChipField } from '@/components/ChipField';
 import { DateField } from '@/components/DateField';
 import { FieldRow } from '@/components/FieldRow';
 import { FormSheet } from '@/components/FormSheet';
@@ -137,7 +137,7 @@ function DoseForm({ therapy, entry }: Props): ReactNode {
   );
 }
 
-/** Follows the dose while it is open: it can come due, or be logged from its notification. */
+/** Re-derives `entry` while open, because the dose can become due or be logged elsewhere. */
 export function DoseSheet({ therapy, entry: initialEntry }: Props): ReactNode {
   const { nowMs } = useCurrentTime();
   const history = useAppSelector((state) => selectTherapyHistory(state, therapy.id));

@@ -10,7 +10,7 @@ import { formatClockTime } from '@/lib/i18n/date-text';
 import type { DoseEntry, DoseStatus } from '@/lib/rules/doses/dose-entries';
 import { selectTodayDoses } from '@/lib/store/selectors/doses';
 
-/** The most pressing of today's doses, for a pet's card. */
+/** The status of today's doses on a pet's card, by priority: due, missed, upcoming. */
 export function DueHint({ petId }: { petId: string }): ReactNode {
   const localization = useLocalization();
   const { t } = localization;

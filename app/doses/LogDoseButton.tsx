@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { useToast } from '@/contexts/ToastContext';
 import type { Therapy } from '@/data/therapy';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useConfirmation } from '@/hooks/useConfirmation';
@@ -11,7 +10,9 @@ import { playSaveHaptic } from '@/lib/haptics';
 import { formatRecentTime } from '@/lib/i18n/date-text';
 import { HOUR_MS } from '@/lib/rules/time/durations';
 import { selectLastGivenAt } from '@/lib/store/selectors/doses';
-import { deleteDoseLog, logAsNeededDose } from '@/lib/store/thunks/doses';
+import { logAsNeededDose } from '@/lib/store/thunks/doses';
+
+import { useDoseLoggedToast } from './useDoseLoggedToast';
 
 /** A second dose this soon is more often a double tap than a dose, so it needs a confirmation. */
 const REPEAT_CONFIRMATION_WINDOW_MS = HOUR_MS;
@@ -21,7 +22,7 @@ export function LogDoseButton({ therapy }: { therapy: Therapy }): ReactNode {
   const localization = useLocalization();
   const { t } = localization;
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showLoggedToast = useDoseLoggedToast();
   const { requestConfirmation } = useConfirmation();
   const time = useCurrentTime();
   const lastGivenAt = useAppSelector((state) => selectLastGivenAt(state, therapy.id));
@@ -30,11 +31,7 @@ export function LogDoseButton({ therapy }: { therapy: Therapy }): ReactNode {
     const log = dispatch(logAsNeededDose(therapy.id));
     if (!log) return;
     playSaveHaptic();
-    showToast({
-      kind: 'success',
-      message: t('doses.logged.given', { therapy: therapy.name }),
-      action: { label: t('common.undo'), onPress: () => dispatch(deleteDoseLog(log)) },
-    });
+    showLoggedToast(therapy, log);
   }
 
   function handlePress(): void {

@@ -15,7 +15,7 @@ import { selectNextDose, selectTodayDoses } from '@/lib/store/selectors/doses';
 
 import { TodayDoseRow } from './TodayDoseRow';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 import { StaleSyncBanner } from '../sync/StaleSyncBanner';
 
 function NoDosesToday({ petId, time }: { petId: string; time: ZonedTime }): ReactNode {

@@ -16,7 +16,7 @@ import { isDateInRange } from '@/lib/rules/time/calendar-date';
 import { selectCheckIn } from '@/lib/store/selectors/check-ins';
 
 import { useCurrentPet } from '../navigation/CurrentPetContext';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 function CellText(props: ComponentProps<typeof AppText>): ReactNode {
   return <AppText variant="caption" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE} {...props} />;

@@ -14,7 +14,7 @@ import type { TimelineEvent } from '@/lib/rules/timeline';
 
 import { getAlertAppearance } from '../alerts/alert-appearance';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 import { SideEffectSheet } from '../therapies/detail/SideEffectSheet';
 import { WeightSheet } from '../weight/WeightSheet';
 

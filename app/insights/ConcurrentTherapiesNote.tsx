@@ -7,7 +7,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { formatConcurrentTherapies } from '@/lib/i18n/insight-text';
 import { selectConcurrentTherapies } from '@/lib/store/selectors/insights';
 
-import { useWindowEndDate } from './useChartWindow';
+import { useWindowEndDate } from './useWindowEndDate';
 
 /** Names the other therapies that could explain a change in scores after `therapy` started. */
 export function ConcurrentTherapiesNote({ therapy }: { therapy: Therapy }): ReactNode {

@@ -13,8 +13,8 @@ import { selectTherapyCorrelation } from '@/lib/store/selectors/insights';
 
 import { getChangeTone } from './change-tone';
 import { ConcurrentTherapiesNote } from './ConcurrentTherapiesNote';
-import { useWindowEndDate } from './useChartWindow';
-import { useAppNavigation } from '../navigation/routes';
+import { useWindowEndDate } from './useWindowEndDate';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 type Props = { history: TherapyHistory; nowMs: number };
 

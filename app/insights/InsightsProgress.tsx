@@ -13,7 +13,7 @@ import { MIN_INSIGHT_CHECK_IN_COUNT } from '@/lib/rules/check-in-history';
 import { selectCheckIn } from '@/lib/store/selectors/check-ins';
 
 import { useCurrentPet } from '../navigation/CurrentPetContext';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 function NextStepButton(): ReactNode {
   const { t } = useLocalization();

@@ -6,7 +6,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { MIN_INSIGHT_CHECK_IN_COUNT } from '@/lib/rules/check-in-history';
 import { selectCheckIns } from '@/lib/store/selectors/check-ins';
 
-import { CorrelationsCard } from './CorrelationsCard';
+import { CorrelationListCard } from './CorrelationListCard';
 import { InsightsProgress } from './InsightsProgress';
 import { MeasuresCard } from './MeasuresCard';
 import { TrendCard } from './TrendCard';
@@ -32,7 +32,7 @@ export function InsightsScreen(): ReactNode {
       <WindowSelector dayCount={dayCount} onSelect={setDayCount} />
       <TrendCard dayCount={dayCount} />
       <MeasuresCard dayCount={dayCount} />
-      <CorrelationsCard />
+      <CorrelationListCard />
       <WeekdayCard dayCount={Math.max(dayCount, WINDOW_DAY_COUNTS.medium)} />
       <Disclaimer align="center" />
     </ScreenBody>

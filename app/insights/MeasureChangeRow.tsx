@@ -10,7 +10,7 @@ import { MEASURE_ICONS } from '@/constants/icons';
 import { MIN_TOUCH_SIZE } from '@/constants/spacing';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import type { Measure } from '@/data/check-in';
-import { useStackedLayout } from '@/hooks/useCompactLayout';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 import { formatDifference, formatMean } from '@/lib/i18n/insight-text';
 import type { MeanChange } from '@/lib/rules/insights/measure-changes';
 

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { CardHeadline } from '@/components/CardHeadline';
 import { LineChart } from '@/components/charts/LineChart';
 import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
@@ -18,7 +19,6 @@ import { getChangeDirection, type MeanChange } from '@/lib/rules/insights/measur
 import { selectMeasureChanges } from '@/lib/store/selectors/insights';
 
 import { getChangeTone } from './change-tone';
-import { Finding } from './Finding';
 import { useChartWindow } from './useChartWindow';
 import { WindowSelector } from './WindowSelector';
 import type { ScreenProps } from '../navigation/routes';
@@ -60,13 +60,13 @@ export function MeasureChartScreen({ route }: ScreenProps<'MeasureChart'>): Reac
         <Card>
           <SectionCaption icon={MEASURE_ICONS[measure]} title={t(`measures.${measure}.caption`)} />
           {changes ? (
-            <Finding
+            <CardHeadline
               variant="subtitle"
               title={t(`insights.measure.titles.${getChangeDirection(changes.measures[measure])}`)}
               detail={t('insights.measure.basis', { count: changes.sampleSize })}
             />
           ) : (
-            <Finding
+            <CardHeadline
               title={t('correlation.notEnoughData')}
               detail={t('insights.measures.insufficient', {
                 dayCount,

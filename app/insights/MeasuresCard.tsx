@@ -2,22 +2,23 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/Card';
+import { CardHeadline } from '@/components/CardHeadline';
 import { Sparkline } from '@/components/charts/Sparkline';
 import { SectionCaption } from '@/components/SectionCaption';
 import { Column } from '@/components/Stack';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { MEASURES } from '@/data/check-in';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useCompactLayout, useStackedLayout } from '@/hooks/useCompactLayout';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 import { listChartPoints } from '@/lib/rules/insights/chart-axis';
 import { findMostChangedMeasure, type MeasureChanges } from '@/lib/rules/insights/measure-changes';
 import { selectMeasureChanges } from '@/lib/store/selectors/insights';
 
-import { Finding } from './Finding';
 import { MeasureChangeRow } from './MeasureChangeRow';
 import { useChartWindow } from './useChartWindow';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 const SPARKLINE_WIDTHS = { regular: 84, compact: 40 };
 
@@ -47,7 +48,7 @@ export function MeasuresCard({ dayCount }: { dayCount: number }): ReactNode {
       <SectionCaption icon="format-list-checks" title={t('insights.measures.caption')} />
       {changes ? (
         <Column gap={2}>
-          <Finding title={formatFinding(changes, t)} />
+          <CardHeadline title={formatFinding(changes, t)} />
           {MEASURES.map((measure) => (
             <MeasureChangeRow
               key={measure}
@@ -60,7 +61,7 @@ export function MeasuresCard({ dayCount }: { dayCount: number }): ReactNode {
           ))}
         </Column>
       ) : (
-        <Finding
+        <CardHeadline
           title={t('correlation.notEnoughData')}
           detail={t('insights.measures.insufficient', { dayCount, checkInCount: checkIns.length })}
         />

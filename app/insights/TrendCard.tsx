@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/Card';
+import { CardHeadline } from '@/components/CardHeadline';
 import { TotalChart } from '@/components/charts/TotalChart';
 import { SectionCaption } from '@/components/SectionCaption';
 import { TREND_ICONS } from '@/constants/icons';
@@ -11,7 +12,6 @@ import { selectTrend } from '@/lib/store/selectors/check-ins';
 import { selectProjection } from '@/lib/store/selectors/insights';
 import { selectSettings } from '@/lib/store/settings-slice';
 
-import { Finding } from './Finding';
 import { ProjectionSummary } from './ProjectionSummary';
 import { useChartWindow } from './useChartWindow';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
@@ -35,13 +35,13 @@ export function TrendCard({ dayCount }: { dayCount: number }): ReactNode {
         title={t('insights.trend.caption')}
       />
       {trend ? (
-        <Finding
+        <CardHeadline
           variant="subtitle"
           title={t(`trend.${trend.direction}`)}
           detail={formatTrendSentence(trend, checkIns.length, localization)}
         />
       ) : (
-        <Finding
+        <CardHeadline
           title={t('correlation.notEnoughData')}
           detail={t('insights.trend.insufficient', { dayCount, checkInCount: checkIns.length })}
         />

@@ -2,6 +2,7 @@ import intersection from 'lodash/intersection';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/Card';
+import { CardHeadline } from '@/components/CardHeadline';
 import { BarChart } from '@/components/charts/BarChart';
 import { SectionCaption } from '@/components/SectionCaption';
 import { useLocalization } from '@/contexts/LocalizationContext';
@@ -10,7 +11,6 @@ import { useTheme } from '@/hooks/useTheme';
 import { listWeekdays, type WeekdayOutlier } from '@/lib/rules/insights/weekday-pattern';
 import { selectWeekdayPattern } from '@/lib/store/selectors/insights';
 
-import { Finding } from './Finding';
 import { useChartWindow } from './useChartWindow';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
 
@@ -18,11 +18,11 @@ type OutlierProps = { outlier: WeekdayOutlier | undefined };
 
 function WeekdayFinding({ outlier }: OutlierProps): ReactNode {
   const { t, formatWeekday } = useLocalization();
-  if (!outlier) return <Finding title={t('insights.weekdays.uniform')} />;
+  if (!outlier) return <CardHeadline title={t('insights.weekdays.uniform')} />;
 
   const direction = outlier.difference > 0 ? 'higher' : 'lower';
   return (
-    <Finding
+    <CardHeadline
       title={t(`insights.weekdays.${direction}.title`, {
         weekday: formatWeekday(outlier.weekday, 'long'),
       })}
@@ -77,7 +77,7 @@ export function WeekdayCard({ dayCount }: { dayCount: number }): ReactNode {
           <WeekdayChart means={pattern.means} outlier={pattern.outlier} />
         </>
       ) : (
-        <Finding
+        <CardHeadline
           title={t('correlation.notEnoughData')}
           detail={t('insights.weekdays.insufficient', {
             weekdays: intersection(listWeekdays(deviceLocale.firstWeekday), pattern.missingWeekdays)

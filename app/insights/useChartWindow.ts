@@ -1,22 +1,15 @@
-import { useToday } from '@/contexts/TodayContext';
 import type { CheckIn } from '@/data/check-in';
 import type { DateRange } from '@/data/record';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { getLastLivingDate } from '@/lib/rules/age';
 import type { TherapyMarker } from '@/lib/rules/insights/therapy-markers';
 import { getTrailingRange } from '@/lib/rules/time/calendar-date';
 import { selectCheckInsInRange } from '@/lib/store/selectors/check-ins';
 import { selectTherapyMarkers } from '@/lib/store/selectors/insights';
 
+import { useWindowEndDate } from './useWindowEndDate';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
 
 type ChartWindow = { range: DateRange; checkIns: CheckIn[]; markers: TherapyMarker[] };
-
-/** Today, or the current pet's `deceasedDate`, so that its history stays in view. */
-export function useWindowEndDate(): string {
-  const today = useToday();
-  return getLastLivingDate(useCurrentPet(), today);
-}
 
 /** The current pet's last `dayCount` days. */
 export function useChartWindow(dayCount: number): ChartWindow {

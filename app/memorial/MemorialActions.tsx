@@ -8,7 +8,7 @@ import { useConfirmation } from '@/hooks/useConfirmation';
 import { updatePet } from '@/lib/store/thunks/pets';
 
 import { useCurrentPet } from '../navigation/CurrentPetContext';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 export function MemorialActions(): ReactNode {
   const { t, formatDate } = useLocalization();

@@ -9,7 +9,7 @@ import { formatLifeSpan } from '@/lib/i18n/pet-text';
 
 import { MemorialPortrait } from './MemorialPortrait';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 import { FavoriteThingsList } from '../profile/FavoriteThingsList';
 
 /** Replaces the Dashboard of a pet that has died. Scores are shown only when the owner asks. */

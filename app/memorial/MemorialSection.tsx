@@ -13,7 +13,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { formatLifeSpan } from '@/lib/i18n/pet-text';
 import { selectDeceasedPets } from '@/lib/store/selectors/pets';
 
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 /** The pets that have died, below the others on the Pet List. */
 export function MemorialSection(): ReactNode {

@@ -5,7 +5,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { selectPet } from '@/lib/store/selectors/pets';
 
-import { useAppNavigation } from './routes';
+import { useAppNavigation } from './useAppNavigation';
 
 const CurrentPetContext = createContext<Pet | null>(null);
 

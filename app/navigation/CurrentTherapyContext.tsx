@@ -6,7 +6,7 @@ import type { TherapyHistory } from '@/lib/rules/doses/dose-logs';
 import { selectTherapyHistory } from '@/lib/store/selectors/therapies';
 
 import { useCurrentPet } from './CurrentPetContext';
-import { useAppNavigation } from './routes';
+import { useAppNavigation } from './useAppNavigation';
 
 export const CurrentTherapyContext = createContext<TherapyHistory | null>(null);
 

@@ -17,7 +17,7 @@ import { formatPetSummary } from '@/lib/i18n/pet-text';
 import { selectUnreadAlertCount } from '@/lib/store/selectors/alerts';
 
 import { useCurrentPet } from './CurrentPetContext';
-import { useAppNavigation } from './routes';
+import { useAppNavigation } from './useAppNavigation';
 
 const SINGLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: FIXED_LAYOUT_FONT_SCALE };
 

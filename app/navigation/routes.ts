@@ -1,13 +1,10 @@
-import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
-import type {
-  NativeStackNavigationProp,
-  NativeStackScreenProps,
-} from '@react-navigation/native-stack';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Measure } from '@/data/check-in';
 import type { EditMode } from '@/lib/rules/therapies/therapy-edit';
 
-import type { DoseRangeKey } from '../therapies/detail/DoseRangeSelector';
+import type { DoseRangeKey } from '../therapies/detail/dose-range';
 
 export type PetTabParamList = {
   Dashboard: undefined;
@@ -47,7 +44,3 @@ export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScre
   RootStackParamList,
   Name
 >;
-
-export function useAppNavigation(): NativeStackNavigationProp<RootStackParamList> {
-  return useNavigation();
-}

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useAppNavigation } from './routes';
+import { useAppNavigation } from './useAppNavigation';
 
 /** Returns to the parent screen once the record that this screen shows is deleted. */
 export function useReturnWhenMissing(isMissing: boolean): void {

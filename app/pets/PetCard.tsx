@@ -16,7 +16,8 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
 import type { Pet } from '@/data/pet';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useCompactLayout, useStackedLayout } from '@/hooks/useCompactLayout';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 import { formatRelativeDate } from '@/lib/i18n/date-text';
 import { formatPetSummary } from '@/lib/i18n/pet-text';
 import { formatTotal } from '@/lib/i18n/score-text';
@@ -25,7 +26,7 @@ import { selectUnreadAlertCount } from '@/lib/store/selectors/alerts';
 import { selectLatestCheckIn, selectRecentTrendDirection } from '@/lib/store/selectors/check-ins';
 
 import { PetCardStatus } from './PetCardStatus';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 export function PetCard({ pet }: { pet: Pet }): ReactNode {
   const localization = useLocalization();

@@ -18,7 +18,7 @@ import { selectHasConsultVetAlert } from '@/lib/store/selectors/alerts';
 import { selectCheckIn } from '@/lib/store/selectors/check-ins';
 
 import { DueHint } from '../doses/DueHint';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 /** The lower part of a pet's card: what needs the owner's attention today. */
 export function PetCardStatus({ pet }: { pet: Pet }): ReactNode {

@@ -78,7 +78,7 @@ export function PetEditorScreen({ route, navigation }: ScreenProps<'PetEditor'>)
   function confirmDelete({ id, name, deceasedDate }: Pet): void {
     const memorialAlternative = {
       label: t('memorial.deleteAlternative', { name }),
-      // `replace` makes a dirty form ask now, and not after the owner has confirmed the death.
+      // `replace` triggers the discard prompt now, not after the owner has confirmed the death.
       onPress: () => navigation.replace('Memorial', { petId: id }),
     };
     requestConfirmation({

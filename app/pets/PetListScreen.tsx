@@ -59,7 +59,7 @@ export function PetListScreen({ navigation }: ScreenProps<'PetList'>): ReactNode
             data={pets}
             renderItem={({ item }) => <PetCard pet={item} />}
             ListFooterComponent={<MemorialSection />}
-            ListFooterComponentStyle={styles.buttonClearance}
+            ListFooterComponentStyle={styles.listFooter}
             contentContainerStyle={contentStyle}
             showsVerticalScrollIndicator={false}
           />
@@ -87,5 +87,5 @@ export function PetListScreen({ navigation }: ScreenProps<'PetList'>): ReactNode
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SCREEN_PADDING, paddingTop: 14, paddingBottom: 8 },
-  buttonClearance: { paddingBottom: FLOATING_ACTION_BUTTON_SIZE },
+  listFooter: { paddingBottom: FLOATING_ACTION_BUTTON_SIZE },
 });

@@ -11,11 +11,11 @@ import { enableNotifications, openExactAlarmSettings } from '@/lib/store/thunks/
 
 type Props = {
   /** Shows a denied permission even while no reminder is planned. */
-  isAlwaysRelevant?: boolean;
+  isShownWithoutReminders?: boolean;
 };
 
 /** Names the system setting that keeps reminders from arriving, or from arriving on time. */
-export function PermissionBanner({ isAlwaysRelevant = false }: Props): ReactNode {
+export function PermissionBanner({ isShownWithoutReminders = false }: Props): ReactNode {
   const { t } = useLocalization();
   const { notifier } = useServices();
   const dispatch = useAppDispatch();
@@ -27,7 +27,7 @@ export function PermissionBanner({ isAlwaysRelevant = false }: Props): ReactNode
     t('reminders.settingsFailed'),
   );
 
-  if (!isGranted && (hasPlannedReminders || (isAlwaysRelevant && permission === 'denied'))) {
+  if (!isGranted && (hasPlannedReminders || (isShownWithoutReminders && permission === 'denied'))) {
     return (
       <Banner
         icon="bell-off-outline"

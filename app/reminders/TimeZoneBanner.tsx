@@ -12,16 +12,16 @@ import { TimeZoneSheet } from './TimeZoneSheet';
 
 type Props = {
   /** Keeps the offer available after the owner has declined it. */
-  isAlwaysRelevant?: boolean;
+  isShownWhenDeclined?: boolean;
 };
 
-export function TimeZoneBanner({ isAlwaysRelevant = false }: Props): ReactNode {
+export function TimeZoneBanner({ isShownWhenDeclined = false }: Props): ReactNode {
   const { t } = useLocalization();
   const { openSheet } = useSheet();
   const time = useCurrentTime();
   const hasMoves = useAppSelector((state) => selectHasTimeZoneMove(state, time));
   const isDeclined = useAppSelector(selectSettings).declinedTimeZone === time.timeZone;
-  if (!hasMoves || (isDeclined && !isAlwaysRelevant)) return null;
+  if (!hasMoves || (isDeclined && !isShownWhenDeclined)) return null;
 
   return (
     <Banner

@@ -9,10 +9,10 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { findDoseEntry } from '@/lib/rules/doses/dose-entries';
 import type { NotificationResponse } from '@/lib/services';
 import { selectTherapyHistory } from '@/lib/store/selectors/therapies';
-import { deleteDoseLog } from '@/lib/store/thunks/doses';
 import { logDoseFromNotification } from '@/lib/store/thunks/reminders';
 
 import { DoseSheet } from '../doses/DoseSheet';
+import { useDoseLoggedToast } from '../doses/useDoseLoggedToast';
 import type { RootStackParamList } from '../navigation/routes';
 
 /** Handles taps on dose notifications once `isReady`, including the one that launched the app. */
@@ -24,6 +24,7 @@ export function useNotificationResponses(
   const { clock, notifier } = useServices();
   const { openSheet } = useSheet();
   const showToast = useToast();
+  const showLoggedToast = useDoseLoggedToast();
   const store = useAppStore();
 
   const handleResponse = useEffectEvent(({ action, subject }: NotificationResponse) => {
@@ -45,11 +46,7 @@ export function useNotificationResponses(
       openSheet(<DoseSheet therapy={history.therapy} entry={entry} />);
       return;
     }
-    showToast({
-      kind: 'success',
-      message: t(`doses.logged.${log.status}`, { therapy: history.therapy.name }),
-      action: { label: t('common.undo'), onPress: () => store.dispatch(deleteDoseLog(log)) },
-    });
+    showLoggedToast(history.therapy, log);
   });
 
   useEffect(

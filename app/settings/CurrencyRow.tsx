@@ -10,7 +10,7 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { useCurrency } from '@/hooks/useCurrency';
 import { settingsChanged } from '@/lib/store/settings-slice';
 
-/** Those of the countries that speak the app's languages, and other widely used ones. */
+/** ISO 4217 codes for the regions of the app's languages, and other widely used currencies. */
 const CURRENCIES =
   'EUR USD GBP CHF ARS AUD BRL CAD CLP CNY COP CZK DKK HKD HUF INR JPY KRW MAD MXN NOK NZD PEN PLN SEK SGD UYU XOF ZAR'.split(
     ' ',

@@ -9,7 +9,7 @@ import { selectUsablePairing } from '@/lib/store/selectors/sync';
 import { deleteCloudCopy } from '@/lib/store/sync/pairing';
 import { deleteAllData } from '@/lib/store/thunks/storage';
 
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 export function DeleteAllButton(): ReactNode {
   const { t } = useLocalization();

@@ -1,4 +1,3 @@
-import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
@@ -7,6 +6,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionCaption } from '@/components/SectionCaption';
+import { APP_VERSION } from '@/constants/app-version';
 import { useLocalization } from '@/contexts/LocalizationContext';
 
 import { CurrencyRow } from './CurrencyRow';
@@ -37,7 +37,7 @@ export function SettingsScreen(): ReactNode {
           align="center"
           style={{ marginTop: 'auto' }}
         >
-          {t('settings.version', { version: Constants.expoConfig?.version })}
+          {t('settings.version', { version: APP_VERSION })}
         </AppText>
       </ScreenBody>
     </Screen>

@@ -33,7 +33,8 @@ import { deleteSymptom, saveSymptoms } from '@/lib/store/thunks/health';
 import { SignChips, UrgentSignList } from './SignSelectors';
 import { UrgentSignPanel } from './UrgentSignPanel';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
-import { type ScreenProps, useAppNavigation } from '../navigation/routes';
+import type { ScreenProps } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useReturnWhenMissing } from '../navigation/useReturnWhenMissing';
 
 function SymptomForm({ symptom }: { symptom: Symptom | undefined }): ReactNode {

@@ -16,7 +16,7 @@ import { isUrgentSign } from '@/lib/rules/alerts/health-alerts';
 import { selectSymptoms } from '@/lib/store/selectors/health';
 
 import { useCurrentPet } from '../navigation/CurrentPetContext';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 export function SymptomsCard(): ReactNode {
   const localization = useLocalization();

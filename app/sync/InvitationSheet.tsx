@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
 import { Share, StyleSheet, View } from 'react-native';
@@ -11,8 +10,8 @@ import { IconLabel } from '@/components/IconLabel';
 import type { Theme } from '@/constants/palette';
 import { RADII } from '@/constants/spacing';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { useToast } from '@/contexts/ToastContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useClipboardCopy } from '@/hooks/useClipboardCopy';
 import { useCompactLayout } from '@/hooks/useCompactLayout';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 
@@ -42,19 +41,16 @@ function PairingCodePanel({ code }: Pick<Props, 'code'>): ReactNode {
 
 export function InvitationSheet({ code, serverUrl }: Props): ReactNode {
   const { t } = useLocalization();
-  const showToast = useToast();
   const needsAddress = useDefaultServerUrl() === undefined;
   const invitation = needsAddress
     ? t('sync.invite.textWithAddress', { code, address: serverUrl })
     : t('sync.invite.text', { code });
 
-  async function copyCode(): Promise<void> {
-    await setStringAsync(needsAddress ? invitation : code);
-    showToast({ kind: 'success', message: t('common.copied') });
-  }
-
-  const copying = useAsyncAction(copyCode, t('sync.invite.copyFailed'));
-  const sharing = useAsyncAction(
+  const copyAction = useClipboardCopy(
+    needsAddress ? invitation : code,
+    t('sync.invite.copyFailed'),
+  );
+  const shareAction = useAsyncAction(
     () => Share.share({ message: invitation }),
     t('sync.invite.shareFailed'),
   );
@@ -69,12 +65,12 @@ export function InvitationSheet({ code, serverUrl }: Props): ReactNode {
             label={t('common.copy')}
             icon="content-copy"
             variant="tonal"
-            onPress={copying.runAction}
+            onPress={copyAction.runAction}
           />
           <Button
             label={t('sync.invite.share')}
             icon="share-variant-outline"
-            onPress={sharing.runAction}
+            onPress={shareAction.runAction}
           />
         </ButtonRow>
       }

@@ -7,7 +7,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { selectIsSyncStale, selectSyncStatus } from '@/lib/store/selectors/sync';
 
 import { useLastSyncedText } from './useLastSyncedText';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 /** Warns that a dose logged on another phone may be missing here. */
 export function StaleSyncBanner(): ReactNode {

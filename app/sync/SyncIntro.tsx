@@ -6,7 +6,7 @@ import { FeatureRow } from '@/components/FeatureRow';
 import { Illustration } from '@/components/Illustration';
 import { useLocalization } from '@/contexts/LocalizationContext';
 
-const BENEFITS = [
+const FEATURES = [
   { key: 'shared', icon: 'pill', tone: 'medication' },
   { key: 'private', icon: 'lock-outline', tone: 'good' },
   { key: 'noAccount', icon: 'cellphone-key', tone: 'info' },
@@ -19,7 +19,7 @@ export function SyncIntro(): ReactNode {
       <Illustration maxWidth={350} />
       <AccentTitle markup={t('sync.intro.title')} />
       <Card>
-        {BENEFITS.map(({ key, icon, tone }) => (
+        {FEATURES.map(({ key, icon, tone }) => (
           <FeatureRow
             key={key}
             icon={icon}

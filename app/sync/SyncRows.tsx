@@ -8,7 +8,7 @@ import { selectIsSyncEnabled, selectSyncStatus } from '@/lib/store/selectors/syn
 
 import { useDisableSync } from './useDisableSync';
 import { useEnableSync } from './useEnableSync';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 export function SyncSwitchRow(): ReactNode {
   const { t } = useLocalization();

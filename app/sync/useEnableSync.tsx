@@ -6,7 +6,7 @@ import { enableSync } from '@/lib/store/sync/pairing';
 
 import { ServerAddressSheet } from './ServerAddressSheet';
 import { useDefaultServerUrl } from './useDefaultServerUrl';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 /** Returns a function that turns sync on and opens the sync screen. */
 export function useEnableSync(): () => void {

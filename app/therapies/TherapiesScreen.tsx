@@ -20,7 +20,7 @@ import { selectEffectiveTherapies } from '@/lib/store/selectors/therapies';
 import { ActiveTherapyRow, EndedTherapyRow } from './TherapyRows';
 import { BackfillCards } from '../doses/BackfillCards';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 import { PermissionBanner } from '../reminders/PermissionBanner';
 import { TimeZoneBanner } from '../reminders/TimeZoneBanner';
 
@@ -45,7 +45,9 @@ export function TherapiesScreen(): ReactNode {
   const pet = useCurrentPet();
   const time = useCurrentTime();
   const therapies = useAppSelector((state) => selectEffectiveTherapies(state, pet.id));
-  const [active, ended] = partition(therapies, (therapy) => isTherapyActive(therapy, time.nowMs));
+  const [activeTherapies, endedTherapies] = partition(therapies, (therapy) =>
+    isTherapyActive(therapy, time.nowMs),
+  );
 
   const addButton = (
     <Button
@@ -66,7 +68,7 @@ export function TherapiesScreen(): ReactNode {
   if (therapies.length === 0) {
     return (
       <ScreenBody>
-        <PermissionBanner isAlwaysRelevant />
+        <PermissionBanner isShownWithoutReminders />
         <EmptyState
           artwork={
             <Row gap={10}>
@@ -86,23 +88,23 @@ export function TherapiesScreen(): ReactNode {
 
   return (
     <ScreenBody>
-      <PermissionBanner isAlwaysRelevant />
-      <TimeZoneBanner isAlwaysRelevant />
+      <PermissionBanner isShownWithoutReminders />
+      <TimeZoneBanner isShownWhenDeclined />
       <BackfillCards />
-      {active.length > 0 && (
+      {activeTherapies.length > 0 && (
         <Card>
           <SectionCaption
             icon="pill"
             title={t('therapies.active')}
-            detail={t('dashboard.chartCaption')}
+            detail={t('common.last30Days')}
           />
-          {active.map((therapy) => (
+          {activeTherapies.map((therapy) => (
             <ActiveTherapyRow key={therapy.id} therapy={therapy} time={time} />
           ))}
         </Card>
       )}
       {addButton}
-      {ended.length > 0 && <EndedTherapiesCard therapies={ended} />}
+      {endedTherapies.length > 0 && <EndedTherapiesCard therapies={endedTherapies} />}
     </ScreenBody>
   );
 }

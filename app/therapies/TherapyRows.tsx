@@ -16,7 +16,8 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useToday } from '@/contexts/TodayContext';
 import type { Therapy } from '@/data/therapy';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useCompactLayout, useStackedLayout } from '@/hooks/useCompactLayout';
+import { useCompactLayout } from '@/hooks/useCompactLayout';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 import { formatLastGiven } from '@/lib/i18n/dose-text';
 import { formatAdherence, formatRegimen, formatTherapyPeriod } from '@/lib/i18n/therapy-text';
 import { getRegimenAt, isAvailableAsNeeded } from '@/lib/rules/therapies/regimens';
@@ -26,7 +27,7 @@ import { selectDoseSummary, selectLastGivenAt } from '@/lib/store/selectors/dose
 
 import { getAdherenceTone } from './adherence-tone';
 import { LogDoseButton } from '../doses/LogDoseButton';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 type LinkProps = PropsWithChildren<{ therapy: Therapy; tone?: Tone; details: string[] }>;
 

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
@@ -6,7 +5,7 @@ import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { StripedRow } from '@/components/StripedRow';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { useToast } from '@/contexts/ToastContext';
+import { useClipboardCopy } from '@/hooks/useClipboardCopy';
 import type { VetChannel } from '@/lib/forms/vet-contact-form';
 
 type Props = { channel: VetChannel; address: string };
@@ -14,18 +13,15 @@ type Props = { channel: VetChannel; address: string };
 /** Shows the number or email address when no app on the phone can open it. */
 export function ContactFailureSheet({ channel, address }: Props): ReactNode {
   const { t } = useLocalization();
-  const showToast = useToast();
-
-  async function copyAddress(): Promise<void> {
-    await setStringAsync(address);
-    showToast({ kind: 'success', message: t('common.copied') });
-  }
+  const copyAction = useClipboardCopy(address, t('vet.copyFailed'));
 
   return (
     <BottomSheet
       title={t(`vet.channels.${channel}.failedTitle`)}
       message={t(`vet.channels.${channel}.failedMessage`)}
-      footer={<Button label={t('common.copy')} icon="content-copy" onPress={copyAddress} />}
+      footer={
+        <Button label={t('common.copy')} icon="content-copy" onPress={copyAction.runAction} />
+      }
     >
       <StripedRow tone="good">
         <AppText variant="subtitle" selectable>

@@ -6,7 +6,7 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import { useVetContact } from './useVetContact';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
 
-/** Shows the out-of-hours number itself, so that it can also be dialled from another phone. */
+/** Shows the out-of-hours number itself, so that it can also be dialed from another phone. */
 export function EmergencyCallButton({ variant = 'tonal' }: { variant?: ButtonVariant }): ReactNode {
   const { t } = useLocalization();
   const pet = useCurrentPet();

@@ -19,8 +19,8 @@ export function VetCard(): ReactNode {
   const pet = useCurrentPet();
   const { callVet, emailVet, callNumber } = useVetContact(pet);
   const { vetName, vetPhone, vetEmail, emergencyPhone } = pet;
-  const isReachable = Boolean(vetPhone ?? vetEmail ?? emergencyPhone);
-  if (pet.deceasedDate && !isReachable) return null;
+  const hasContactDetails = Boolean(vetPhone ?? vetEmail ?? emergencyPhone);
+  if (pet.deceasedDate && !hasContactDetails) return null;
 
   function openEditor(): void {
     openSheet(<VetContactSheet pet={pet} />);
@@ -37,10 +37,10 @@ export function VetCard(): ReactNode {
       <SectionCaption
         icon="stethoscope"
         title={t('vet.caption')}
-        action={isReachable ? editAction : undefined}
+        action={hasContactDetails ? editAction : undefined}
       />
       {vetName !== undefined && <AppText variant="heading">{vetName}</AppText>}
-      {isReachable ? (
+      {hasContactDetails ? (
         <ListGroup>
           {vetPhone !== undefined && (
             <ListRow icon="phone" label={t('vet.phone')} value={vetPhone} onPress={callVet} />

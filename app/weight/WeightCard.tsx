@@ -11,7 +11,7 @@ import { selectWeights } from '@/lib/store/selectors/health';
 import { WeightSheet } from './WeightSheet';
 import { WeightSummary } from './WeightSummary';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 const RECENT_ENTRY_COUNT = 12;
 

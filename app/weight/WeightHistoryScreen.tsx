@@ -28,10 +28,10 @@ import { useCurrentPet } from '../navigation/CurrentPetContext';
 
 function WeightRow({
   entry,
-  previous,
+  previousEntry,
 }: {
   entry: WeightEntry;
-  previous: WeightEntry | undefined;
+  previousEntry: WeightEntry | undefined;
 }): ReactNode {
   const localization = useLocalization();
   const { openSheet } = useSheet();
@@ -46,10 +46,10 @@ function WeightRow({
           </AppText>
           <AppText variant="button">{formatWeight(entry.weightKg, localization)}</AppText>
         </Column>
-        {previous && (
+        {previousEntry && (
           <Badge
             tone="info"
-            label={formatWeightChange(entry.weightKg - previous.weightKg, localization)}
+            label={formatWeightChange(entry.weightKg - previousEntry.weightKg, localization)}
           />
         )}
       </Row>
@@ -92,7 +92,7 @@ export function WeightHistoryScreen(): ReactNode {
       <FlatList
         data={newestFirst}
         renderItem={({ item, index }) => (
-          <WeightRow entry={item} previous={newestFirst.at(index + 1)} />
+          <WeightRow entry={item} previousEntry={newestFirst.at(index + 1)} />
         )}
         ListHeaderComponent={header}
         contentContainerStyle={contentStyle}

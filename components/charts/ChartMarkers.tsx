@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { RADII } from '@/constants/spacing';
 import { useLocalization } from '@/contexts/LocalizationContext';
-import { useStackedLayout } from '@/hooks/useCompactLayout';
+import { useStackedLayout } from '@/hooks/useStackedLayout';
 import { useTheme } from '@/hooks/useTheme';
 import { formatTherapyMarker } from '@/lib/i18n/insight-text';
 import type { TherapyMarker } from '@/lib/rules/insights/therapy-markers';
@@ -57,7 +57,7 @@ export function ChartMarkerLabels({ groups, width }: Props & { width: number }):
   );
 }
 
-/** What each pin stands for. A screen reader gets the same from the chart's summary. */
+/** Lists the markers of each pin. A screen reader gets the same from the chart's summary. */
 export function ChartMarkerLegend({ groups }: Props): ReactNode {
   const localization = useLocalization();
   const isStacked = useStackedLayout();

@@ -23,7 +23,7 @@ import { LinePlot } from './LinePlot';
 import { groupMarkers } from './marker-groups';
 
 export type LineChartProps = {
-  /** Ascending by date. A day without a point is bridged, never drawn as zero. */
+  /** Ascending by date. A day without a point is interpolated, never drawn as zero. */
   points: ChartPoint[];
   range: DateRange;
   axis: ValueAxis;

@@ -16,7 +16,7 @@ type Props = {
 const HEIGHT = 32;
 const STROKE_WIDTH = 2;
 
-/** More points are averaged in groups, because daily noise hides the course at this size. */
+/** More points are averaged in groups, because daily noise hides the trend at this size. */
 const MAX_SAMPLE_COUNT = 10;
 
 /** Decorative: the text beside it states the change. */

@@ -52,12 +52,12 @@ function listBrokenWords(elements: HTMLElement[]): string[] {
 
 /** Describes each layout defect of the frontmost screen or sheet. */
 export async function listLayoutDefects(page: Page): Promise<string[]> {
-  const locate = (selector: string) => page.locator(`#root :is(${selector})${NOT_HIDDEN}`);
+  const locateElements = (selector: string) => page.locator(`#root :is(${selector})${NOT_HIDDEN}`);
   const defects = await Promise.all([
-    locate(CONTROL).evaluateAll(listUnnamedControls),
-    locate(CONTROL).evaluateAll(listSmallTargets, MIN_TOUCH_SIZE),
-    locate(`${CONTROL}, ${TEXT}`).evaluateAll(listHorizontalOverflows),
-    locate(`${TEXT}, span`).evaluateAll(listBrokenWords),
+    locateElements(CONTROL).evaluateAll(listUnnamedControls),
+    locateElements(CONTROL).evaluateAll(listSmallTargets, MIN_TOUCH_SIZE),
+    locateElements(`${CONTROL}, ${TEXT}`).evaluateAll(listHorizontalOverflows),
+    locateElements(`${TEXT}, span`).evaluateAll(listBrokenWords),
   ]);
   return defects.flat();
 }

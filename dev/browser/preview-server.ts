@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import sirv from 'sirv';
 
-export type PreviewServer = { url: string; close(): Promise<void> };
+type PreviewServer = { url: string; close(): Promise<void> };
 
 const BUILD_DIRECTORY = path.join(__dirname, '../dist');
 

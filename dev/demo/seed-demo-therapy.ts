@@ -12,7 +12,7 @@ import { saveEffectRating, saveSideEffect } from '@/lib/store/thunks/therapy-eff
 
 import type { DemoTherapy } from './demo-therapies';
 
-export type SeedContext = {
+type SeedContext = {
   store: AppStore;
   /** The store's clock, which is set back to when each record would have been entered. */
   clock: FakeClock;
@@ -26,14 +26,14 @@ const LATE_DOSE_INTERVAL = 17;
 function seedDoseLogs(
   { store, clock, nowMs, today }: SeedContext,
   therapyId: string,
-  demo: DemoTherapy,
+  demoTherapy: DemoTherapy,
 ): void {
   const therapy = selectTherapyHistory(store.getState(), therapyId)?.therapy;
   if (!therapy) throw new Error(`The store has no therapy with id ${therapyId}.`);
 
   const doses = listScheduledDoses(therapy, { startDate: therapy.startDate, endDate: today });
   doses.forEach((dose, index) => {
-    const isMissed = (index + 1) % (demo.missedDoseInterval ?? Infinity) === 0;
+    const isMissed = (index + 1) % (demoTherapy.missedDoseInterval ?? Infinity) === 0;
     if (isMissed || dose.timeMs + 2 * HOUR_MS > nowMs) return;
     const isLate = (index + 1) % LATE_DOSE_INTERVAL === 0;
     clock.setTime(dose.timeMs + (isLate ? 95 : index % 9) * MINUTE_MS);
@@ -46,9 +46,13 @@ function seedDoseLogs(
   });
 }
 
-export function seedDemoTherapy(context: SeedContext, petId: string, demo: DemoTherapy): void {
+export function seedDemoTherapy(
+  context: SeedContext,
+  petId: string,
+  demoTherapy: DemoTherapy,
+): void {
   const { store, clock, today, currency } = context;
-  const { name, kind, dosage, schedule, endDaysAgo } = demo;
+  const { name, kind, dosage, schedule, endDaysAgo } = demoTherapy;
   const getDate = (daysAgo: number): string => addDays(today, -daysAgo);
   const setClock = (daysAgo: number, time: string): void =>
     clock.setTime(resolveDateTime(`${getDate(daysAgo)}T${time}`, clock.getTimeZone()));
@@ -59,18 +63,18 @@ export function seedDemoTherapy(context: SeedContext, petId: string, demo: DemoT
       name,
       kind,
       currency,
-      startDate: getDate(demo.startDaysAgo),
+      startDate: getDate(demoTherapy.startDaysAgo),
       endDate: endDaysAgo === undefined ? undefined : getDate(endDaysAgo),
     },
     dosage,
     schedule,
-    startTime: demo.startTime ?? schedule.reminderTimes[0],
+    startTime: demoTherapy.startTime ?? schedule.reminderTimes[0],
     changeDate: today,
     correctsEarlierDoses: false,
   };
-  setClock(demo.startDaysAgo, '00:00');
+  setClock(demoTherapy.startDaysAgo, '00:00');
   const therapyId = store.dispatch(addTherapy(petId, edit));
-  for (const { daysAgo, doseAmount } of demo.taperSteps ?? []) {
+  for (const { daysAgo, doseAmount } of demoTherapy.taperSteps ?? []) {
     store.dispatch(
       editTherapy(therapyId, {
         ...edit,
@@ -81,16 +85,16 @@ export function seedDemoTherapy(context: SeedContext, petId: string, demo: DemoT
     );
   }
 
-  seedDoseLogs(context, therapyId, demo);
-  for (const daysAgo of demo.asNeededDaysAgo ?? []) {
+  seedDoseLogs(context, therapyId, demoTherapy);
+  for (const daysAgo of demoTherapy.asNeededDaysAgo ?? []) {
     setClock(daysAgo, '17:20');
     store.dispatch(logAsNeededDose(therapyId));
   }
   clock.setTime(context.nowMs);
-  for (const [daysAgo, rating] of Object.entries(demo.ratingsByDaysAgo ?? {})) {
+  for (const [daysAgo, rating] of Object.entries(demoTherapy.ratingsByDaysAgo ?? {})) {
     store.dispatch(saveEffectRating({ therapyId, date: getDate(Number(daysAgo)), rating }));
   }
-  for (const { daysAgo, ...sideEffect } of demo.sideEffects ?? []) {
+  for (const { daysAgo, ...sideEffect } of demoTherapy.sideEffects ?? []) {
     store.dispatch(saveSideEffect({ ...sideEffect, therapyId, date: getDate(daysAgo) }));
   }
 }

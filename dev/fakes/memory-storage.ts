@@ -5,7 +5,7 @@ const MAX_READABLE_ROW_BYTES = 2 * 1024 * 1024;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 /** A completed `setItem`, or a completed `removeItem` when `value` is null. */
-export type StorageWrite = { key: string; value: string | null };
+type StorageWrite = { key: string; value: string | null };
 
 export type MemoryStorage = KeyValueStorage & {
   rows: Map<string, string>;

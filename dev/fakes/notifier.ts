@@ -31,7 +31,7 @@ export type FakeNotifier = Notifier & {
   listPending(): FakeNotification[];
   listDisplayed(): FakeNotification[];
   getLabels(): NotificationLabels | undefined;
-  /** Displays each pending notification whose time has come on the clock. */
+  /** Displays each pending notification whose `fireAt` is not after the current time. */
   fireDueNotifications(): void;
   /** As on Android, only a tap on the body removes the notification from display. */
   respond(notification: FakeNotification, action: NotificationResponse['action']): void;

@@ -14,7 +14,7 @@ export type FlowContext = PageActions & {
   captureScreen: (name: string) => Promise<void>;
 };
 
-/** One walk through the app that captures screens on its way. */
+/** A sequence of user actions and screen captures. */
 export type Flow = {
   name: string;
   pageOptions?: PageOptions;

@@ -19,7 +19,7 @@ type FlowRun = {
   onCapture: (capture: Capture) => Promise<void>;
 };
 
-/** Walks `flow` in a new page. Returns its layout defects, console errors and failed step. */
+/** Runs `flow` in a new page. Returns its layout defects, console errors and failed step. */
 export async function runFlow(
   browser: PreviewBrowser,
   { flow, variant, onCapture }: FlowRun,

@@ -13,7 +13,7 @@ import { advanceTimers, getGroup, pressButton } from '@/test/support/user-action
 const FIXTURE_TEXT = JSON.stringify(backupFixture);
 const PAINT_DURATION_MS = 100;
 
-async function pressAndWait(name) {
+async function pressButtonAndAwaitPaint(name) {
   await pressButton(name);
   await advanceTimers(PAINT_DURATION_MS);
 }
@@ -40,7 +40,7 @@ async function moveToNewPhone() {
       ),
   });
   await pressButton('Settings');
-  await pressAndWait('Save a backup');
+  await pressButtonAndAwaitPaint('Save a backup');
   const backupText = oldApp.services.fileSharer.sharedFiles[0].content;
   screen.unmount();
 
@@ -48,8 +48,8 @@ async function moveToNewPhone() {
   newApp.services.filePicker.setFileText(backupText);
   await pressButton('Skip');
   await pressButton('Restore from another phone');
-  await pressAndWait('Choose a backup file');
-  await pressAndWait('Restore');
+  await pressButtonAndAwaitPaint('Choose a backup file');
+  await pressButtonAndAwaitPaint('Restore');
   return { oldApp, newApp, backupText };
 }
 
@@ -80,10 +80,10 @@ describe('a new phone', () => {
     const { oldApp, newApp, backupText } = await moveToNewPhone();
 
     await pressButton('Settings');
-    await pressAndWait('Restore a backup');
-    await pressAndWait('Restore');
+    await pressButtonAndAwaitPaint('Restore a backup');
+    await pressButtonAndAwaitPaint('Restore');
     newApp.services.filePicker.setFileText(backupText.slice(0, -100));
-    await pressAndWait('Restore a backup');
+    await pressButtonAndAwaitPaint('Restore a backup');
 
     expect(screen.getByText('This backup is incomplete')).toBeOnTheScreen();
     expect(await readRecordTables(newApp)).toEqual(await readRecordTables(oldApp));
@@ -91,14 +91,21 @@ describe('a new phone', () => {
 });
 
 describe('saving', () => {
-  test('shares a dated file and shows the date of the last backup', async () => {
+  test('shares a dated file', async () => {
     const { services } = await renderSettings();
 
-    await pressAndWait('Save a backup');
+    await pressButtonAndAwaitPaint('Save a backup');
 
     expect(services.fileSharer.sharedFiles).toMatchObject([
       { fileName: 'Sunpatch-backup-2027-03-19.json' },
     ]);
+  });
+
+  test('shows the date of the last backup', async () => {
+    await renderSettings();
+
+    await pressButtonAndAwaitPaint('Save a backup');
+
     expect(screen.getByRole('button', { name: 'Save a backup, Today' })).toBeOnTheScreen();
   });
 
@@ -106,7 +113,7 @@ describe('saving', () => {
     const { services } = await renderSettings();
     const frameSpy = jest.spyOn(globalThis, 'requestAnimationFrame').mockReturnValue(0);
 
-    await pressAndWait('Save a backup');
+    await pressButtonAndAwaitPaint('Save a backup');
     frameSpy.mockRestore();
 
     expect(screen.getByRole('button', { name: /^Save a backup/ })).toBeBusy();
@@ -117,7 +124,7 @@ describe('saving', () => {
     const { services } = await renderSettings();
     services.fileSharer.setError(new Error('Disk full.'));
 
-    await pressAndWait('Save a backup');
+    await pressButtonAndAwaitPaint('Save a backup');
 
     expect(screen.getByText(/^The backup couldn’t be saved/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save a backup, None yet' })).toBeOnTheScreen();
@@ -130,7 +137,7 @@ describe('restoring', () => {
     services.storage.writeLog.length = 0;
     services.filePicker.setFile(file);
     await pressButton('Settings');
-    await pressAndWait('Restore a backup');
+    await pressButtonAndAwaitPaint('Restore a backup');
     return services;
   }
 
@@ -176,7 +183,7 @@ describe('restoring', () => {
     const { storage } = await pickFile(createFile(FIXTURE_TEXT));
     storage.shouldFailWrites = true;
 
-    await pressAndWait('Restore');
+    await pressButtonAndAwaitPaint('Restore');
 
     expect(screen.getByText(/^The backup isn’t fully saved/)).toBeOnTheScreen();
     expect(screen.queryByText('Backup restored')).not.toBeOnTheScreen();
@@ -185,10 +192,10 @@ describe('restoring', () => {
   test('succeeds at a second attempt after a failed write', async () => {
     const { storage } = await pickFile(createFile(FIXTURE_TEXT));
     storage.shouldFailWrites = true;
-    await pressAndWait('Restore');
+    await pressButtonAndAwaitPaint('Restore');
     storage.shouldFailWrites = false;
 
-    await pressAndWait('Restore');
+    await pressButtonAndAwaitPaint('Restore');
 
     expect(screen.getByText('Backup restored')).toBeOnTheScreen();
   });

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { selectPets } from '@/lib/store/selectors/pets';
-import { readStoredState, renderApp, renderDashboard } from '@/test/support/render-app';
+import { readStoredPets, renderApp, renderDashboard } from '@/test/support/render-app';
 import { advanceTimers, fillField, performAction, pressButton } from '@/test/support/user-actions';
 
 /** Both presses precede the next render, as they do when the JavaScript thread is busy. */
@@ -20,7 +19,7 @@ test('a double tap on Save adds one pet', async () => {
 
   await doubleTapButton('Save');
 
-  expect(selectPets(await readStoredState(app))).toHaveLength(1);
+  expect(await readStoredPets(app)).toHaveLength(1);
 });
 
 test('a double tap opens one sheet', async () => {

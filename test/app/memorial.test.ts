@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
-import { selectPets } from '@/lib/store/selectors/pets';
 import { saveSymptom } from '@/lib/store/thunks/health';
 import { updatePet } from '@/lib/store/thunks/pets';
-import { readStoredState, renderApp, renderDashboard } from '@/test/support/render-app';
+import { readStoredPets, renderApp, renderDashboard } from '@/test/support/render-app';
 import { readStoredWeights, renderProfile } from '@/test/support/render-profile';
 import { pressExportButton, renderReportsTab } from '@/test/support/render-reports';
 import { fillRequiredFields, pickValue, renderTherapiesTab } from '@/test/support/render-therapy';
@@ -18,7 +17,7 @@ const DECEASED_TODAY = { ...DECLINING_PET, deceasedDate: '2027-03-19' };
 const DECEASED_IN_JANUARY = { ...DECLINING_PET, endDate: '2027-01-10', deceasedDate: '2027-01-10' };
 
 async function readStoredPet(app) {
-  return selectPets(await readStoredState(app))[0];
+  return (await readStoredPets(app))[0];
 }
 
 /** Changes the pet under the open screen, as a record from another phone would. */

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { selectPets } from '@/lib/store/selectors/pets';
-import { readStoredState } from '@/test/support/render-app';
+import { readStoredPets } from '@/test/support/render-app';
 import { renderProfile } from '@/test/support/render-profile';
 import { fillField, pressButton } from '@/test/support/user-actions';
 
@@ -39,7 +38,7 @@ describe('Delete', () => {
     await pressButton('Delete');
 
     expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
-    expect(selectPets(await readStoredState(app))).toEqual([]);
+    expect(await readStoredPets(app)).toEqual([]);
   });
 
   test('has no alternative for a pet that is already remembered', async () => {

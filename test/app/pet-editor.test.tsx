@@ -3,7 +3,13 @@ import { TextInput } from 'react-native';
 
 import { selectCheckIns } from '@/lib/store/selectors/check-ins';
 import { selectPets } from '@/lib/store/selectors/pets';
-import { readStoredState, renderApp, renderDashboard, restartApp } from '@/test/support/render-app';
+import {
+  readStoredPets,
+  readStoredState,
+  renderApp,
+  renderDashboard,
+  restartApp,
+} from '@/test/support/render-app';
 import { fillField, openPetEditor, pressButton, pressControl } from '@/test/support/user-actions';
 
 async function renderNewPetEditor(options) {
@@ -17,10 +23,6 @@ async function renderPetEditor(pet) {
   const app = await renderDashboard(pet);
   await openPetEditor();
   return app;
-}
-
-async function readStoredPets(app) {
-  return selectPets(await readStoredState(app));
 }
 
 describe('fields', () => {

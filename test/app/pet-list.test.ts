@@ -1,64 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { createScores } from '@/test/support/check-in-factory';
-import {
-  renderApp,
-  renderDashboard,
-  renderUnseededApp,
-  restartApp,
-} from '@/test/support/render-app';
-import {
-  fillField,
-  getAlertCard,
-  performAction,
-  pressButton,
-  scoreAllSteps,
-} from '@/test/support/user-actions';
-
-describe('Onboarding', () => {
-  test('explains that data stays on the phone', async () => {
-    await renderUnseededApp();
-
-    expect(screen.getByText('Your data stays on this phone')).toBeOnTheScreen();
-  });
-
-  test('requests no notification permission on Skip', async () => {
-    const { services } = await renderUnseededApp();
-
-    await pressButton('Skip');
-
-    expect(await services.notifier.permission()).toBe('undetermined');
-  });
-
-  test.each(['granted', 'denied'])('opens the Pet List when permission is %s', async (answer) => {
-    const { services } = await renderUnseededApp();
-    services.notifier.setPromptAnswer(answer);
-
-    await pressButton('Allow reminders');
-
-    expect(await services.notifier.permission()).toBe(answer);
-    expect(screen.getByText('Add your first pet')).toBeOnTheScreen();
-  });
-
-  test('opens the Pet List with a message when the permission request rejects', async () => {
-    const { services } = await renderUnseededApp();
-    services.notifier.requestPermission = () => Promise.reject(new Error('Request rejected.'));
-
-    await pressButton('Allow reminders');
-
-    expect(screen.getByText(/^Reminders couldn’t be turned on/)).toBeOnTheScreen();
-    expect(screen.getByText('Add your first pet')).toBeOnTheScreen();
-  });
-
-  test('is not shown again after a restart', async () => {
-    const app = await renderUnseededApp();
-    await pressButton('Skip');
-
-    await restartApp(app);
-
-    expect(screen.getByText('Add your first pet')).toBeOnTheScreen();
-  });
-});
+import { renderApp } from '@/test/support/render-app';
+import { fillField, performAction, pressButton, scoreAllSteps } from '@/test/support/user-actions';
 
 describe('Pet List', () => {
   test('shows a pet’s name, breed, age and latest total', async () => {
@@ -129,42 +73,5 @@ describe('Pet List', () => {
     await pressButton('Time to talk to your vet');
 
     expect(screen.getByRole('heading', { name: 'Biscuit’s alerts' })).toBeOnTheScreen();
-  });
-});
-
-describe.each([
-  '<name/>',
-  '<accent>x</accent>',
-  '{{x}}',
-  '{{first}} {{summary}}',
-  '$t(a)',
-  '$t(common.save)',
-  "$& $' $1",
-  'a&b=c',
-  '🐕‍🦺 Bär',
-])('A pet named %s', (name) => {
-  test('keeps its name on the Dashboard and in a check-in step', async () => {
-    await renderDashboard({ name });
-    expect(screen.getByText(`How is ${name} today?`)).toBeOnTheScreen();
-    expect(screen.getByLabelText(`${name}, Dog. Open profile`)).toBeOnTheScreen();
-
-    await pressButton('Start check-in');
-
-    expect(screen.getByText(`How well is ${name} eating?`)).toBeOnTheScreen();
-    expect(screen.getByText(`Does ${name} finish meals without hand-feeding?`)).toBeOnTheScreen();
-  });
-
-  test('keeps its name in an alert and in the email to the vet', async () => {
-    const { services } = await renderDashboard({ name, totals: [35], vetEmail: 'vet@example.com' });
-    await pressButton('Alerts');
-
-    await pressButton('Email vet');
-
-    expect(
-      getAlertCard('A low total').getByText(`${name} scored 35 out of 70`, { exact: false }),
-    ).toBeOnTheScreen();
-    const { searchParams } = new URL(services.links.openedUrls[0]);
-    expect(searchParams.get('subject')).toBe(`An update on ${name}`);
-    expect(searchParams.get('body')).toContain(`I am writing about ${name} (Dog).`);
   });
 });

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { selectPets } from '@/lib/store/selectors/pets';
-import { readStoredState, renderApp, renderDashboard, restartApp } from '@/test/support/render-app';
+import { readStoredPets, renderApp, renderDashboard, restartApp } from '@/test/support/render-app';
 import { fillField, openPetEditor, performAction, pressButton } from '@/test/support/user-actions';
 
 async function renderNewPetEditor() {
@@ -122,7 +121,7 @@ test('keeps the form and shows a message when the photo cannot be stored', async
 
   expect(screen.getByText(/^The photo couldn’t be saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Biscuit');
-  expect(selectPets(await readStoredState(app))).toEqual([]);
+  expect(await readStoredPets(app)).toEqual([]);
 });
 
 describe('while the photo is being stored', () => {
@@ -143,7 +142,7 @@ describe('while the photo is being stored', () => {
     await pressButton('Save');
     await performAction(finishSave);
 
-    expect(selectPets(await readStoredState(app))).toHaveLength(1);
+    expect(await readStoredPets(app)).toHaveLength(1);
   });
 
   test('Discard cancels the save and stays on the profile', async () => {

@@ -23,10 +23,16 @@ function enterForeground({ services }) {
 }
 
 describe('permission banner', () => {
-  test('opens the system settings, and clears on returning with permission', async () => {
+  test('opens the system settings', async () => {
     const app = await renderTherapiesTab({}, { permission: 'denied' });
+
     await pressButton('Settings');
+
     expect(app.services.links.openedUrls).toEqual(['app-settings:']);
+  });
+
+  test('clears on returning with permission', async () => {
+    const app = await renderTherapiesTab({}, { permission: 'denied' });
 
     app.services.notifier.setPermission('granted');
     await enterForeground(app);
@@ -73,14 +79,24 @@ describe('exact alarm banner', () => {
 });
 
 describe('scheduling failure', () => {
-  test('saves the therapy and shows the error once', async () => {
+  async function renderFailedSchedule() {
     const app = await renderTherapiesTab(null);
     app.services.notifier.setScheduleError(new Error('The native call failed.'));
     await pressButton('Add therapy');
     await fillRequiredFields();
 
     await pressButton('Save');
+    return app;
+  }
+
+  test('saves the therapy', async () => {
+    await renderFailedSchedule();
+
     expect(screen.getByText('100 mg · once daily')).toBeOnTheScreen();
+  });
+
+  test('shows the error once', async () => {
+    const app = await renderFailedSchedule();
     expect(screen.getByText(/the reminders couldn’t be set/)).toBeOnTheScreen();
 
     await advanceTimers(8000);

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { selectPets } from '@/lib/store/selectors/pets';
-import { readStoredState, renderApp } from '@/test/support/render-app';
+import { readStoredPets, renderApp } from '@/test/support/render-app';
 import { fillField, pressButton } from '@/test/support/user-actions';
 
 const VET_CONTACT = {
@@ -24,7 +23,7 @@ test('copies the first pet’s vet to a second pet with one tap', async () => {
   await pressButton('Same vet as Biscuit');
   await pressButton('Save');
 
-  expect(selectPets(await readStoredState(app))).toMatchObject([VET_CONTACT, VET_CONTACT]);
+  expect(await readStoredPets(app)).toMatchObject([VET_CONTACT, VET_CONTACT]);
 });
 
 test('does not offer to replace a vet that was typed', async () => {

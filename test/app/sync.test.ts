@@ -5,7 +5,7 @@ import { selectPets } from '@/lib/store/selectors/pets';
 import { selectSyncStatus } from '@/lib/store/selectors/sync';
 import { deleteCloudCopy, readPairingCode } from '@/lib/store/sync/pairing';
 import { createFakeSyncNetwork } from '@/test/support/fakes/sync-network';
-import { readStoredState, renderApp, restartApp } from '@/test/support/render-app';
+import { readStoredPets, renderApp, restartApp } from '@/test/support/render-app';
 import { launchOtherPhone, renderSyncedApp } from '@/test/support/render-sync';
 import { syncPhones } from '@/test/support/sync-phones';
 import { fillField, pressButton, pressControl } from '@/test/support/user-actions';
@@ -48,8 +48,6 @@ async function readOtherPhoneStatus() {
   await syncPhones(otherPhone);
   return selectSyncStatus(otherPhone.store.getState());
 }
-
-const readStoredPets = async (app) => selectPets(await readStoredState(app));
 
 describe('the Cloud sync switch', () => {
   test('is off by default, and no request is made', async () => {

@@ -136,13 +136,19 @@ describe('Today’s doses', () => {
 });
 
 describe('dose sheet', () => {
-  test('records a missed dose as given at an earlier time, and Undo makes it missed again', async () => {
+  test('records a missed dose as given at an earlier time', async () => {
     const app = await renderTodayDoses({}, { time: '2027-03-19T17:00+01:00' });
     await pressButton(/^Gabapentin$/);
 
     await pickValue(app, 'Time given', '08:05');
     await pressButton('Given');
     expect(screen.getByText('100 mg · given 08:05')).toBeOnTheScreen();
+  });
+
+  test('makes a corrected dose missed again on Undo', async () => {
+    await renderTodayDoses({}, { time: '2027-03-19T17:00+01:00' });
+    await pressButton(/^Gabapentin$/);
+    await pressButton('Given');
 
     await pressButton('Undo');
     expect(screen.getByText('Missed')).toBeOnTheScreen();

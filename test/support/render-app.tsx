@@ -2,12 +2,14 @@ import { render, screen } from '@testing-library/react-native';
 
 import { App } from '@/app/App';
 import type { CheckIn } from '@/data/check-in';
+import type { Pet } from '@/data/pet';
 import { createEmitter } from '@/dev/fakes/emitter';
 import { createMemoryStorage } from '@/dev/fakes/memory-storage';
 import type { Services } from '@/lib/services';
 import type { AppStore } from '@/lib/store/create-app-store';
 import type { RootState } from '@/lib/store/root-reducer';
 import { selectCheckIns } from '@/lib/store/selectors/check-ins';
+import { selectPets } from '@/lib/store/selectors/pets';
 import { settingsChanged } from '@/lib/store/settings-slice';
 import { flushStorage } from '@/lib/store/thunks/storage';
 
@@ -97,4 +99,8 @@ export async function readStoredState({ services }: RenderedApp): Promise<RootSt
 /** The stored check-ins of the first seeded pet. */
 export async function readStoredCheckIns(app: RenderedApp): Promise<CheckIn[]> {
   return selectCheckIns(await readStoredState(app), app.petIds[0]);
+}
+
+export async function readStoredPets(app: RenderedApp): Promise<Pet[]> {
+  return selectPets(await readStoredState(app));
 }

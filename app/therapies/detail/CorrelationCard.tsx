@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { CardHeadline } from '@/components/CardHeadline';
 import { SectionCaption } from '@/components/SectionCaption';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { MEASURES } from '@/data/check-in';
@@ -14,7 +15,6 @@ import { getChangeDirection } from '@/lib/rules/insights/measure-changes';
 import type { TherapyCorrelation } from '@/lib/rules/insights/therapy-correlation';
 
 import { ConcurrentTherapiesNote } from '../../insights/ConcurrentTherapiesNote';
-import { Finding } from '../../insights/Finding';
 import { MeasureChangeRow } from '../../insights/MeasureChangeRow';
 import { useCurrentTherapy } from '../../navigation/CurrentTherapyContext';
 
@@ -28,7 +28,7 @@ export function CorrelationCard({ correlation }: { correlation: TherapyCorrelati
   return (
     <Card>
       <SectionCaption icon="chart-line" title={t('correlation.caption')} />
-      <Finding
+      <CardHeadline
         title={
           isAvailable
             ? t(`correlation.titles.${getChangeDirection(correlation.total)}`)

@@ -11,11 +11,11 @@ import { isAvailableAsNeeded } from '@/lib/rules/therapies/regimens';
 import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 import { selectDoseLogEntries } from '@/lib/store/selectors/doses';
 
-import { type DoseRangeKey, getDoseRange } from './DoseRangeSelector';
+import { type DoseRangeKey, getDoseRange } from './dose-range';
 import { DoseLogRow } from '../../doses/DoseLogRow';
 import { LogDoseButton } from '../../doses/LogDoseButton';
 import { useCurrentTherapy } from '../../navigation/CurrentTherapyContext';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 const MAX_ROW_COUNT = 3;
 

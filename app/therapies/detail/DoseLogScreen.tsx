@@ -14,7 +14,8 @@ import { useScrollContentStyle } from '@/hooks/useScrollContentStyle';
 import { getDoseEntryKey } from '@/lib/rules/doses/dose-entries';
 import { selectDoseLogEntries } from '@/lib/store/selectors/doses';
 
-import { DoseRangeSelector, getDoseRange } from './DoseRangeSelector';
+import { getDoseRange } from './dose-range';
+import { DoseRangeSelector } from './DoseRangeSelector';
 import { TherapyStatTiles } from './TherapyStatTiles';
 import { DoseLogRow } from '../../doses/DoseLogRow';
 import { useCurrentTherapy } from '../../navigation/CurrentTherapyContext';

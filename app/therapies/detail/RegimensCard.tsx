@@ -28,7 +28,7 @@ import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 import { cancelPlannedStep } from '@/lib/store/thunks/therapies';
 
 import { useCurrentTherapy } from '../../navigation/CurrentTherapyContext';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 const PHASE_TONES: Record<RegimenPhase, Tone> = {
   planned: 'info',

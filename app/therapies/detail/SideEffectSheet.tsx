@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Banner } from '@/components/Banner';
-import { ChipField } from '@/components/ChipSelector';
+import { ChipField } from '@/components/ChipField';
 import { DateField } from '@/components/DateField';
 import { RecordSheet } from '@/components/RecordSheet';
 import { TextField } from '@/components/TextField';

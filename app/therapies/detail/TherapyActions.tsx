@@ -10,7 +10,7 @@ import type { ZonedTime } from '@/lib/rules/time/wall-clock';
 import { deleteTherapy, endTherapy } from '@/lib/store/thunks/therapies';
 
 import { useCurrentTherapy } from '../../navigation/CurrentTherapyContext';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 export function TherapyActions({ time }: { time: ZonedTime }): ReactNode {
   const { t } = useLocalization();

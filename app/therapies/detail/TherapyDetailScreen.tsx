@@ -19,8 +19,9 @@ import { getCurrentRegimen, isTherapyActive } from '@/lib/rules/therapies/regime
 import { selectTherapyCorrelation } from '@/lib/store/selectors/insights';
 
 import { CorrelationCard } from './CorrelationCard';
+import { type DoseRangeKey, getDoseRange } from './dose-range';
 import { DoseLogCard } from './DoseLogCard';
-import { type DoseRangeKey, DoseRangeSelector, getDoseRange } from './DoseRangeSelector';
+import { DoseRangeSelector } from './DoseRangeSelector';
 import { RatingsCard } from './RatingsCard';
 import { RegimensCard } from './RegimensCard';
 import { SideEffectsCard } from './SideEffectsCard';

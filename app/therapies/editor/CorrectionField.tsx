@@ -8,14 +8,14 @@ import { useLocalization } from '@/contexts/LocalizationContext';
 import type { TherapyFormValues } from '@/lib/forms/therapy-form-values';
 
 type Props = {
-  /** The fields that it stands below. If both changed, only the amount's instance is shown. */
+  /** The field group above this instance. If both changed, only the amount's instance is shown. */
   subject: 'amount' | 'cost';
   isEnded: boolean;
 };
 
 const DOSAGE_FIELDS = ['doseAmount', 'doseUnit', 'cost', 'costBasis'] as const;
 
-/** Appears once the amount or cost is changed, and says which doses the change reaches. */
+/** Appears once the amount or cost is changed, and states which doses the change affects. */
 export function CorrectionField({ subject, isEnded }: Props): ReactNode {
   const { t } = useLocalization();
   const { control } = useFormContext<TherapyFormValues>();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { ChipField } from '@/components/ChipSelector';
+import { ChipField } from '@/components/ChipField';
 import { SectionCaption } from '@/components/SectionCaption';
 import { TextField } from '@/components/TextField';
 import { useLocalization } from '@/contexts/LocalizationContext';

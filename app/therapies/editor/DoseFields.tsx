@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { Platform } from 'react-native';
 
-import { ChipField } from '@/components/ChipSelector';
+import { ChipField } from '@/components/ChipField';
 import { FieldRow } from '@/components/FieldRow';
 import { SectionCaption } from '@/components/SectionCaption';
 import { TextField } from '@/components/TextField';

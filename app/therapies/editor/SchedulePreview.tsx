@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
+import { CardHeadline } from '@/components/CardHeadline';
 import { FactRow } from '@/components/FactRow';
 import { SectionCaption } from '@/components/SectionCaption';
 import { Column } from '@/components/Stack';
@@ -60,17 +61,13 @@ function PreviewDetails({ edit, therapy, transition }: EditPreview): ReactNode {
 
   return (
     <>
-      <Column gap={2}>
-        <AppText variant="heading">
-          {formatRegimenSentence({ ...dosage, ...schedule }, localization)}
-        </AppText>
-        <AppText variant="secondary" color="textSecondary">
-          {joinDetails([
-            formatTherapyPeriod(period, today, localization),
-            formatDoseCost(dosage, details.currency, localization),
-          ])}
-        </AppText>
-      </Column>
+      <CardHeadline
+        title={formatRegimenSentence({ ...dosage, ...schedule }, localization)}
+        detail={joinDetails([
+          formatTherapyPeriod(period, today, localization),
+          formatDoseCost(dosage, details.currency, localization),
+        ])}
+      />
       {transition?.firstDoseMs !== undefined && (
         <StripedRow tone="info">
           <TransitionSummary transition={transition} time={time} />

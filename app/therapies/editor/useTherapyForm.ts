@@ -30,7 +30,7 @@ import { addTherapy, editTherapy } from '@/lib/store/thunks/therapies';
 
 import { useCurrentPet } from '../../navigation/CurrentPetContext';
 import { CurrentTherapyContext } from '../../navigation/CurrentTherapyContext';
-import { useAppNavigation } from '../../navigation/routes';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 export type EditPreview = EditResult & { edit: TherapyEdit };
 

@@ -24,26 +24,26 @@ export const healthFlow: Flow = {
     await captureViewport('06-favorite-things');
     await pressControl(t('common.close'));
     await pressControl(`${t('common.edit')}: ${t('conditions.caption')}`);
-    await captureViewport('06-conditions');
+    await captureViewport('07-conditions');
     await pressControl(t('common.close'));
     await pressControl(t('weights.history'));
-    await captureScreen('07-weights');
+    await captureScreen('08-weights');
     await pressControl(t('weights.add'));
-    await captureViewport('08-add-weight');
+    await captureViewport('09-add-weight');
     await pressControl(t('common.close'));
     await pressControl(t('common.back'));
 
     await pressControl(t('petEditor.editTitle'));
     await pressControl(t('petEditor.delete'));
-    await captureViewport('09-delete');
+    await captureViewport('10-delete');
     await pressControl(t('memorial.deleteAlternative', { name: 'Biscuit' }));
-    await captureScreen('10-memorial');
+    await captureScreen('11-memorial');
     await pressControl(t('memorial.confirm', { name: 'Biscuit' }));
-    await captureScreen('11-memorial-dashboard');
+    await captureScreen('12-memorial-dashboard');
     await pressControl('Biscuit');
-    await captureScreen('12-memorial-profile');
+    await captureScreen('13-memorial-profile');
     await pressControl(t('common.back'));
     await pressControl(t('common.back'));
-    await captureScreen('13-memorial-section');
+    await captureScreen('14-memorial-section');
   },
 };

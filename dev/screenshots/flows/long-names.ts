@@ -1,16 +1,15 @@
 import type { Flow } from '../flow';
+import { addFirstPet } from '../flow-steps';
 
 /** 40 characters. */
-export const LONG_PET_NAME = 'Sir Biscuit of Buttercup Hills the Third';
+const LONG_PET_NAME = 'Sir Biscuit of Buttercup Hills the Third';
 const LONG_DRUG_NAME = 'Methylprednisolon';
 
 export const longNamesFlow: Flow = {
   name: 'long-names',
-  async run({ page, t, pressControl, pressRow, fillField, captureScreen }) {
-    await pressControl(t('onboarding.skip'));
-    await pressControl(t('petList.addFirstPet'));
-    await fillField(t('petEditor.name'), LONG_PET_NAME);
-    await pressControl(t('common.save'));
+  async run(context) {
+    const { page, t, pressControl, pressRow, fillField, captureScreen } = context;
+    await addFirstPet(context, LONG_PET_NAME);
     await captureScreen('01-pet-list');
 
     await pressControl(LONG_PET_NAME);

@@ -1,4 +1,5 @@
 import type { Flow } from '../flow';
+import { addFirstPet } from '../flow-steps';
 
 /** Runs in the page, where AsyncStorage is `localStorage`. */
 function truncatePetRows(): void {
@@ -11,11 +12,9 @@ const FAIL_WRITES_SCRIPT = `void (Storage.prototype.setItem = () => { throw new 
 
 export const recoveryFlow: Flow = {
   name: 'recovery',
-  async run({ page, t, pressControl, fillField, captureScreen, captureViewport }) {
-    await pressControl(t('onboarding.skip'));
-    await pressControl(t('petList.addFirstPet'));
-    await fillField(t('petEditor.name'), 'Biscuit');
-    await pressControl(t('common.save'));
+  async run(context) {
+    const { page, t, pressControl, fillField, captureScreen, captureViewport } = context;
+    await addFirstPet(context, 'Biscuit');
     await captureViewport('01-one-pet');
 
     await page.evaluate(FAIL_WRITES_SCRIPT);

@@ -1,4 +1,5 @@
 import type { Flow } from '../flow';
+import { addFirstPet, pickDate } from '../flow-steps';
 
 /** Runs in the page. Makes the stored therapies look as if they were entered in New York. */
 function replaceStoredTimeZone(): void {
@@ -9,11 +10,9 @@ function replaceStoredTimeZone(): void {
 
 export const remindersFlow: Flow = {
   name: 'reminders',
-  async run({ page, t, pressControl, pressRow, fillField, captureScreen, captureViewport }) {
-    await pressControl(t('onboarding.skip'));
-    await pressControl(t('petList.addFirstPet'));
-    await fillField(t('petEditor.name'), 'Biscuit');
-    await pressControl(t('common.save'));
+  async run(context) {
+    const { page, t, pressControl, pressRow, fillField, captureScreen, captureViewport } = context;
+    await addFirstPet(context, 'Biscuit');
     await pressControl('Biscuit');
     await pressControl(t('therapies.tab'), 'tab');
     await captureViewport('01-no-therapies');
@@ -23,9 +22,7 @@ export const remindersFlow: Flow = {
     await fillField(t('therapyEditor.amount'), '5');
     await pressControl('mg', 'radio');
     await pressControl(t('therapyEditor.frequencyOptions.twice_daily'), 'radio');
-    await pressControl(t('therapyEditor.startDate'));
-    await page.locator('input[type=date]').fill('2027-03-18');
-    await pressControl(t('common.done'));
+    await pickDate(context, t('therapyEditor.startDate'), '2027-03-18');
     await pressControl(t('common.save'));
     await captureViewport('02-backfill');
     await pressControl(t('backfill.dismiss'));

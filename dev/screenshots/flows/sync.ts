@@ -66,7 +66,7 @@ export const syncFailuresFlow: Flow = {
     await captureScreen('02-join-offline');
     await page.evaluate(PENDING_REQUESTS_SCRIPT);
     await pressControl(t('sync.join.submit'));
-    await captureScreen('02-join-pending');
+    await captureScreen('03-join-pending');
     await stubRequests(page, null);
     await pressControl(t('common.back'));
     await pressControl(t('discard.confirm'));
@@ -77,23 +77,23 @@ export const syncFailuresFlow: Flow = {
     await pressControl(t('settings.title'));
     await pressControl(t('sync.title'), 'switch');
     await fillField(t('sync.address.label'), MEMORY_SYNC_ADDRESS);
-    await captureViewport('03-address');
+    await captureViewport('04-address');
     await pressControl(t('sync.enable'));
-    await captureScreen('04-offline');
+    await captureScreen('05-offline');
     await pressControl(t('sync.invite.title'));
-    await captureViewport('05-invitation');
+    await captureViewport('06-invitation');
     await pressControl(t('common.close'));
 
     await stubRequests(page, 'server_error');
     await pressControl(t('sync.syncNow'));
-    await captureScreen('06-refused');
+    await captureScreen('07-refused');
     await stubRequests(page, 'group_deleted');
     await pressControl(t('sync.syncNow'));
-    await captureScreen('07-deleted');
+    await captureScreen('08-deleted');
 
     await pressControl(t('common.back'));
     await pressControl(t('common.back'));
     await pressControl('Miso');
-    await captureScreen('08-doses');
+    await captureScreen('09-doses');
   },
 };

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { CardHeadline } from '@/components/CardHeadline';
 import { ExpandableList } from '@/components/ExpandableList';
 import { SectionCaption } from '@/components/SectionCaption';
 import { useLocalization } from '@/contexts/LocalizationContext';
@@ -13,18 +14,17 @@ import { isTherapyActive } from '@/lib/rules/therapies/regimens';
 import { selectTherapyHistories } from '@/lib/store/selectors/therapies';
 
 import { CorrelationRow } from './CorrelationRow';
-import { Finding } from './Finding';
 import { useCurrentPet } from '../navigation/CurrentPetContext';
-import { useAppNavigation } from '../navigation/routes';
+import { useAppNavigation } from '../navigation/useAppNavigation';
 
 const COLLAPSED_ROW_COUNT = 6;
 
-export function CorrelationsCard(): ReactNode {
+export function CorrelationListCard(): ReactNode {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const pet = useCurrentPet();
   const { nowMs } = useCurrentTime();
-  // A dose that is logged on another tab must not recompute a correlation that nobody sees.
+  // A dose that is logged on another tab must not recompute the hidden correlations.
   const histories = useFocusedSelector((state) => selectTherapyHistories(state, pet.id));
   if (histories.length === 0 && pet.deceasedDate) return null;
 
@@ -33,7 +33,7 @@ export function CorrelationsCard(): ReactNode {
       <SectionCaption icon="pill" title={t('correlation.listCaption')} />
       {histories.length === 0 ? (
         <>
-          <Finding title={t('therapies.emptyTitle')} detail={t('correlation.noTherapies')} />
+          <CardHeadline title={t('therapies.emptyTitle')} detail={t('correlation.noTherapies')} />
           <Button
             label={t('therapies.add')}
             icon="plus"

@@ -1,17 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
 
-import { selectPets } from '@/lib/store/selectors/pets';
-import { readStoredState, renderDashboard, restartApp } from '@/test/support/render-app';
-import {
-  dragSlider,
-  fillField,
-  getAlertCard,
-  getGroup,
-  pressButton,
-  pressControl,
-} from '@/test/support/user-actions';
+import { readStoredPets, renderDashboard } from '@/test/support/render-app';
+import { fillField, getGroup, pressButton } from '@/test/support/user-actions';
 
-const DISCLAIMER = 'Not a diagnosis; consult your veterinarian.';
 const CONSULT_VET_TOTALS = [30, 32, 33];
 const VET_CONTACT = {
   vetName: 'Dr. Okafor',
@@ -19,107 +11,10 @@ const VET_CONTACT = {
   vetEmail: 'vet@example.com',
 };
 
-async function renderAlerts(pet) {
-  const app = await renderDashboard(pet);
-  await pressButton('Alerts');
-  return app;
-}
-
-describe('alert list', () => {
-  test('shows an alert’s severity, date, figures and disclaimer', async () => {
-    await renderAlerts({ totals: [...CONSULT_VET_TOTALS, null] });
-
-    const alertCard = getAlertCard('Three hard days in a row');
-    expect(alertCard.getByText('Consult your vet')).toBeOnTheScreen();
-    expect(alertCard.getByText('Yesterday')).toBeOnTheScreen();
-    expect(alertCard.getByText(/^Biscuit scored 30, 32 and 33 out of 70\./)).toBeOnTheScreen();
-    expect(alertCard.getByText(DISCLAIMER)).toBeOnTheScreen();
-  });
-
-  test('presents an unusually high total as good news, without vet buttons', async () => {
-    await renderAlerts({ totals: [...Array(10).fill(50), 60] });
-
-    expect(getAlertCard('Better than usual').getByText('Good news')).toBeOnTheScreen();
-    expect(screen.queryByText('Call vet')).not.toBeOnTheScreen();
-  });
-
-  test('keeps an acknowledged alert active, but not unread', async () => {
-    await renderAlerts({ totals: [35] });
-
-    await pressButton('Acknowledge');
-    expect(screen.getByText('Acknowledged')).toBeOnTheScreen();
-    await pressButton('Back');
-
-    expect(screen.getByText('A low total')).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/new alert/)).not.toBeOnTheScreen();
-  });
-
-  test('moves an alert that the owner resolves to Resolved', async () => {
-    await renderAlerts({ totals: [35] });
-
-    await pressButton('Resolve');
-    expect(screen.getByText('No active alerts')).toBeOnTheScreen();
-    await pressControl('tab', 'Resolved');
-
-    expect(getAlertCard('A low total').getByText('Resolved by you · Today')).toBeOnTheScreen();
-  });
-
-  test('does not raise a resolved alert again at a restart', async () => {
-    const app = await renderAlerts({ totals: [35] });
-    await pressButton('Resolve');
-
-    await restartApp(app);
-
-    expect(screen.getByLabelText('Biscuit, Dog, 35 of 70 · Poor')).toBeOnTheScreen();
-  });
-
-  test('resolves an alert at the third check-in without its condition', async () => {
-    await renderDashboard({ totals: [35, 40, 40, null] });
-    expect(screen.getByText('A low total')).toBeOnTheScreen();
-
-    await pressButton('Quick check-in');
-    await pressButton('Save');
-    await pressButton('Alerts');
-    await pressControl('tab', 'Resolved');
-
-    expect(getAlertCard('A low total').getByText('No longer applied · Today')).toBeOnTheScreen();
-  });
-});
-
-describe('alerts on the Dashboard', () => {
-  test('tells a rabbit’s owner to call now when it stops eating, whatever the total', async () => {
-    await renderDashboard({ species: 'rabbit', totals: [63] });
-
-    await pressButton('Edit today’s check-in');
-    await dragSlider('Appetite', 2);
-    await pressButton('Save');
-
-    expect(screen.getByText(/not eating is an emergency/)).toBeOnTheScreen();
-  });
-
-  test('removes an alert whose score is corrected', async () => {
-    await renderDashboard({ totals: [35] });
-
-    await pressButton('Edit today’s check-in');
-    await dragSlider('Appetite', 6);
-    await pressButton('Save');
-
-    expect(screen.getByText('A fair day')).toBeOnTheScreen();
-    expect(screen.queryByText('Active alerts')).not.toBeOnTheScreen();
-  });
-
-  test('shares one set of vet buttons and one disclaimer among several alerts', async () => {
-    await renderDashboard({ totals: [14, 14, 14] });
-
-    expect(screen.getByText('6 more alerts')).toBeOnTheScreen();
-    expect(screen.getAllByText('Call vet')).toHaveLength(1);
-    expect(screen.getAllByText(DISCLAIMER)).toHaveLength(1);
-  });
-});
-
 describe('with a vet contact', () => {
   test('dials the number from a warning', async () => {
-    const { services } = await renderAlerts({ ...VET_CONTACT, totals: [35] });
+    const { services } = await renderDashboard({ ...VET_CONTACT, totals: [35] });
+    await pressButton('Alerts');
 
     await pressButton('Call vet');
 
@@ -180,6 +75,19 @@ describe('with a vet contact', () => {
     expect(screen.getByText('Copied')).toBeOnTheScreen();
   });
 
+  test('reports a number that cannot be copied', async () => {
+    const { services } = await renderDashboard(VET_CONTACT);
+    services.links.setError(new Error('No app handles the URL.'));
+    jest
+      .spyOn(Clipboard, 'setStringAsync')
+      .mockRejectedValueOnce(new Error('Clipboard unavailable.'));
+
+    await pressButton('Phone');
+    await pressButton('Copy');
+
+    expect(screen.getByText('That couldn’t be copied. Please write it down.')).toBeOnTheScreen();
+  });
+
   test('dials an edited number, and only when asked', async () => {
     const { services } = await renderDashboard(VET_CONTACT);
     await pressButton('Edit vet’s details');
@@ -206,7 +114,7 @@ describe('add-contact prompt', () => {
     await pressButton('Save and call');
 
     expect(app.services.links.openedUrls).toEqual(['tel:5550100']);
-    expect(selectPets(await readStoredState(app))).toMatchObject([{ vetPhone: '555 0100' }]);
+    expect(await readStoredPets(app)).toMatchObject([{ vetPhone: '555 0100' }]);
   });
 
   test('continues with an email that greets the vet just entered', async () => {
@@ -229,7 +137,7 @@ describe('add-contact prompt', () => {
     await fillField('Email', 'lee@example.com');
     await pressButton('Save and email');
 
-    expect(selectPets(await readStoredState(app))).toMatchObject([
+    expect(await readStoredPets(app)).toMatchObject([
       { vetPhone: '555 0100', vetEmail: 'lee@example.com' },
     ]);
   });

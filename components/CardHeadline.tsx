@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/AppText';
-import { Column } from '@/components/Stack';
+import { AppText } from './AppText';
+import { Column } from './Stack';
 
 type Props = { title: string; detail?: string; variant?: 'subtitle' | 'heading' };
 
-/** The plain statement that precedes a card's chart. */
-export function Finding({ title, detail, variant = 'heading' }: Props): ReactNode {
+/** The main sentence of a card, with an optional `detail` line below it. */
+export function CardHeadline({ title, detail, variant = 'heading' }: Props): ReactNode {
   return (
     <Column gap={2}>
       <AppText variant={variant}>{title}</AppText>
