@@ -48,7 +48,7 @@ export function createPartitionedTableReducer<T extends BaseRecord>(
     builder.addCase(allDataDeleted, () => ({}));
     builder.addCase(recordsWritten, (draft, { payload }) => {
       const table = draft as PartitionedTable<T>;
-      const previousTable = original(draft) as PartitionedTable<T>;
+      const previousTable = original<PartitionedTable<T>>(draft);
       for (const [ownerId, writes] of Object.entries(groupBy(getWrites(payload), 'ownerId'))) {
         table[ownerId] = applyWrites(previousTable[ownerId] ?? {}, writes);
       }
