@@ -30,21 +30,22 @@ export function CheckInSummary({ checkIn }: { checkIn: CheckIn }): ReactNode {
     selectHasConsultVetAlertOn(state, checkIn.petId, today),
   );
   const band = getScoreBand(checkIn.total);
-  // One urgent score or sign can leave the total in the good or fair band.
-  const todayTitle = t(`dashboard.dayTitles.${isUrgent && band !== 'poor' ? 'urgent' : band}`);
+  // One urgent score or sign can leave the total in the good or fair band, which must not reassure.
+  const isTotalMisleading = isUrgent && band !== 'poor';
+  const todayTitle = t(`dashboard.dayTitles.${isTotalMisleading ? 'urgent' : band}`);
   const Layout = isStacked ? Column : Row;
 
   return (
     <Layout gap={18}>
       <ScoreRing total={checkIn.total} />
       <Column grow={!isStacked} gap={3} align="flex-start">
-        <BandBadge total={checkIn.total} />
+        {!isTotalMisleading && <BandBadge total={checkIn.total} />}
         <AppText variant="subtitle">
           {checkIn.date === today
             ? todayTitle
             : formatRelativeDate(checkIn.date, today, localization)}
         </AppText>
-        {weeklyChange !== null && (
+        {!isTotalMisleading && weeklyChange !== null && (
           <AppText variant="secondary" color="textSecondary">
             {formatWeeklyChange(weeklyChange, t)}
           </AppText>

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { ScreenBody } from '@/components/ScreenBody';
+import { useToday } from '@/contexts/TodayContext';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { selectHasConsultVetAlert } from '@/lib/store/selectors/alerts';
+import { selectHasConsultVetAlert, selectHasConsultVetAlertOn } from '@/lib/store/selectors/alerts';
 
 import { ActiveAlertsCard } from './ActiveAlertsCard';
 import { LatestScoresCard } from './LatestScoresCard';
@@ -19,14 +20,17 @@ import { VetCard } from '../vet/VetCard';
 export function DashboardScreen(): ReactNode {
   const { id: petId, deceasedDate } = useCurrentPet();
   const hasConsultVetAlert = useAppSelector((state) => selectHasConsultVetAlert(state, petId));
+  const today = useToday();
+  const isUrgentToday = useAppSelector((state) => selectHasConsultVetAlertOn(state, petId, today));
   if (deceasedDate) return <MemorialDashboard />;
 
   return (
     <ScreenBody>
       <PermissionBanner />
       <TimeZoneBanner />
+      {isUrgentToday && <ActiveAlertsCard />}
       <TodayCard />
-      {hasConsultVetAlert && <ActiveAlertsCard />}
+      {hasConsultVetAlert && !isUrgentToday && <ActiveAlertsCard />}
       <BackfillCards />
       <TodayDosesCard />
       {!hasConsultVetAlert && <ActiveAlertsCard />}

@@ -12,6 +12,7 @@ import { ScreenBody } from '@/components/ScreenBody';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Column } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
+import { FIXED_LAYOUT_FONT_SCALE } from '@/constants/typography';
 import { useLocalization } from '@/contexts/LocalizationContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
@@ -85,6 +86,7 @@ export function JoinScreen({ navigation }: ScreenProps<'SyncJoin'>): ReactNode {
           name="secret"
           label={t('sync.code.label')}
           multiline
+          maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
           submitBehavior="blurAndSubmit"
           autoCapitalize="characters"
           autoComplete="off"

@@ -2,7 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { saveSymptom } from '@/lib/store/thunks/health';
 import { renderDashboard } from '@/test/support/render-app';
+import { TEST_DATE } from '@/test/support/test-store';
 import { dragSlider, performAction, pressButton } from '@/test/support/user-actions';
 
 describe('Dashboard', () => {
@@ -148,4 +150,16 @@ describe('Dashboard chart', () => {
 
     expect(screen.getByLabelText('Chart with no entries')).not.toHaveTextContent(/of 70/);
   });
+});
+
+test('the Dashboard shows no good band on the day of an urgent sign', async () => {
+  await renderDashboard(
+    { totals: [56] },
+    {
+      seedStore: (store, [petId]) =>
+        store.dispatch(saveSymptom({ petId, date: TEST_DATE, sign: 'labored_breathing' })),
+    },
+  );
+
+  expect(screen.queryByText('Good')).not.toBeOnTheScreen();
 });

@@ -39,12 +39,13 @@ export function TherapyStatTiles({ range, time, correlation }: Props): ReactNode
       ? {
           label: t('therapyDetail.scoreChange'),
           value: change ? formatDifference(change, localization) : NO_VALUE,
-          tone: change && getChangeTone(change),
+          tone: change ? getChangeTone(change) : 'neutral',
         }
       : { label: t('therapyDetail.givenCount', { count: givenCount }), value: `${givenCount}` },
     {
       label: t('therapyDetail.cost'),
       value: costMinor === undefined ? NO_VALUE : formatMoney(costMinor, therapy.currency),
+      tone: costMinor === undefined ? 'neutral' : 'good',
     },
   ];
   if (hasSchedule) {

@@ -49,13 +49,11 @@ function PreviewDetails({ edit, therapy, transition }: EditPreview): ReactNode {
     mode === 'step' ? getDayStartMs(edit.changeDate, time.timeZone) : firstUnloggedMs;
   const nextDoses = listNextDoses(therapy, Math.max(firstUnloggedMs, changeMs), PREVIEW_DOSE_COUNT);
   const period = { ...details, startDate: mode === 'edit' ? details.startDate : edit.changeDate };
+  const isRunning =
+    mode === 'edit' && history !== null && hasDoseHistory(history, details.startDate, time.nowMs);
 
   // An every-N schedule can be shifted without changing anything else about it.
-  const isShiftable =
-    mode === 'edit' &&
-    isIntervalFrequency(schedule.frequencyType) &&
-    history &&
-    hasDoseHistory(history, details.startDate, time.nowMs);
+  const isShiftable = isRunning && isIntervalFrequency(schedule.frequencyType);
   const firstDoseMs =
     transition?.firstDoseMs ?? (isShiftable ? nextDoses.at(0)?.timeMs : undefined);
 
@@ -64,7 +62,8 @@ function PreviewDetails({ edit, therapy, transition }: EditPreview): ReactNode {
       <CardHeadline
         title={formatRegimenSentence({ ...dosage, ...schedule }, localization)}
         detail={joinDetails([
-          formatTherapyPeriod(period, today, localization),
+          // An edit to a running therapy does not apply from its start date.
+          !isRunning && formatTherapyPeriod(period, today, localization),
           formatDoseCost(dosage, details.currency, localization),
         ])}
       />
